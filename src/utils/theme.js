@@ -1,0 +1,54 @@
+import { fonts, textSize } from './fonts';
+
+export const colors = {
+  ink: '#101c26',
+  muted: '#3d4b57',
+  page: '#f2f5f7',
+  surface: '#ffffff',
+  action: '#0b4a8f',
+  actionPressed: '#07335f',
+  tint: '#e3edf8',
+  error: '#9c1313',
+  errorPressed: '#6e0c0c',
+  notice: '#553a00',
+  noticeGround: '#fff3d1',
+  disabled: '#e0e6eb',
+  outline: '#66757f',
+  divider: '#d5dde3',
+  scrim: 'rgba(16, 28, 38, 0.6)',
+};
+
+export const componentColors = {
+  base: colors.action,
+  hardener: '#c2500a',
+  thinner: '#0a7563',
+  additive: '#6b3fa8',
+};
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
+export const radius = { control: 10, card: 14 };
+
+export const TOUCH_SIZE = 48;
+export const CONTENT_WIDTH = 640;
+export const TAB_BAR_HEIGHT = 57;
+
+/** A screen under this height is a phone on its side, or a small window. */
+export const LOW_SCREEN = 500;
+
+/** The width of a Roboto digit, as a share of the text size. All ten are equal. */
+export const DIGIT_WIDTH = 0.575;
+
+export const textSizes = { small: 14, body: 16, strong: 18, input: 20 };
+
+const style = (font, size, color = colors.ink) => ({ ...font, fontSize: textSize(size), color });
+
+export const typography = {
+  title: style(fonts.bold, textSizes.input),
+  strong: style(fonts.bold, textSizes.strong),
+  input: style(fonts.regular, textSizes.input),
+  body: style(fonts.regular, textSizes.body),
+  paragraph: { ...style(fonts.regular, textSizes.body), lineHeight: textSize(23) },
+  button: style(fonts.medium, textSizes.body),
+  label: style(fonts.medium, textSizes.small, colors.muted),
+  small: style(fonts.regular, textSizes.small, colors.muted),
+};
