@@ -1,0 +1,76 @@
+import { Refusal } from '../../utils/Refusal';
+import { countDamagedRows, itemTexts, parseBucket } from './bucket';
+import { COLLECTIONS, asidePrefix, bucketKey, bucketPrefix, countKey } from './collections';
+
+/** Rows and collections on top of a draft. Await each call before making the next. */
+export function openTransaction(draft) {
+  const keysFrom = async (prefix) => (await draft.keys()).filter((key) => key.startsWith(prefix));
+
+  async function getAll(name) {
+    const keys = await keysFrom(bucketPrefix(name));
+    const rows = [];
+    let unreadable = 0;
+    (await draft.read(keys)).forEach((text, i) => {
+      const items = parseBucket(name, keys[i], text);
+      if (!items) unreadable += countDamagedRows(text);
+      for (const row of items ?? []) {
+        if (row) rows.push(row);
+        else unreadable += 1;
+      }
+    });
+    for (const text of await draft.read(await keysFrom(asidePrefix(bucketPrefix(name))))) {
+      unreadable += countDamagedRows(text);
+    }
+    return { rows, unreadable };
+  }
+
+  async function locate(name, id) {
+    const key = bucketKey(name, id);
+    const [text] = await draft.read([key]);
+    const items = parseBucket(name, key, text);
+    return { key, text, items, index: items?.findIndex((row) => row?.id === id) ?? -1 };
+  }
+
+  /** A stored count spares each save from reading every row. It is never trusted to refuse one. */
+  async function changeCount(name, change) {
+    const { limit, refusal } = COLLECTIONS[name];
+    if (!limit) return;
+    const [text] = await draft.read([countKey(name)]);
+    const trusted = /^[1-9]\d*$/.test(text) && Number(text) + change <= limit;
+    const count = change + (trusted ? Number(text) : (await getAll(name)).rows.length);
+    if (change > 0 && count > limit) throw new Refusal(refusal);
+    draft.write(countKey(name), String(count));
+  }
+
+  async function setAside(key, text) {
+    const taken = await keysFrom(asidePrefix(key));
+    let number = 1;
+    while (taken.includes(`${asidePrefix(key)}:${number}`)) number += 1;
+    draft.write(`${asidePrefix(key)}:${number}`, text);
+  }
+
+  async function get(name, id) {
+    const { items, index } = await locate(name, id);
+    return items?.[index];
+  }
+
+  async function put(name, row) {
+    if (!COLLECTIONS[name].isRow(row)) throw new Error(`This row of ${name} would not load again`);
+    const { key, text, items, index } = await locate(name, row.id);
+    if (index < 0) await changeCount(name, 1);
+    if (!items) await setAside(key, text);
+    const texts = items ? itemTexts(text ?? '[]') : [];
+    texts[index < 0 ? texts.length : index] = JSON.stringify({ id: row.id, ...row });
+    draft.write(key, `[${texts.join(',')}]`);
+  }
+
+  async function remove(name, id) {
+    const { key, text, index } = await locate(name, id);
+    if (index < 0) return;
+    await changeCount(name, -1);
+    const texts = itemTexts(text).filter((_, i) => i !== index);
+    draft.write(key, `[${texts.join(',')}]`);
+  }
+
+  return { getAll, get, put, remove };
+}
