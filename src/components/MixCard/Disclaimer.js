@@ -1,0 +1,25 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { textSize } from '../../utils/fonts';
+import { strings } from '../../utils/strings';
+import { colors, radius, space } from '../../utils/theme';
+import { Text } from '../Text';
+
+export const Disclaimer = memo(function Disclaimer() {
+  return (
+    <Text testID="disclaimer" tone="notice" style={styles.disclaimer}>
+      {strings.disclaimer}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  disclaimer: {
+    fontSize: textSize(13),
+    paddingHorizontal: space.m,
+    paddingVertical: 6,
+    borderBottomLeftRadius: radius.card - 1,
+    borderBottomRightRadius: radius.card - 1,
+    backgroundColor: colors.noticeGround,
+  },
+});

@@ -1,0 +1,22 @@
+import { Text } from 'react-native';
+import { withMark } from '../../utils/decimal';
+import { finerText } from '../../utils/figures';
+import { strings } from '../../utils/strings';
+
+/** Area mode's required total, to be nested in a line of text. */
+export function RequiredTotal({ figure, unit, mark }) {
+  const finer = figure && finerText(figure, unit, mark);
+  return (
+    <>
+      {finer && (
+        <>
+          <Text testID="result-required-fine">{finer}</Text> ≈{' '}
+        </>
+      )}
+      <Text testID="result-required">
+        {figure ? withMark(figure.rounded, mark) : strings.noAmount}
+      </Text>
+      {`\u00a0${unit}`}
+    </>
+  );
+}

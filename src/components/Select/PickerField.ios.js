@@ -1,0 +1,70 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { strings } from '../../utils/strings';
+import { colors } from '../../utils/theme';
+import { ActionBar } from '../ActionBar';
+import { Button } from '../Button';
+import { Sheet, SheetTitle } from '../Sheet';
+import { PickerFace, chosenLabel } from './PickerFace';
+import { pickerItems } from './pickerItems';
+
+/**
+ * On iOS the picker is a tall wheel, so a field opens it in a sheet. The choice is reported only
+ * once the sheet has gone: passing over a unit must not clear the amounts, and iOS cannot open a
+ * dialog while a sheet is closing.
+ */
+export function PickerField({ label, options, value, onChange, testID }) {
+  const [open, setOpen] = useState(false);
+  const [picked, setPicked] = useState(value);
+  const text = chosenLabel(options, value);
+
+  function show() {
+    Keyboard.dismiss();
+    setPicked(value);
+    setOpen(true);
+  }
+
+  function cancel() {
+    setPicked(value);
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <Pressable
+        testID={testID}
+        role="button"
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={show}
+      >
+        {({ pressed }) => <PickerFace text={text} highlighted={pressed} />}
+      </Pressable>
+      <Sheet
+        visible={open}
+        title={label}
+        onClose={cancel}
+        onGone={() => picked !== value && onChange(picked)}
+      >
+        <SheetTitle>{label}</SheetTitle>
+        <Picker
+          testID={`${testID}-wheel`}
+          accessibilityLabel={label}
+          selectedValue={picked}
+          onValueChange={(next) => setPicked(next)}
+          numberOfLines={2}
+          itemStyle={styles.item}
+        >
+          {pickerItems(options)}
+        </Picker>
+        <ActionBar>
+          <Button label={strings.actions.cancel} onPress={cancel} />
+          <Button label={strings.actions.done} variant="primary" onPress={() => setOpen(false)} />
+        </ActionBar>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ item: { color: colors.ink } });

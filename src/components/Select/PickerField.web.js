@@ -1,0 +1,39 @@
+import { Picker } from '@react-native-picker/picker';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { typography } from '../../utils/theme';
+import { PickerFace, chosenLabel } from './PickerFace';
+import { pickerItems } from './pickerItems';
+
+/** A real `<select>`, laid unseen over a face that looks like the other fields. */
+export function PickerField({ label, options, value, onChange, testID }) {
+  const [focused, setFocused] = useState(false);
+  const items = useMemo(() => pickerItems(options), [options]);
+  return (
+    <View>
+      <PickerFace text={chosenLabel(options, value)} highlighted={focused} />
+      <Picker
+        testID={testID}
+        aria-label={label}
+        selectedValue={value}
+        onValueChange={(picked) => picked !== value && onChange(picked)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={styles.select}
+      >
+        {items}
+      </Picker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  select: {
+    ...typography.body,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0,
+    cursor: 'pointer',
+  },
+});

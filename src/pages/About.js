@@ -1,0 +1,52 @@
+import { Fragment } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { version } from '../../package.json';
+import { Text } from '../components/Text';
+import { strings } from '../utils/strings';
+import { colors, radius, space } from '../utils/theme';
+import { Page } from './shared/Page';
+
+const words = strings.about;
+
+export function About({ navigation }) {
+  return (
+    <Page title={words.title} onBack={navigation.goBack}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View testID="disclaimer" style={styles.disclaimer}>
+          <Text variant="strong" tone="notice">
+            {strings.disclaimer}
+          </Text>
+          <Text variant="paragraph" tone="notice">
+            {words.disclaimerInFull}
+          </Text>
+        </View>
+        {words.sections.map(({ heading, paragraphs }) => (
+          <Fragment key={heading}>
+            <Text role="heading" aria-level={2} variant="strong" style={styles.heading}>
+              {heading}
+            </Text>
+            {paragraphs.map((paragraph) => (
+              <Text key={paragraph} variant="paragraph">
+                {paragraph}
+              </Text>
+            ))}
+          </Fragment>
+        ))}
+        <Text variant="small" style={styles.heading}>
+          {words.version(version)}
+        </Text>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.m, padding: space.l, paddingTop: space.xs },
+  disclaimer: {
+    gap: space.s,
+    padding: space.m,
+    borderRadius: radius.card,
+    backgroundColor: colors.noticeGround,
+  },
+  heading: { marginTop: space.s },
+});

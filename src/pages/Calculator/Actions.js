@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { currentMix, resetCalculator, selectOutcome, useCalculator } from '../../stores/calculator';
+import { shareMix } from '../../stores/sharing';
+import { strings } from '../../utils/strings';
+
+const selectInvalid = (state) => !selectOutcome(state).figures;
+
+/** `onAbout` is given when the header, which has that button, is not shown. */
+export const Actions = memo(function Actions({ onSave, onAbout }) {
+  const invalid = useCalculator(selectInvalid);
+  return (
+    <ActionBar>
+      <Button testID="reset" label={strings.calculator.reset} onPress={resetCalculator} />
+      <Button
+        testID="share"
+        icon="share"
+        label={strings.actions.share}
+        disabled={invalid}
+        onPress={() => shareMix(currentMix())}
+      />
+      <Button
+        testID="save-record"
+        variant="primary"
+        label={strings.calculator.saveAsRecord}
+        disabled={invalid}
+        onPress={onSave}
+      />
+      {onAbout && (
+        <Button testID="about" icon="about" label={strings.about.title} onPress={onAbout} />
+      )}
+    </ActionBar>
+  );
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FieldRow } from '../../components/FieldRow';
+import { Notice } from '../../components/Notice';
+import { Select } from '../../components/Select/Select';
+import { pickMaterial, useCalculator } from '../../stores/calculator';
+import { useMaterials } from '../../stores/materials';
+import { loadMaterials } from '../../stores/startup';
+import { CUSTOM } from '../../utils/recipeForm';
+import { strings } from '../../utils/strings';
+import { RetryButton } from '../shared/RetryButton';
+
+const valueOf = ({ id }) => id ?? 'custom';
+
+export function MaterialPicker() {
+  const navigation = useNavigation();
+  const { status, rows, unreadable } = useMaterials();
+  const material = useCalculator((state) => state.material);
+  const options = useMemo(
+    () => [CUSTOM, ...rows].map((each) => ({ value: valueOf(each), label: each.name })),
+    [rows],
+  );
+
+  return (
+    <>
+      {status === 'failed' && (
+        <Notice text={strings.calculator.materialsFailed}>
+          <RetryButton variant="plain" onRetry={loadMaterials} />
+        </Notice>
+      )}
+      {unreadable > 0 && <Notice text={strings.materials.unreadable(unreadable)} />}
+      <FieldRow>
+        <Select
+          testID="material-picker"
+          label={strings.calculator.material}
+          hideLabel
+          options={options}
+          value={valueOf(material)}
+          onChange={pickMaterial}
+        />
+        {status === 'ready' && rows.length === 0 && (
+          <View style={styles.link}>
+            <Button
+              testID="materials-link"
+              variant="plain"
+              icon="add"
+              label={strings.calculator.addMaterial}
+              onPress={() => navigation.navigate('Materials')}
+            />
+          </View>
+        )}
+      </FieldRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ link: { maxWidth: '100%', justifyContent: 'center' } });

@@ -1,0 +1,75 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { newId } from '../../api/ids';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { ConfirmButtons } from '../../components/ConfirmButtons';
+import { FormScroll } from '../../components/FormScroll';
+import { LiveText } from '../../components/LiveText';
+import { Sheet, SheetTitle } from '../../components/Sheet';
+import { useSinglePress } from '../../components/useSinglePress';
+import { currentMix } from '../../stores/calculator';
+import { addRecord } from '../../stores/records';
+import { isEdited, readFields } from '../../utils/readFields';
+import { RECORD_TEXT_FIELDS } from '../../utils/record';
+import { strings } from '../../utils/strings';
+import { space } from '../../utils/theme';
+import { RecordTextFields } from '../shared/RecordTextFields';
+import { SheetToast } from '../shared/Toasts';
+import { useCloseWarning } from '../shared/useLeaveGuard';
+
+const BLANK = { projectName: null, colorCode: null, notes: null };
+
+export function SaveRecordSheet({ onClose }) {
+  const [id] = useState(newId);
+  const [mix] = useState(currentMix);
+  const [form, setForm] = useState(BLANK);
+  const [asking, setAsking] = useState(false);
+  const firstInput = useRef(null);
+  const { values, obstacle } = readFields(form, RECORD_TEXT_FIELDS);
+  const edited = isEdited(form, BLANK);
+  useCloseWarning(edited);
+
+  const save = useSinglePress(async () => {
+    if (await addRecord(id, values, mix)) onClose();
+  });
+  const close = () => (edited ? setAsking(true) : onClose());
+  const title = strings.calculator.saveAsRecord;
+
+  return (
+    <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()}>
+      <FormScroll before={<SheetTitle>{title}</SheetTitle>}>
+        <RecordTextFields form={form} setForm={setForm} firstInput={firstInput} />
+      </FormScroll>
+      <SheetToast />
+      {/* The question is asked in place, as iOS cannot close two stacked sheets at once. */}
+      {asking ? (
+        <>
+          <LiveText variant="strong" style={styles.question}>
+            {strings.confirmDiscard.title}
+          </LiveText>
+          <ConfirmButtons
+            question={strings.confirmDiscard}
+            onYes={onClose}
+            onNo={() => setAsking(false)}
+          />
+        </>
+      ) : (
+        <ActionBar obstacle={obstacle}>
+          <Button testID="record-cancel" label={strings.actions.cancel} onPress={close} />
+          <Button
+            testID="record-save"
+            variant="primary"
+            label={strings.actions.save}
+            disabled={Boolean(obstacle)}
+            onPress={save}
+          />
+        </ActionBar>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { paddingHorizontal: space.m, paddingTop: space.s },
+});

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { newId } from '../../api/ids';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { FormScroll } from '../../components/FormScroll';
+import { useConfirm } from '../../components/useConfirm';
+import { useSinglePress } from '../../components/useSinglePress';
+import { saveMaterial, useMaterials } from '../../stores/materials';
+import { NEW_MATERIAL } from '../../utils/materialForm';
+import { strings } from '../../utils/strings';
+import { Page } from '../shared/Page';
+import { RecipeContext } from '../shared/RecipeContext';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { MaterialFields } from './MaterialFields';
+import { useMaterialForm } from './useMaterialForm';
+
+/** Edits the material whose `id` is in the route, or a new one. */
+export function MaterialEditor({ navigation, route }) {
+  const [material] = useState(
+    () => useMaterials.getState().byId.get(route.params?.id) ?? NEW_MATERIAL,
+  );
+  const [id] = useState(() => material.id ?? newId());
+  const [dialog, ask] = useConfirm();
+  const { recipe, values, obstacle, nameTaken, edited } = useMaterialForm(material, ask);
+  const leave = useLeaveGuard(edited, ask);
+
+  const save = useSinglePress(async () => {
+    if (await saveMaterial(id, values)) leave(navigation.goBack);
+  });
+
+  return (
+    <Page
+      title={material === NEW_MATERIAL ? strings.editor.newTitle : strings.editor.editTitle}
+      onBack={navigation.goBack}
+      footer={
+        <ActionBar obstacle={obstacle}>
+          <Button
+            testID="material-save"
+            variant="primary"
+            label={strings.actions.save}
+            disabled={Boolean(obstacle)}
+            onPress={save}
+          />
+        </ActionBar>
+      }
+    >
+      <FormScroll>
+        <RecipeContext value={recipe}>
+          <MaterialFields nameTaken={nameTaken} />
+        </RecipeContext>
+      </FormScroll>
+      {dialog}
+    </Page>
+  );
+}

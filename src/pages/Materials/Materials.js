@@ -1,0 +1,62 @@
+import { useCallback } from 'react';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useConfirm } from '../../components/useConfirm';
+import { useSinglePress } from '../../components/useSinglePress';
+import { deleteMaterial, duplicateMaterial, useMaterials } from '../../stores/materials';
+import { loadMaterials } from '../../stores/startup';
+import { searchMaterials } from '../../utils/search';
+import { strings } from '../../utils/strings';
+import { Page } from '../shared/Page';
+import { StoredList } from '../shared/StoredList';
+import { useListSearch } from '../shared/useListSearch';
+import { MaterialRow } from './MaterialRow';
+
+const words = strings.materials;
+
+export function Materials({ navigation }) {
+  const state = useMaterials();
+  const search = useListSearch(state.rows, searchMaterials);
+  const [dialog, ask] = useConfirm();
+
+  const add = () => navigation.navigate('MaterialEditor');
+  const edit = useCallback(({ id }) => navigation.navigate('MaterialEditor', { id }), [navigation]);
+  const duplicate = useSinglePress(
+    useCallback(
+      async (material) => {
+        // The second half of a double tap can land while the editor is still sliding in.
+        if (!navigation.isFocused()) return;
+        const id = await duplicateMaterial(material);
+        if (id) edit({ id });
+      },
+      [edit, navigation],
+    ),
+  );
+  const remove = useCallback(
+    ({ id, name }) => ask(words.confirmDelete(name), () => deleteMaterial(id)),
+    [ask],
+  );
+  const renderItem = useCallback(
+    ({ item }) => (
+      <MaterialRow material={item} onEdit={edit} onDuplicate={duplicate} onDelete={remove} />
+    ),
+    [edit, duplicate, remove],
+  );
+
+  return (
+    <Page
+      title={words.title}
+      action={<IconButton testID="material-add" icon="add" label={words.add} onPress={add} />}
+    >
+      <StoredList
+        name="materials"
+        state={state}
+        search={search}
+        renderItem={renderItem}
+        onRetry={loadMaterials}
+        emptyAction={<Button variant="primary" icon="add" label={words.add} onPress={add} />}
+      />
+      {dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { FormScroll } from '../../components/FormScroll';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useConfirm } from '../../components/useConfirm';
+import { useSinglePress } from '../../components/useSinglePress';
+import { recalculate } from '../../stores/calculator';
+import { deleteRecord, editRecord, useRecords } from '../../stores/records';
+import { shareMix } from '../../stores/sharing';
+import { describeMoment } from '../../utils/describe';
+import { isEdited, readFields } from '../../utils/readFields';
+import { RECORD_TEXT_FIELDS, recordText } from '../../utils/record';
+import { strings } from '../../utils/strings';
+import { Page } from '../shared/Page';
+import { RecordTextFields } from '../shared/RecordTextFields';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { RecordCard } from './RecordCard';
+
+const words = strings.record;
+
+/** The record whose `id` is in the route. */
+export function Record({ navigation, route }) {
+  const stored = useRecords(({ rows }) => rows.find(({ id }) => id === route.params.id));
+  // A deleted record stays on show while the page slides away.
+  const [opened] = useState(stored);
+  const record = stored ?? opened;
+
+  // Only what was typed here: the other fields follow the stored record.
+  const [typed, setTyped] = useState({});
+  const form = { ...recordText(record), ...typed };
+  const { values, obstacle } = readFields(form, RECORD_TEXT_FIELDS);
+  const edited = Boolean(obstacle) || isEdited(values, record);
+  const [dialog, ask] = useConfirm();
+  const leave = useLeaveGuard(edited, ask);
+
+  const save = useSinglePress(() => editRecord(record, values));
+
+  const remove = () =>
+    ask(words.confirmDelete(record.projectName), async () => {
+      if (await deleteRecord(record.id)) leave(navigation.goBack);
+    });
+
+  const openInCalculator = () =>
+    leave(() => {
+      recalculate(record);
+      navigation.popTo('Tabs', { screen: 'Calculator' });
+    });
+
+  return (
+    <Page
+      title={words.title}
+      onBack={navigation.goBack}
+      action={
+        <IconButton testID="record-delete" icon="delete" label={words.delete} onPress={remove} />
+      }
+      footer={
+        <ActionBar obstacle={obstacle}>
+          <Button
+            testID="record-share"
+            icon="share"
+            label={strings.actions.share}
+            onPress={() => shareMix(record)}
+          />
+          <Button
+            testID="record-recalculate"
+            label={words.recalculate}
+            onPress={
+              edited ? () => ask(strings.confirmDiscard, openInCalculator) : openInCalculator
+            }
+          />
+          <Button
+            testID="record-save"
+            variant="primary"
+            label={strings.actions.save}
+            disabled={!edited || Boolean(obstacle)}
+            onPress={save}
+          />
+        </ActionBar>
+      }
+    >
+      <FormScroll before={<RecordCard record={record} />}>
+        <RecordTextFields form={form} setForm={setTyped} />
+        {record.updatedAt !== record.createdAt && (
+          <Text variant="small">{words.edited(describeMoment(record.updatedAt))}</Text>
+        )}
+      </FormScroll>
+      {dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { decimalMark } from '../../api/locale';
+import { cardStyles } from '../../components/cardStyles';
+import { Icon } from '../../components/Icon';
+import { SplitLine } from '../../components/SplitLine';
+import { Text } from '../../components/Text';
+import { describeMoment } from '../../utils/describe';
+import { leadingText } from '../../utils/figures';
+import { colors, space } from '../../utils/theme';
+import { useRecordMaterialName } from '../shared/useRecordMaterialName';
+
+/** `chosen` is undefined outside selection mode. */
+export const RecordRow = memo(function RecordRow({ record, chosen, onPress }) {
+  const materialName = useRecordMaterialName(record);
+  const selecting = chosen !== undefined;
+  return (
+    <Pressable
+      testID="record-row"
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={chosen}
+      onPress={() => onPress(record.id)}
+      style={({ pressed }) => [cardStyles.card, styles.row, (pressed || chosen) && styles.tinted]}
+    >
+      {selecting && <Icon name={chosen ? 'checked' : 'unchecked'} tone="action" />}
+      <View style={styles.summary}>
+        <SplitLine
+          variant="strong"
+          start={record.projectName}
+          end={leadingText(record.figures.grandTotal, record.unit, decimalMark)}
+        />
+        <Text variant="small">{materialName}</Text>
+        <SplitLine
+          variant="small"
+          start={record.colorCode}
+          end={describeMoment(record.createdAt)}
+        />
+      </View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    marginVertical: space.xs,
+    padding: space.m,
+  },
+  tinted: { backgroundColor: colors.tint },
+  summary: { flex: 1, gap: space.xs },
+});

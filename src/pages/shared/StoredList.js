@@ -1,0 +1,96 @@
+import { memo, useLayoutEffect, useRef } from 'react';
+import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/SearchField';
+import { StateMessage } from '../../components/StateMessage';
+import { strings } from '../../utils/strings';
+import { colors, space } from '../../utils/theme';
+import { RetryButton } from './RetryButton';
+
+const keyOf = ({ id }) => id;
+
+const Rows = memo(function Rows({ matches, renderItem, unreadable, words, ref }) {
+  return (
+    <FlatList
+      ref={ref}
+      data={matches}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      initialNumToRender={7}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={unreadable > 0 ? <Notice text={words.unreadable(unreadable)} /> : null}
+      ListEmptyComponent={
+        <StateMessage icon="search" title={words.noMatch} hint={words.noMatchHint} />
+      }
+    />
+  );
+});
+
+/**
+ * A stored collection in each of its states: loading, failed, empty, or a searchable list.
+ * `name` is 'materials' or 'records', `state` its store's state, `search` from useListSearch.
+ */
+export function StoredList({ name, state, search, renderItem, emptyAction, onRetry }) {
+  const words = strings[name];
+  const { status, rows, unreadable } = state;
+  const list = useRef(null);
+
+  // A new search, or a new first row, starts from the top.
+  const firstId = rows[0]?.id;
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search.query, firstId]);
+
+  if (status === 'loading') {
+    return (
+      <ActivityIndicator
+        aria-label={strings.loading}
+        size="large"
+        color={colors.action}
+        style={styles.content}
+      />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        <StateMessage icon="error" title={words.loadFailed} hint={strings.loadFailedHint}>
+          <RetryButton onRetry={onRetry} />
+        </StateMessage>
+      </ScrollView>
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <ScrollView tabIndex={emptyAction ? undefined : 0} contentContainerStyle={styles.content}>
+        {unreadable > 0 && <Notice text={words.unreadable(unreadable)} />}
+        <StateMessage icon={name} title={words.empty} hint={words.emptyHint}>
+          {emptyAction}
+        </StateMessage>
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <SearchField
+        testID={`${name}-search`}
+        label={words.search}
+        value={search.query}
+        onChangeText={search.setQuery}
+      />
+      <Rows
+        ref={list}
+        matches={search.matches}
+        renderItem={renderItem}
+        unreadable={unreadable}
+        words={words}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.m, paddingVertical: space.xs },
+});

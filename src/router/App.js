@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Button } from '../components/Button';
+import { Problem } from '../pages/Problem';
+import { RetryButton } from '../pages/shared/RetryButton';
+import { resetCalculator } from '../stores/calculator';
+import { loadMaterials, start, useStartup } from '../stores/startup';
+import { strings } from '../utils/strings';
+import { colors } from '../utils/theme';
+import { Navigation } from './Navigation';
+import { SafeArea } from './SafeArea';
+
+function Crashed({ resetErrorBoundary }) {
+  return (
+    <SafeArea>
+      <Problem title={strings.crash.title} hint={strings.crash.body}>
+        <Button
+          testID="retry"
+          variant="primary"
+          label={strings.crash.back}
+          onPress={() => resetErrorBoundary()}
+        />
+      </Problem>
+    </SafeArea>
+  );
+}
+
+/** Waits for the remembered material, so that nothing typed is overtaken by it. */
+function StartupGate() {
+  const { status, reason } = useStartup();
+  if (status === 'starting') return null;
+  if (status === 'running') return <Navigation />;
+  return (
+    <SafeArea>
+      <Problem title={strings.blocked.title} hint={strings.refusals[reason]}>
+        <RetryButton onRetry={loadMaterials} />
+      </Problem>
+    </SafeArea>
+  );
+}
+
+export function App() {
+  useEffect(() => {
+    start();
+  }, []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar barStyle="dark-content" />
+      {/* Under Android's edge-to-edge nothing else makes room for the keyboard. */}
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.app}>
+        <ErrorBoundary FallbackComponent={Crashed} onReset={resetCalculator}>
+          <StartupGate />
+        </ErrorBoundary>
+      </KeyboardAvoidingView>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: colors.page } });

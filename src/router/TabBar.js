@@ -1,0 +1,74 @@
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useFontScale } from '../components/useFontScale';
+import { useKeyboardShown } from '../components/useKeyboardShown';
+import { fonts } from '../utils/fonts';
+import { strings } from '../utils/strings';
+import {
+  CONTENT_WIDTH,
+  LOW_SCREEN,
+  TAB_BAR_HEIGHT,
+  TOUCH_SIZE,
+  colors,
+  space,
+} from '../utils/theme';
+
+/** Any larger and "Calculator" would not fit a third of the narrowest screen. */
+const MAX_LABEL_SCALE = 1.5;
+
+export function TabBar({ state, navigation, insets }) {
+  const fontSize = 14 * Math.min(useFontScale(), MAX_LABEL_SCALE);
+  const slim = useWindowDimensions().height < LOW_SCREEN;
+  if (useKeyboardShown()) return null;
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name.toLowerCase();
+          const selected = index === state.index;
+          const tone = selected ? 'action' : 'muted';
+          return (
+            <Pressable
+              key={route.key}
+              testID={`tab-${name}`}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route.name)}
+              style={({ pressed }) => [styles.tab, slim && styles.slim, pressed && styles.pressed]}
+            >
+              <Icon name={name} tone={tone} />
+              <Text
+                tone={tone}
+                allowFontScaling={false}
+                style={[selected && fonts.bold, { fontSize }]}
+              >
+                {strings[name].title}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  tab: {
+    flex: 1,
+    minHeight: TAB_BAR_HEIGHT - 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  slim: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.xs,
+  },
+  pressed: { backgroundColor: colors.tint },
+});
