@@ -66,7 +66,7 @@ export function fitCard({ rows, unit, width, density, fontScale }) {
       return layout(size, 'hidden', { columns: 2 });
     }
   } else if (rows[0].side !== undefined) {
-    const longest = Math.max(widthOf('00.00'), ...rows.map(({ side }) => widthOf(side)));
+    const longest = Math.max(widthOf('0000.00'), ...rows.map(({ side }) => widthOf(side)));
     const sideWidth = Math.ceil(space.m + longest * SIDE_SIZE * fontScale);
     const size = besideLabels(width - sideWidth);
     if (isLegible(size)) return layout(size, 'beside', { sideWidth });

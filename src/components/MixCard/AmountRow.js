@@ -1,35 +1,51 @@
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { PILL_PADDING, SHORT_LABEL, SIDE_SIZE, SWATCH_WIDTH } from '../../utils/cardLayout';
 import { fonts, textSize } from '../../utils/fonts';
 import { colors, componentColors, space, textSizes, typography } from '../../utils/theme';
+import { CardContext, RowText } from './CardContext';
 
-/**
- * One amount. With a `finer` figure, that leads and the rounded one sits small under the label.
- * `amountSize` already allows for the user's text size.
- */
-export const AmountRow = memo(function AmountRow({
+/** One amount. With a finer figure, that leads and the rounded one sits small under the label. */
+export function AmountRow({ name }) {
+  const { rows, fit, unit, sideHeading } = useContext(CardContext);
+  const { label, finer, side } = rows[name];
+  return (
+    <RowLayout
+      {...fit}
+      name={name}
+      label={label}
+      unit={unit}
+      finer={finer !== null}
+      sidePlace={fit.sidePlace === 'below' && !side ? 'hidden' : fit.sidePlace}
+      sideHeading={sideHeading}
+    />
+  );
+}
+
+/** `amountSize` already allows for the user's text size. */
+const RowLayout = memo(function RowLayout({
   name,
   label,
-  rounded,
-  finer,
   unit,
-  side,
-  sidePlace,
-  sideHeading,
-  sideWidth,
-  nameWidth,
+  finer,
+  columns,
   amountSize,
   labelSize,
   rowHeight,
-  half,
+  nameWidth,
+  sidePlace,
+  sideWidth,
+  sideHeading,
 }) {
   const isTotal = name === 'grandTotal';
   const testID = `result-${isTotal ? 'total' : name}`;
   const longLabel = label.length > SHORT_LABEL;
   const size = { fontSize: amountSize };
   return (
-    <View accessible style={[styles.row, half && styles.half, { minHeight: rowHeight }]}>
+    <View
+      accessible
+      style={[styles.row, columns === 2 && !isTotal && styles.half, { minHeight: rowHeight }]}
+    >
       <View style={[styles.name, longLabel && { flexBasis: nameWidth }]}>
         {!isTotal && <View style={[styles.swatch, swatches[name]]} />}
         <View style={styles.labels}>
@@ -44,7 +60,11 @@ export const AmountRow = memo(function AmountRow({
           </Text>
           {finer && (
             <Text style={styles.aside}>
-              ≈ <Text testID={testID}>{rounded}</Text> {unit}
+              ≈{' '}
+              <Text testID={testID}>
+                <RowText name={name} part="rounded" />
+              </Text>{' '}
+              {unit}
             </Text>
           )}
         </View>
@@ -55,16 +75,17 @@ export const AmountRow = memo(function AmountRow({
           allowFontScaling={false}
           style={[styles.amount, finer && styles.pill, size]}
         >
-          {finer ?? rounded}
+          <RowText name={name} part={finer ? 'finer' : 'rounded'} />
         </Text>
         {!finer && <Text style={styles.unit}>{unit}</Text>}
       </View>
-      {(sidePlace === 'beside' || (sidePlace === 'below' && Boolean(side))) && (
+      {sidePlace !== 'hidden' && (
         <Text
           testID={`${testID}-side`}
           style={[styles.side, { width: sidePlace === 'beside' ? sideWidth : '100%' }]}
         >
-          {sideHeading ? `${sideHeading} ${side}` : side}
+          {sidePlace === 'below' && `${sideHeading} `}
+          <RowText name={name} part="side" />
         </Text>
       )}
     </View>

@@ -1,14 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitCard } from '../../utils/cardLayout';
 import { withMark } from '../../utils/decimal';
 import { amountLabel } from '../../utils/describe';
 import { finerText } from '../../utils/figures';
-import { AMOUNTS } from '../../utils/mix';
+import { COMPONENTS, byAmount } from '../../utils/mix';
 import { strings } from '../../utils/strings';
 import { colors, space } from '../../utils/theme';
 import { cardStyles } from '../cardStyles';
 import { useFontScale } from '../useFontScale';
 import { AmountRow } from './AmountRow';
+import { CardContext } from './CardContext';
 import { Disclaimer } from './Disclaimer';
 
 /** Page margin, card border and card padding, on both sides. */
@@ -21,36 +23,40 @@ const FRAME_WIDTH = 2 * (space.m + 1 + space.m);
 export function MixCard({ input, figures, side, mark, pageWidth, density, renderCaption }) {
   const fontScale = useFontScale();
   const { unit } = input;
-  const rows = AMOUNTS.map((name) => ({
-    name,
+  const rows = byAmount((name) => ({
     label: amountLabel(name, input),
     rounded: figures ? withMark(figures[name].rounded, mark) : strings.noAmount,
     finer: figures ? finerText(figures[name], unit, mark) : null,
     side: side?.texts[name],
   }));
   const width = pageWidth - FRAME_WIDTH;
-  const { columns, sidePlace, ...sizes } = fitCard({ rows, unit, width, density, fontScale });
-  const shown = rows.map((row) => (
-    <AmountRow
-      key={row.name}
-      {...row}
-      {...sizes}
-      unit={unit}
-      sidePlace={sidePlace}
-      sideHeading={sidePlace === 'below' && side?.heading}
-      half={columns === 2 && row.name !== 'grandTotal'}
-    />
-  ));
+  const fit = fitCard({ rows: Object.values(rows), unit, width, density, fontScale });
 
   return (
     <View style={[cardStyles.card, styles.card]}>
-      {renderCaption(sidePlace)}
-      <View style={styles.components}>{shown.slice(0, -1)}</View>
-      <View style={styles.total}>{shown[shown.length - 1]}</View>
+      {renderCaption(fit.sidePlace)}
+      <CardContext value={{ rows, fit, unit, sideHeading: side?.heading }}>
+        <Amounts />
+      </CardContext>
       <Disclaimer />
     </View>
   );
 }
+
+const Amounts = memo(function Amounts() {
+  return (
+    <>
+      <View style={styles.components}>
+        {COMPONENTS.map((name) => (
+          <AmountRow key={name} name={name} />
+        ))}
+      </View>
+      <View style={styles.total}>
+        <AmountRow name="grandTotal" />
+      </View>
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   card: {
