@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, startTransition, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { strings } from '../utils/strings';
 import { TOUCH_SIZE, colors, space, typography } from '../utils/theme';
@@ -10,9 +10,17 @@ import { useFontScale } from './useFontScale';
 /** Above this text size the whole label would not fit in the field. */
 const LARGE_TEXT = 1.2;
 
-export function SearchField({ label, value, onChangeText, testID }) {
+export const SearchField = memo(function SearchField({ label, onSearch, testID }) {
+  const [value, setValue] = useState('');
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
+
+  function change(text) {
+    setValue(text);
+    // The typed letter never waits for the list.
+    startTransition(() => onSearch(text));
+  }
+
   return (
     <View style={styles.field}>
       <TextInput
@@ -22,7 +30,7 @@ export function SearchField({ label, value, onChangeText, testID }) {
         placeholder={fontScale > LARGE_TEXT ? strings.actions.search : label}
         placeholderTextColor={colors.muted}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={change}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"
@@ -37,16 +45,12 @@ export function SearchField({ label, value, onChangeText, testID }) {
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <IconButton
-            icon="close"
-            label={strings.actions.clearSearch}
-            onPress={() => onChangeText('')}
-          />
+          <IconButton icon="close" label={strings.actions.clearSearch} onPress={() => change('')} />
         </View>
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center', marginHorizontal: space.m, marginVertical: space.xs },

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -42,7 +42,8 @@ function StartupGate() {
 }
 
 export function App() {
-  useEffect(() => {
+  // Not a passive effect: storage is then being read while the first frame is drawn.
+  useLayoutEffect(() => {
     start();
   }, []);
 

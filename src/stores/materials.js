@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 import { newId } from '../api/ids';
 import { storage } from '../api/storage';
-import { copyName, nameIsTaken, sortByName } from '../utils/materialNames';
+import { copyName, nameIsTaken } from '../utils/materialNames';
 import { Refusal } from '../utils/Refusal';
 import { attempt } from './toasts';
 
-/** `status` is 'loading', 'ready' or 'failed'. `rows` are sorted by name. */
+/** `status` is 'loading', 'ready' or 'failed'. `rows` are in no order. */
 export const useMaterials = create(() => ({
   status: 'loading',
   rows: [],
@@ -15,7 +15,7 @@ export const useMaterials = create(() => ({
 
 export function showMaterials({ rows, unreadable }) {
   const byId = new Map(rows.map((material) => [material.id, material]));
-  useMaterials.setState({ status: 'ready', rows: sortByName(rows), byId, unreadable });
+  useMaterials.setState({ status: 'ready', rows, byId, unreadable });
 }
 
 /** Makes a change against what is stored, then shows all that is stored. */

@@ -20,9 +20,13 @@ export const SIDE_SIZE = 15;
 export const SWATCH_WIDTH = 6;
 
 // A mark or a space is half as wide as a digit, and the "m" of "ml" half as wide again.
-const widthOf = (text) =>
-  DIGIT_WIDTH *
-  (text.length - (text.split(/[., l]/).length - 1) / 2 + (text.includes('m') ? 0.5 : 0));
+const WIDTH_IN_DIGITS = { '.': 0.5, ',': 0.5, ' ': 0.5, l: 0.5, m: 1.5 };
+
+function widthOf(text) {
+  let digits = 0;
+  for (let i = 0; i < text.length; i += 1) digits += WIDTH_IN_DIGITS[text[i]] ?? 1;
+  return digits * DIGIT_WIDTH;
+}
 
 /**
  * `rows` hold each amount's `label`, `rounded`, `finer` and `side` texts. Returns the text sizes,

@@ -8,24 +8,32 @@ const fold = (text) =>
     .replace(/[\u0300-\u036f\s]/g, '')
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter]);
 
-/**
- * Makes a search that ignores case, accents and spaces. `search(rows)` prepares a list and
- * returns a function from a query to the rows that match; each row is folded only once.
- */
+/** Makes a search that ignores case, accents and spaces. Each row's text is folded only once. */
 function searchIn(fields) {
-  const folded = new WeakMap();
-  const keyOf = (row) => {
+  const keysByRow = new WeakMap();
+  const keysByList = new WeakMap();
+
+  function keyOf(row) {
     // No folded query holds a line break, so a match never spans two fields.
-    if (!folded.has(row)) folded.set(row, fields.map((field) => fold(row[field])).join('\n'));
-    return folded.get(row);
-  };
-  return (rows) => {
-    const keys = rows.map(keyOf);
-    return (query) => {
-      const wanted = fold(query);
-      return wanted === '' ? rows : rows.filter((_, i) => keys[i].includes(wanted));
-    };
-  };
+    const key = keysByRow.get(row) ?? fields.map((field) => fold(row[field])).join('\n');
+    keysByRow.set(row, key);
+    return key;
+  }
+
+  /** Does the folding ahead of the first keystroke. */
+  function prepare(rows) {
+    if (!keysByList.has(rows)) keysByList.set(rows, rows.map(keyOf));
+    return keysByList.get(rows);
+  }
+
+  function find(rows, query) {
+    const wanted = fold(query);
+    if (wanted === '') return rows;
+    const keys = prepare(rows);
+    return rows.filter((_, i) => keys[i].includes(wanted));
+  }
+
+  return { prepare, find };
 }
 
 export const searchMaterials = searchIn(['name']);

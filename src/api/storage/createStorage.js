@@ -24,9 +24,10 @@ export function createStorage(engine, migrations) {
   async function migrate(settings) {
     const draft = openDraft(engine);
     for (let version = settings.schemaVersion; version < schemaVersion; version += 1) {
-      const keys = await draft.keys();
-      const texts = await draft.read(keys);
-      const values = Object.fromEntries(keys.map((key, i) => [key, texts[i]]));
+      const values = {};
+      await draft.each(await draft.keys(), (key, text) => {
+        values[key] = text;
+      });
       const changes = migrations[version - 1](values);
       for (const [key, text] of Object.entries(changes)) draft.write(key, text);
     }

@@ -7,21 +7,35 @@ export function openDraft(engine) {
   const changes = new Map();
   let storedKeys;
 
+  /** The text under each key, or null. */
+  async function read(keys) {
+    const unread = keys.filter((key) => !stored.has(key));
+    if (unread.length > 0) {
+      const values = await engine.getMany(unread);
+      for (const key of unread) stored.set(key, values[key] ?? null);
+    }
+    return keys.map((key) => changes.get(key) ?? stored.get(key));
+  }
+
   return {
     async keys() {
       storedKeys ??= await engine.getAllKeys();
       return [...new Set([...storedKeys, ...changes.keys()])];
     },
 
-    /** The text under each key, or null. */
-    async read(keys) {
-      const unread = keys.filter((key) => !stored.has(key));
-      for (let start = 0; start < unread.length; start += BATCH_SIZE) {
-        const batch = unread.slice(start, start + BATCH_SIZE);
-        const values = await engine.getMany(batch);
-        for (const key of batch) stored.set(key, values[key] ?? null);
+    read,
+
+    /** Calls `visit(key, text)` for each key, on one batch while the next is being fetched. */
+    async each(keys, visit) {
+      const batchAt = (start) => read(keys.slice(start, start + BATCH_SIZE));
+      let texts = await batchAt(0);
+      for (let start = 0; start < keys.length; start += BATCH_SIZE) {
+        const visitBatch = async () => texts.forEach((text, i) => visit(keys[start + i], text));
+        [texts] = await Promise.all([
+          batchAt(start + BATCH_SIZE),
+          Promise.resolve().then(visitBatch),
+        ]);
       }
-      return keys.map((key) => changes.get(key) ?? stored.get(key));
     },
 
     write: (key, text) => changes.set(key, text),

@@ -7,20 +7,19 @@ export function openTransaction(draft) {
   const keysFrom = async (prefix) => (await draft.keys()).filter((key) => key.startsWith(prefix));
 
   async function getAll(name) {
-    const keys = await keysFrom(bucketPrefix(name));
     const rows = [];
     let unreadable = 0;
-    (await draft.read(keys)).forEach((text, i) => {
-      const items = parseBucket(name, keys[i], text);
+    await draft.each(await keysFrom(bucketPrefix(name)), (key, text) => {
+      const items = parseBucket(name, key, text);
       if (!items) unreadable += countDamagedRows(text);
       for (const row of items ?? []) {
         if (row) rows.push(row);
         else unreadable += 1;
       }
     });
-    for (const text of await draft.read(await keysFrom(asidePrefix(bucketPrefix(name))))) {
+    await draft.each(await keysFrom(asidePrefix(bucketPrefix(name))), (key, text) => {
       unreadable += countDamagedRows(text);
-    }
+    });
     return { rows, unreadable };
   }
 

@@ -34,6 +34,8 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     opacity: 0,
+    // Spares the browser from measuring every option.
+    contain: 'strict',
     cursor: 'pointer',
   },
 });

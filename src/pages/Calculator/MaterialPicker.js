@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FieldRow } from '../../components/FieldRow';
@@ -8,19 +8,25 @@ import { Select } from '../../components/Select/Select';
 import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { useMaterials } from '../../stores/materials';
 import { loadMaterials } from '../../stores/startup';
+import { sortByName } from '../../utils/materialNames';
 import { CUSTOM } from '../../utils/recipeForm';
 import { strings } from '../../utils/strings';
 import { RetryButton } from '../shared/RetryButton';
 
-const valueOf = ({ id }) => id ?? 'custom';
+const NONE = [];
+const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });
 
 export function MaterialPicker() {
   const navigation = useNavigation();
   const { status, rows, unreadable } = useMaterials();
   const material = useCalculator((state) => state.material);
+  // The first frame needs only the chosen material, however many there are.
+  const listed = useDeferredValue(rows, NONE);
+  const missing =
+    material === CUSTOM || listed.some(({ id }) => id === material.id) ? null : material;
   const options = useMemo(
-    () => [CUSTOM, ...rows].map((each) => ({ value: valueOf(each), label: each.name })),
-    [rows],
+    () => [CUSTOM, ...sortByName(listed), ...(missing ? [missing] : [])].map(optionFor),
+    [listed, missing],
   );
 
   return (
@@ -37,7 +43,7 @@ export function MaterialPicker() {
           label={strings.calculator.material}
           hideLabel
           options={options}
-          value={valueOf(material)}
+          value={optionFor(material).value}
           onChange={pickMaterial}
         />
         {status === 'ready' && rows.length === 0 && (

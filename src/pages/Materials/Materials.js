@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useConfirm } from '../../components/useConfirm';
 import { useSinglePress } from '../../components/useSinglePress';
 import { deleteMaterial, duplicateMaterial, useMaterials } from '../../stores/materials';
 import { loadMaterials } from '../../stores/startup';
+import { sortByName } from '../../utils/materialNames';
 import { searchMaterials } from '../../utils/search';
 import { strings } from '../../utils/strings';
 import { Page } from '../shared/Page';
@@ -16,7 +17,8 @@ const words = strings.materials;
 
 export function Materials({ navigation }) {
   const state = useMaterials();
-  const search = useListSearch(state.rows, searchMaterials);
+  const sorted = useMemo(() => sortByName(state.rows), [state.rows]);
+  const search = useListSearch(sorted, searchMaterials);
   const [dialog, ask] = useConfirm();
 
   const add = () => navigation.navigate('MaterialEditor');

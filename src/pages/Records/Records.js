@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { useSinglePress } from '../../components/useSinglePress';
@@ -26,7 +26,7 @@ export function Records({ navigation }) {
   const [chosen, setChosen] = useState(null);
   const selecting = chosen !== null;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     loadRecords();
   }, []);
 

@@ -7,12 +7,25 @@ import { strings } from '../../utils/strings';
 import { colors, space } from '../../utils/theme';
 import { RetryButton } from './RetryButton';
 
-const keyOf = ({ id }) => id;
+// By place, so that a search rewrites the rows on screen and does not build new ones.
+const keyOf = (row, index) => String(index);
 
-const Rows = memo(function Rows({ matches, renderItem, unreadable, words, ref }) {
+const Rows = memo(function Rows({ matches, query, renderItem, unreadable, words }) {
+  const list = useRef(null);
+  const scrolled = useRef(false);
+
+  // A new search, or a new first row, starts from the top.
+  const firstId = matches[0]?.id;
+  useLayoutEffect(() => {
+    if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, firstId]);
+
   return (
     <FlatList
-      ref={ref}
+      ref={list}
+      onScroll={({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.y > 0;
+      }}
       data={matches}
       keyExtractor={keyOf}
       renderItem={renderItem}
@@ -35,13 +48,6 @@ const Rows = memo(function Rows({ matches, renderItem, unreadable, words, ref })
 export function StoredList({ name, state, search, renderItem, emptyAction, onRetry }) {
   const words = strings[name];
   const { status, rows, unreadable } = state;
-  const list = useRef(null);
-
-  // A new search, or a new first row, starts from the top.
-  const firstId = rows[0]?.id;
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search.query, firstId]);
 
   if (status === 'loading') {
     return (
@@ -74,14 +80,9 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
   }
   return (
     <>
-      <SearchField
-        testID={`${name}-search`}
-        label={words.search}
-        value={search.query}
-        onChangeText={search.setQuery}
-      />
+      <SearchField testID={`${name}-search`} label={words.search} onSearch={search.setQuery} />
       <Rows
-        ref={list}
+        query={search.query}
         matches={search.matches}
         renderItem={renderItem}
         unreadable={unreadable}

@@ -1,10 +1,17 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
-/** A search box's text, and the `matches` among `rows`. The typed letter never waits for them. */
+/** Long enough for a newly opened list to be drawn first, and shorter than a reach for the box. */
+const PREPARE_AFTER_MS = 100;
+
+/** A search box's `query`, and the `matches` for it among `rows`. */
 export function useListSearch(rows, search) {
   const [query, setQuery] = useState('');
-  const find = useMemo(() => search(rows), [rows, search]);
-  const settled = useDeferredValue(query);
-  const matches = useMemo(() => find(settled), [find, settled]);
+  const matches = useMemo(() => search.find(rows, query), [search, rows, query]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => search.prepare(rows), PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [search, rows]);
+
   return { query, setQuery, matches };
 }
