@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 import { storage } from '../api/storage';
 import { createRecord, recordText, sortNewestFirst } from '../utils/record';
+import { newestRecordIds } from '../utils/rowChecks';
 import { attempt } from './toasts';
+
+const SCREENFUL = 7;
 
 /**
  * `status` is 'loading', 'ready' or 'failed'. `rows` are newest first. They are read when the list
@@ -9,23 +12,34 @@ import { attempt } from './toasts';
  */
 export const useRecords = create(() => ({ status: 'loading', rows: [], unreadable: 0 }));
 
-const changeRows = (change) =>
-  useRecords.setState((state) => (state.status === 'ready' ? { rows: change(state.rows) } : state));
+const changeRows = (change) => useRecords.setState(({ rows }) => ({ rows: change(rows) }));
 
+async function readNewest({ get, settings }) {
+  const rows = [];
+  for (const id of newestRecordIds(settings)) rows.push(await get('records', id));
+  return rows.filter(Boolean);
+}
+
+/** Shows the newest few at once, and the whole list when it has been read. */
 export async function loadRecords() {
   useRecords.setState({ status: 'loading' });
   const loaded = await attempt('loadRecords', async () => {
+    useRecords.setState({ rows: sortNewestFirst(await storage.transaction(readNewest)) });
     const { rows, unreadable } = await storage.getAll('records');
     useRecords.setState({ status: 'ready', rows: sortNewestFirst(rows), unreadable });
   });
-  if (!loaded) useRecords.setState({ status: 'failed' });
+  if (!loaded) useRecords.setState({ status: 'failed', rows: [] });
 }
 
 /** Saves a calculation. The same `id` twice makes one record. Resolves to whether it was saved. */
 export const addRecord = (id, text, mix) =>
   attempt('saveRecord', async () => {
     const record = createRecord({ ...mix, id, text, now: new Date().toISOString() });
-    await storage.put('records', record);
+    await storage.transaction(async ({ put, settings, putSettings }) => {
+      await put('records', record);
+      const ids = [...new Set([id, ...newestRecordIds(settings)])];
+      await putSettings({ newestRecordIds: ids.slice(0, SCREENFUL) });
+    });
     changeRows((rows) => [record, ...rows.filter((row) => row.id !== id)]);
   });
 

@@ -18,17 +18,20 @@ const BYTE_ORDER_MARK = '\ufeff';
 // papaparse's own pattern misses text with a line break in it, and signs after spaces.
 const STARTS_A_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
-function cell(record, column) {
-  if (column === 'createdAt') return dayjs(record.createdAt).format();
-  if (!AMOUNTS.includes(column)) return record[column];
-  const { finer, rounded } = record.figures[column];
-  return finer ?? rounded;
-}
+const toCells = (record) => [
+  dayjs(record.createdAt).format(),
+  record.projectName,
+  record.colorCode,
+  record.materialName,
+  record.mode,
+  ...AMOUNTS.map((name) => record.figures[name].finer ?? record.figures[name].rounded),
+  record.unit,
+  record.notes,
+];
 
 export function recordsToCsv(records) {
-  const data = records.map((record) => COLUMNS.map((column) => cell(record, column)));
   const options = { quotes: true, escapeFormulae: STARTS_A_FORMULA };
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data }, options);
+  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data: records.map(toCells) }, options);
 }
 
 export const csvFileName = (now) => `mix-records-${dayjs(now).format('YYYYMMDD-HHmm')}.csv`;

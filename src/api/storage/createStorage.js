@@ -19,6 +19,7 @@ export function createStorage(engine, migrations) {
     schemaVersion,
     lastMaterialId: null,
     lastMode: 'total',
+    newestRecordIds: [],
   };
 
   async function migrate(settings) {

@@ -44,7 +44,7 @@ export function Records({ navigation }) {
     () => chosen && state.rows.filter(({ id }) => chosen.has(id)),
     [chosen, state.rows],
   );
-  const toExport = chosenRows ?? search.matches;
+  const toExport = state.status === 'ready' ? (chosenRows ?? search.matches) : [];
   const exportCsv = useSinglePress(() => exportRecords(toExport));
 
   return (

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef } from 'react';
+import { memo, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
@@ -10,33 +10,45 @@ import { RetryButton } from './RetryButton';
 // By place, so that a search rewrites the rows on screen and does not build new ones.
 const keyOf = (row, index) => String(index);
 
-const Rows = memo(function Rows({ matches, query, renderItem, unreadable, words }) {
+const Spinner = () => (
+  <ActivityIndicator
+    aria-label={strings.loading}
+    size="large"
+    color={colors.action}
+    style={styles.content}
+  />
+);
+
+const Rows = memo(function Rows({ matches, query, loading, renderItem, unreadable, words }) {
   const list = useRef(null);
-  const scrolled = useRef(false);
+  const [scrolled, setScrolled] = useState(false);
 
   // A new search, or a new first row, starts from the top.
   const firstId = matches[0]?.id;
-  useLayoutEffect(() => {
-    if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query, firstId]);
+  const toTop = useEffectEvent(() => {
+    if (scrolled) list.current.scrollToOffset({ offset: 0, animated: false });
+  });
+  useLayoutEffect(() => toTop(), [query, firstId]);
 
   return (
     <FlatList
       ref={list}
-      onScroll={({ nativeEvent }) => {
-        scrolled.current = nativeEvent.contentOffset.y > 0;
-      }}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       data={matches}
       keyExtractor={keyOf}
       renderItem={renderItem}
       initialNumToRender={7}
-      windowSize={3}
+      // At the top, where searching happens, few rows are kept beyond the screen.
+      windowSize={scrolled ? 7 : 1.3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={unreadable > 0 ? <Notice text={words.unreadable(unreadable)} /> : null}
       ListEmptyComponent={
-        <StateMessage icon="search" title={words.noMatch} hint={words.noMatchHint} />
+        loading ? null : (
+          <StateMessage icon="search" title={words.noMatch} hint={words.noMatchHint} />
+        )
       }
+      ListFooterComponent={loading ? Spinner : null}
     />
   );
 });
@@ -49,16 +61,7 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
   const words = strings[name];
   const { status, rows, unreadable } = state;
 
-  if (status === 'loading') {
-    return (
-      <ActivityIndicator
-        aria-label={strings.loading}
-        size="large"
-        color={colors.action}
-        style={styles.content}
-      />
-    );
-  }
+  if (status === 'loading' && rows.length === 0) return <Spinner />;
   if (status === 'failed') {
     return (
       <ScrollView contentContainerStyle={styles.content}>
@@ -83,6 +86,7 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
       <SearchField testID={`${name}-search`} label={words.search} onSearch={search.setQuery} />
       <Rows
         query={search.query}
+        loading={status === 'loading'}
         matches={search.matches}
         renderItem={renderItem}
         unreadable={unreadable}
