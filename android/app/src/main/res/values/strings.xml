@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PaintMix</string>
+    <string name="app_name">Paint Mix</string>
 </resources>
