@@ -11,10 +11,12 @@ export const useFieldFocus = () => useContext(FocusContext);
 export function FormScroll({ before, after, children }) {
   const scroll = useRef(null);
   const content = useRef(null);
-  const view = useRef({ offset: 0, height: 0, field: null });
+  const view = useRef({ offset: 0, height: 0, field: null, dragged: false });
 
   const focus = useMemo(() => {
     function reveal() {
+      // Once the user has scrolled away from the field, the form stays where it was put.
+      if (view.current.dragged) return;
       view.current.field?.measureLayout(content.current, (x, top, width, fieldHeight) => {
         const { offset, height } = view.current;
         const y = Math.min(top, Math.max(offset, top + fieldHeight + space.xs - height));
@@ -24,7 +26,7 @@ export function FormScroll({ before, after, children }) {
     return {
       reveal,
       follow(field) {
-        view.current.field = field;
+        Object.assign(view.current, { field, dragged: false });
         reveal();
       },
       release(field) {
@@ -40,6 +42,9 @@ export function FormScroll({ before, after, children }) {
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => {
         view.current.offset = nativeEvent.contentOffset.y;
+      }}
+      onScrollBeginDrag={() => {
+        view.current.dragged = true;
       }}
       onLayout={({ nativeEvent }) => {
         view.current.height = nativeEvent.layout.height;

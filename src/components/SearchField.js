@@ -10,8 +10,9 @@ import { useFontScale } from './useFontScale';
 /** Above this text size the whole label would not fit in the field. */
 const LARGE_TEXT = 1.2;
 
-export const SearchField = memo(function SearchField({ label, onSearch, testID }) {
-  const [value, setValue] = useState('');
+/** It starts from `query`, and reports each change to `onSearch`. */
+export const SearchField = memo(function SearchField({ label, query, onSearch, testID }) {
+  const [value, setValue] = useState(query);
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
 

@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, colors, radius, space } from '../utils/theme';
 import { Text } from './Text';
@@ -21,6 +22,12 @@ export function SheetTitle({ children }) {
 export function Sheet({ visible = true, title, onClose, onShow, onGone, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
+
+  // A keyboard that is already up would cover the sheet, which has not heard it open.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
       visible={visible}

@@ -41,7 +41,7 @@ export function TextField({
     const view = field.current;
     focus.follow(view);
     return () => focus.release(view);
-  }, [focus, focused]);
+  }, [focus, focused, error]);
 
   return (
     <View ref={field} collapsable={false} style={[controlStyles.field, cell]}>

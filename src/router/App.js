@@ -5,8 +5,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Button } from '../components/Button';
 import { Problem } from '../pages/Problem';
 import { RetryButton } from '../pages/shared/RetryButton';
-import { resetCalculator } from '../stores/calculator';
-import { loadMaterials, start, useStartup } from '../stores/startup';
+import { loadMaterials, recover, start, useStartup } from '../stores/startup';
 import { strings } from '../utils/strings';
 import { colors } from '../utils/theme';
 import { Navigation } from './Navigation';
@@ -52,7 +51,7 @@ export function App() {
       <StatusBar barStyle="dark-content" />
       {/* Under Android's edge-to-edge nothing else makes room for the keyboard. */}
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.app}>
-        <ErrorBoundary FallbackComponent={Crashed} onReset={resetCalculator}>
+        <ErrorBoundary FallbackComponent={Crashed} onReset={recover}>
           <StartupGate />
         </ErrorBoundary>
       </KeyboardAvoidingView>

@@ -2,8 +2,9 @@ import { create } from 'zustand';
 import { clearOldCsvFiles } from '../api/csvFiles';
 import { storage } from '../api/storage';
 import { Refusal } from '../utils/Refusal';
-import { resume } from './calculator';
+import { resetCalculator, resume } from './calculator';
 import { showMaterials, useMaterials } from './materials';
+import { useRecords } from './records';
 import { reportFailure, reportSuccess } from './toasts';
 
 /** `status` is 'starting', 'running' or 'blocked', with the `reason` the data cannot be opened. */
@@ -29,6 +30,12 @@ export async function loadMaterials() {
     reportFailure('loadMaterials', error);
   }
   useStartup.setState({ status: 'running', reason: null });
+}
+
+/** After a crash, drops whatever in memory may have caused it. What is stored stays. */
+export function recover() {
+  resetCalculator();
+  useRecords.setState(useRecords.getInitialState());
 }
 
 export async function start() {

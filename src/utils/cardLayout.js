@@ -9,7 +9,9 @@ const SIZES = {
 };
 
 /** Any smaller, and an amount would no longer stand out from its label. */
-const SMALLEST_IN_LINE = { roomy: 21, tight: 21, compact: 17 };
+const SMALLEST_IN_LINE = 17;
+/** The side column gives up its place before an amount is set smaller than this. */
+const SMALLEST_BESIDE_SIDE = 21;
 const SMALLEST = 14;
 
 /** A longer label, which is an additive's name, is set small and rules out two columns. */
@@ -52,7 +54,7 @@ export function fitCard({ rows, unit, width, density, fontScale }) {
       ),
     );
   const besideLabels = (room) => sizeWithin((row) => room - labelWidth(row));
-  const isLegible = (size) => size >= SMALLEST_IN_LINE[density] * fontScale;
+  const isLegible = (size) => size >= SMALLEST_IN_LINE * fontScale;
   const layout = (amountSize, sidePlace, more) => ({
     amountSize,
     labelSize: sizes.label,
@@ -65,15 +67,18 @@ export function fitCard({ rows, unit, width, density, fontScale }) {
   });
 
   if (density === 'compact') {
-    const size = besideLabels((width - space.m) / 2);
-    if (isLegible(size) && rows.every(({ label }) => label.length <= SHORT_LABEL)) {
-      return layout(size, 'hidden', { columns: 2 });
+    const inGrid = besideLabels((width - space.m) / 2);
+    if (isLegible(inGrid) && rows.every(({ label }) => label.length <= SHORT_LABEL)) {
+      return layout(inGrid, 'hidden', { columns: 2 });
     }
+    // One column must still leave room for a field above the keyboard.
+    const inColumn = Math.min(besideLabels(width), 20 * fontScale);
+    if (isLegible(inColumn)) return layout(inColumn, 'hidden', { rowHeight: 24 });
   } else if (rows[0].side !== undefined) {
     const longest = Math.max(widthOf('0000.00'), ...rows.map(({ side }) => widthOf(side)));
     const sideWidth = Math.ceil(space.m + longest * SIDE_SIZE * fontScale);
     const size = besideLabels(width - sideWidth);
-    if (isLegible(size)) return layout(size, 'beside', { sideWidth });
+    if (size >= SMALLEST_BESIDE_SIDE * fontScale) return layout(size, 'beside', { sideWidth });
   }
 
   // An amount that cannot share its label's line wraps to a line of its own.

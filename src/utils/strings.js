@@ -141,7 +141,7 @@ export const strings = {
     emptyHint: 'Enter a product’s ratio once, then pick it in the calculator.',
     noMatch: 'No materials match',
     noMatchHint: 'Try another part of the name.',
-    loadFailed: 'Could not load materials',
+    loadFailed: 'Your materials did not open',
     unreadable: (number) => `${count(number, 'material')} could not be loaded`,
     copySuffix: (number) => (number === 1 ? ' (copy)' : ` (copy ${number})`),
     copySuffixPattern: / \(copy( \d+)?\)$/,
@@ -176,7 +176,7 @@ export const strings = {
     emptyHint: 'Work out a mix in the calculator, then tap “Save as record”.',
     noMatch: 'No records match',
     noMatchHint: 'Try another part of the project name or colour.',
-    loadFailed: 'Could not load records',
+    loadFailed: 'Your records did not open',
     unreadable: (number) => `${count(number, 'record')} could not be loaded`,
     deletedMaterial: (name) => `${name} (deleted)`,
   },
@@ -252,7 +252,8 @@ export const strings = {
       {
         heading: 'Formulas',
         paragraphs: [
-          '“Mix” is base + hardener. Thinner and additive are percentages of it.\nbase = mix × base parts ÷ all parts\nhardener = mix × hardener parts ÷ all parts\nthinner = mix × thinner %\nadditive = mix × additive %',
+          '“Mix” is base + hardener. Thinner and additive are percentages of it.',
+          'In every mode\nbase = mix × base parts ÷ all parts\nhardener = mix × hardener parts ÷ all parts\nthinner = mix × thinner %\nadditive = mix × additive %',
           'Total mode\nmix = total ÷ (1 + thinner % + additive %)',
           'Base mode\nhardener = base × hardener parts ÷ base parts',
           'Area mode\nrequired total = area × coverage × coats × (1 + waste %)\nThe rest follows Total mode. With a coverage “before thinning”, that figure is the mix, and thinner and additive go on top.',

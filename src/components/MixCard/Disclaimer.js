@@ -16,7 +16,10 @@ export const Disclaimer = memo(function Disclaimer() {
 const styles = StyleSheet.create({
   disclaimer: {
     fontSize: textSize(13),
-    paddingHorizontal: space.m,
+    // Two lines, even on the narrowest phone.
+    letterSpacing: -0.15,
+    paddingLeft: space.m,
+    paddingRight: space.xs,
     paddingVertical: 6,
     borderBottomLeftRadius: radius.card - 1,
     borderBottomRightRadius: radius.card - 1,

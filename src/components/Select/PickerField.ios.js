@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { strings } from '../../utils/strings';
 import { colors } from '../../utils/theme';
 import { ActionBar } from '../ActionBar';
@@ -20,7 +20,6 @@ export function PickerField({ label, options, value, onChange, testID }) {
   const text = chosenLabel(options, value);
 
   function show() {
-    Keyboard.dismiss();
     setPicked(value);
     setOpen(true);
   }

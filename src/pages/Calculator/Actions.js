@@ -7,8 +7,7 @@ import { strings } from '../../utils/strings';
 
 const selectInvalid = (state) => !selectOutcome(state).figures;
 
-/** `onAbout` is given when the header, which has that button, is not shown. */
-export const Actions = memo(function Actions({ onSave, onAbout }) {
+export const Actions = memo(function Actions({ onSave }) {
   const invalid = useCalculator(selectInvalid);
   return (
     <ActionBar>
@@ -27,9 +26,6 @@ export const Actions = memo(function Actions({ onSave, onAbout }) {
         disabled={invalid}
         onPress={onSave}
       />
-      {onAbout && (
-        <Button testID="about" icon="about" label={strings.about.title} onPress={onAbout} />
-      )}
     </ActionBar>
   );
 });

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { FormScroll } from '../../components/FormScroll';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -25,8 +26,7 @@ export function Calculator({ navigation }) {
       <ResultCard pageWidth={layout.paneWidth} density={layout.density} />
     </View>
   );
-  // Without room for the bars, their buttons follow the form.
-  const actions = <Actions onSave={openSheet} onAbout={layout.showsBars ? null : openAbout} />;
+  const actions = <Actions onSave={openSheet} />;
 
   return (
     <View style={styles.page} onLayout={layout.onPageLayout}>
@@ -36,7 +36,7 @@ export function Calculator({ navigation }) {
         </ScrollView>
       )}
       <View style={{ width: layout.paneWidth }}>
-        {layout.showsBars && (
+        {layout.showsHeader && (
           <Header
             title={strings.calculator.title}
             action={
@@ -52,12 +52,21 @@ export function Calculator({ navigation }) {
         {layout.cardPlace === 'above' && card}
         <FormScroll
           before={layout.cardPlace === 'inForm' && card}
-          after={!layout.showsBars && actions}
+          after={!layout.pinsActions && actions}
         >
           <CalculatorForm />
+          {!layout.showsHeader && (
+            <Button
+              testID="about"
+              variant="plain"
+              icon="about"
+              label={strings.about.title}
+              onPress={openAbout}
+            />
+          )}
         </FormScroll>
         <PageToast />
-        {layout.showsBars && actions}
+        {layout.pinsActions && actions}
         <SpokenResult />
       </View>
       {saving && <SaveRecordSheet onClose={() => setSaving(false)} />}

@@ -5,9 +5,11 @@ import { useFontScale } from '../../components/useFontScale';
 import { CONTENT_WIDTH, TAB_BAR_HEIGHT } from '../../utils/theme';
 
 // Heights at the standard text size.
-const FIELD = 84;
-const BARS = 116;
-const FORM_BETWEEN_BARS = 140;
+const FIELD = 76;
+const HEADER = 48;
+const ACTION_BAR = 68;
+/** The material, the mode and the amount. */
+const TOP_OF_FORM = 196;
 
 function densityFor(height, sideBySide, fontScale) {
   if (height >= 700 * fontScale) return 'roomy';
@@ -16,7 +18,7 @@ function densityFor(height, sideBySide, fontScale) {
 
 /**
  * Shares out the page's measured height, which is what a keyboard takes from. As it shrinks, the
- * card tightens, then the header and action bar give way, and last of all the card joins the form.
+ * card tightens, then the header goes, then the action bar joins the form, and last the card.
  */
 export function useCalculatorLayout() {
   const width = useContentWidth();
@@ -28,12 +30,14 @@ export function useCalculatorLayout() {
   const sideBySide = width >= 560 && height < 520;
   const room = sideBySide ? height : height - cardHeight;
   const cardFits = room >= FIELD * fontScale;
+  const spare = cardFits ? room : height;
 
   return {
     paneWidth: Math.min(CONTENT_WIDTH, sideBySide ? width / 2 : width),
     density: densityFor(height, sideBySide, fontScale),
     cardPlace: sideBySide ? 'beside' : cardFits ? 'above' : 'inForm',
-    showsBars: (cardFits ? room : height) >= (BARS + FORM_BETWEEN_BARS) * fontScale,
+    showsHeader: spare >= HEADER + ACTION_BAR + TOP_OF_FORM * fontScale,
+    pinsActions: spare >= (ACTION_BAR + 2 * FIELD) * fontScale,
     // A page that is out of view may measure as zero.
     onPageLayout: ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height),
     onCardLayout: ({ nativeEvent: { layout } }) => setCardHeight(layout.height),

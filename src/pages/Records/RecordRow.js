@@ -10,9 +10,13 @@ import { leadingText } from '../../utils/figures';
 import { colors, space } from '../../utils/theme';
 import { useRecordMaterialName } from '../shared/useRecordMaterialName';
 
+/** A longer total is set smaller, so that it never breaks across lines. */
+const LONG_TOTAL = 12;
+
 /** `chosen` is undefined outside selection mode. */
 export const RecordRow = memo(function RecordRow({ record, chosen, onPress }) {
   const materialName = useRecordMaterialName(record);
+  const total = leadingText(record.figures.grandTotal, record.unit, decimalMark);
   const selecting = chosen !== undefined;
   return (
     <Pressable
@@ -27,7 +31,8 @@ export const RecordRow = memo(function RecordRow({ record, chosen, onPress }) {
         <SplitLine
           variant="strong"
           start={record.projectName}
-          end={leadingText(record.figures.grandTotal, record.unit, decimalMark)}
+          end={total}
+          endProps={total.length > LONG_TOTAL ? { variant: 'label', tone: 'ink' } : undefined}
         />
         <Text variant="small">{materialName}</Text>
         <SplitLine

@@ -60,15 +60,17 @@ export function Records({ navigation }) {
         />
       }
       footer={
-        <ActionBar>
-          <Button
-            testID="records-export"
-            icon="export"
-            label={words.export(toExport.length)}
-            disabled={toExport.length === 0}
-            onPress={exportCsv}
-          />
-        </ActionBar>
+        state.status !== 'failed' && (
+          <ActionBar>
+            <Button
+              testID="records-export"
+              icon="export"
+              label={words.export(toExport.length)}
+              disabled={toExport.length === 0}
+              onPress={exportCsv}
+            />
+          </ActionBar>
+        )
       }
     >
       <StoredList

@@ -10,11 +10,15 @@ import { strings } from '../../utils/strings';
 import { space } from '../../utils/theme';
 import { useFormValue, useRecipe } from './RecipeContext';
 
+/** Room for both readings side by side. */
+const QUESTION_WIDTH = 170;
+
 /** A number field of the enclosing form, with its error, its question or its way back. */
 export const NumberField = memo(function NumberField({
   field,
   id,
   label = strings.fields[field],
+  width,
   ...props
 }) {
   const { store, setField, idPrefix } = useRecipe();
@@ -32,6 +36,7 @@ export const NumberField = memo(function NumberField({
       onChangeText={(typed) => setField(field, typed)}
       error={error}
       marked={changed}
+      width={readings ? QUESTION_WIDTH : width}
       keyboardType="decimal-pad"
       autoCorrect={false}
       {...props}

@@ -1,5 +1,6 @@
-import { memo, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { StateMessage } from '../../components/StateMessage';
@@ -21,19 +22,24 @@ const Spinner = () => (
 
 const Rows = memo(function Rows({ matches, query, loading, renderItem, unreadable, words }) {
   const list = useRef(null);
+  const offset = useRef(0);
   const [scrolled, setScrolled] = useState(false);
 
   // A new search, or a new first row, starts from the top.
   const firstId = matches[0]?.id;
-  const toTop = useEffectEvent(() => {
-    if (scrolled) list.current.scrollToOffset({ offset: 0, animated: false });
-  });
-  useLayoutEffect(() => toTop(), [query, firstId]);
+  useLayoutEffect(() => {
+    if (offset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, firstId]);
+
+  function onScroll({ nativeEvent }) {
+    offset.current = nativeEvent.contentOffset.y;
+    setScrolled(offset.current > 0);
+  }
 
   return (
     <FlatList
       ref={list}
-      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={onScroll}
       data={matches}
       keyExtractor={keyOf}
       renderItem={renderItem}
@@ -64,11 +70,14 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
   if (status === 'loading' && rows.length === 0) return <Spinner />;
   if (status === 'failed') {
     return (
-      <ScrollView contentContainerStyle={styles.content}>
-        <StateMessage icon="error" title={words.loadFailed} hint={strings.loadFailedHint}>
+      <>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <StateMessage icon="error" title={words.loadFailed} hint={strings.loadFailedHint} />
+        </ScrollView>
+        <ActionBar>
           <RetryButton onRetry={onRetry} />
-        </StateMessage>
-      </ScrollView>
+        </ActionBar>
+      </>
     );
   }
   if (rows.length === 0) {
@@ -83,7 +92,12 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
   }
   return (
     <>
-      <SearchField testID={`${name}-search`} label={words.search} onSearch={search.setQuery} />
+      <SearchField
+        testID={`${name}-search`}
+        label={words.search}
+        query={search.query}
+        onSearch={search.setQuery}
+      />
       <Rows
         query={search.query}
         loading={status === 'loading'}
