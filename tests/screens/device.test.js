@@ -1,0 +1,152 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
+import { version } from '../../package.json';
+import { button, choose, launch, openTab, tap, text, type, wait } from '../support/app';
+import { phone } from '../support/phone';
+import { material, record } from '../support/sampleData';
+
+const HOUR = 3600000;
+const DISCLAIMER =
+  'Reference values only. Confirm against the manufacturer’s specification and site conditions.';
+const epoxy = material(0, {
+  name: 'Epoxy',
+  baseParts: 4,
+  additiveName: 'Flow aid',
+  additivePct: 0.1,
+  coveragePerCoat: 0.5,
+});
+const records = [
+  record(1, { projectName: 'Roof', colorCode: 'Grey', notes: 'Private' }),
+  record(2),
+  record(3),
+];
+
+beforeEach(() => launch({ materials: [epoxy], records, settings: { lastMaterialId: epoxy.id } }));
+
+describe('Share', () => {
+  test('from the calculator gives all that a colleague needs', async () => {
+    await choose('Area');
+    type({ Area: '12', Coats: '2', Waste: '10' });
+    await tap('Share');
+    expect(phone.shares[0].message.split('\n')).toEqual([
+      'Epoxy',
+      '4 : 1 by weight · 0.1 % Flow aid',
+      'Area mode: 12 m², 2 coats, 10 % waste on top',
+      'Coverage 0.5 kg/m² per coat (2 m²/kg), ready mix',
+      '',
+      'For all 2 coats',
+      'Base: 10.55 kg',
+      'Hardener: 2.64 kg',
+      'Thinner: 0.00 kg',
+      'Additive (Flow aid): 13.2 g (rounds to 0.01 kg)',
+      'Total: 13.20 kg',
+      '',
+      DISCLAIMER,
+    ]);
+    expect(text('toast')).toBeNull();
+  });
+
+  test('from a record names the job, and keeps its notes back', async () => {
+    await openTab('Records');
+    await tap(/Roof/);
+    await tap('Share');
+    const [{ message }] = phone.shares;
+    expect(message).toMatch(
+      /^Roof · Grey\nCustom\n2 : 1 by weight\nTotal mode: target total 3 kg\n\nBase: 2.00 kg/,
+    );
+    expect([message.endsWith(DISCLAIMER), message.includes('Private')]).toEqual([true, false]);
+  });
+});
+
+describe.each([
+  ['Share', () => type({ 'Target total': '3' })],
+  ['Export CSV (3)', () => openTab('Records')],
+])('%s', (label, prepare) => {
+  test.each([
+    ['dismisses', null, 2],
+    ['hangs', null, 2],
+    ['breaks', 'Could not share', 0],
+  ])(
+    'when the sheet %s, the toast is %j and the button still works',
+    async (sheet, toast, opened) => {
+      await prepare();
+      phone.sheet = sheet;
+      await tap(label);
+      await tap(label);
+      expect([text('toast'), phone.shares.length]).toEqual([toast, opened]);
+    },
+  );
+});
+
+describe('CSV export', () => {
+  const exported = () => String(phone.shares.at(-1).contents).match(/Roof|Project \d/g);
+  beforeEach(() => openTab('Records'));
+
+  test('takes the listed records, or the chosen ones', async () => {
+    type({ 'Search project or colour': 'project' });
+    await tap('Export CSV (2)');
+    expect(exported()).toEqual(['Project 3', 'Project 2']);
+
+    await tap('Select');
+    expect(button('Export CSV')).toBeDisabled();
+    await tap(/Project 2/, 'checkbox');
+    await tap('Clear search');
+    await tap(/Roof/, 'checkbox');
+    await tap('Export CSV (2)');
+    expect(exported()).toEqual(['Project 2', 'Roof']);
+  });
+
+  test('opens no sheet when the file cannot be written', async () => {
+    phone.diskIsFull = true;
+    await tap('Export CSV (3)');
+    expect([text('toast'), phone.shares]).toEqual(['Could not export the CSV file', []]);
+  });
+
+  test('keeps each file for a day, and clears it at a later export or start', async () => {
+    await tap('Export CSV (3)');
+    await tap('Export CSV (3)');
+    await wait(23 * HOUR);
+    await tap('Export CSV (3)');
+    expect(phone.files.size).toBe(3);
+    await wait(2 * HOUR);
+    await tap('Export CSV (3)');
+    expect(phone.files.size).toBe(2);
+    await wait(24 * HOUR);
+    await launch();
+    expect(phone.files.size).toBe(0);
+  });
+});
+
+test('the screen stays awake only while the calculator is in view', async () => {
+  expect(phone.awake).toBe(true);
+  phone.awake = false;
+  AppState.addEventListener.mock.calls.at(-1)[1]('active');
+  expect(phone.awake).toBe(true);
+  await openTab('Records');
+  expect(phone.awake).toBe(false);
+  await openTab('Calculator');
+  expect(phone.awake).toBe(true);
+  await tap('About');
+  expect(phone.awake).toBe(false);
+});
+
+test('the tab bar gives way to the keyboard', () => {
+  const keyboard = { endCoordinates: { screenX: 0, screenY: 340, width: 360, height: 300 } };
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
+  expect(screen.queryAllByRole('tab')).toHaveLength(3);
+});
+
+test('About has the disclaimer, formulas, rounding, privacy and version', async () => {
+  await tap('About');
+  for (const shown of [
+    DISCLAIMER,
+    /area × coverage × coats/,
+    /may not add up/,
+    /No data leaves this device/,
+    `Paint Mix Calculator ${version}`,
+  ]) {
+    expect(screen.getByText(shown)).toBeVisible();
+  }
+});

@@ -1,0 +1,122 @@
+import { act, screen } from '@testing-library/react-native';
+import { migrations } from '../../src/api/storage/migrations';
+import { useRecords } from '../../src/stores/records';
+import {
+  amounts,
+  field,
+  front,
+  launch,
+  openTab,
+  picked,
+  saveRecord,
+  stored,
+  tap,
+  text,
+  texts,
+  type,
+  wait,
+} from '../support/app';
+import { engine } from '../support/memoryEngine';
+import { material, record, storedValues } from '../support/sampleData';
+
+const primer = material(0, { name: 'Primer' });
+const DATA = {
+  materials: [primer],
+  records: [record(1, {}, primer)],
+  settings: { lastMaterialId: primer.id },
+};
+
+test('a failed save shows inside the sheet, keeps the text, and stays until a retry works', async () => {
+  await launch();
+  type({ 'Target total': '3' });
+  engine.failNextWrite();
+  await saveRecord({ 'Project name': 'Hall' });
+  await wait(60000);
+  expect(front().getByText('Could not save record')).toBeVisible();
+  expect(texts('toast')).toHaveLength(1);
+  expect(field('Project name')).toHaveDisplayValue('Hall');
+  await tap('Save');
+  expect(text('toast')).toBe('Record saved');
+  await wait(5000);
+  expect([text('toast'), (await stored('records')).length]).toEqual([null, 1]);
+});
+
+test('a failed delete keeps the row, and its toast outlasts another success', async () => {
+  await launch(DATA);
+  await openTab('Materials');
+  engine.failNextWrite();
+  await tap('Delete Primer');
+  await tap('Delete');
+  expect([text('toast'), texts('material-row').length]).toEqual(['Could not delete material', 1]);
+  await tap('Duplicate Primer');
+  await wait(5000);
+  expect(text('toast')).toBe('Could not delete material');
+  await tap('Dismiss');
+  expect(text('toast')).toBeNull();
+});
+
+test('a failed read of records shows Retry, never an empty list', async () => {
+  await launch(DATA);
+  engine.failReads();
+  await openTab('Records');
+  expect(text('toast')).toBe('Could not load records');
+  expect(screen.queryByText('No saved records')).toBeNull();
+  engine.mend();
+  await tap('Retry');
+  expect([text('toast'), texts('record-row').length]).toEqual([null, 1]);
+});
+
+test('when materials fail to load, Custom works, nothing is written, and Retry resumes', async () => {
+  engine.reset(storedValues(DATA));
+  engine.failReads();
+  await launch();
+  expect(screen.getByText(/Materials could not be loaded/)).toBeVisible();
+  await openTab('Materials');
+  expect(screen.queryByText('No materials yet')).toBeNull();
+  engine.mend();
+  await tap('Retry');
+  await openTab('Calculator');
+  expect(picked('Material')).toBe('Primer');
+
+  engine.failReads();
+  await launch();
+  type({ 'Target total': '3' });
+  await saveRecord({ 'Project name': 'Hall' });
+  expect(engine.values).toEqual(storedValues(DATA));
+  await tap('Cancel');
+  await tap('Discard');
+  engine.mend();
+  await tap('Retry');
+  expect([picked('Material'), amounts()]).toEqual(['Custom', '2.00 1.00 0.00 0.00 3.00']);
+});
+
+test('unreadable rows are counted beside those that load', async () => {
+  engine.reset({ ...storedValues(DATA), 'records:00': '[1,{"id":"00"}]', 'materials:f': '[{"id' });
+  await launch();
+  await openTab('Materials');
+  expect(screen.getByText('1 material could not be loaded')).toBeVisible();
+  await openTab('Records');
+  expect(screen.getByText('2 records could not be loaded')).toBeVisible();
+  expect(texts('record-row')).toHaveLength(1);
+});
+
+test('newer data gets the error screen and stays untouched', async () => {
+  await launch({ ...DATA, settings: { schemaVersion: migrations.length + 2 } });
+  const before = { ...engine.values };
+  await tap('Retry');
+  expect(screen.getByText(/saved by a newer version/)).toBeVisible();
+  expect(engine.values).toEqual(before);
+});
+
+test('a crash shows a way back, with the data intact', async () => {
+  await launch(DATA);
+  await openTab('Records');
+  console.error.mockImplementationOnce(() => {});
+  act(() => useRecords.setState({ rows: [{ id: 'not a record' }] }));
+  console.error.mockClear();
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  await tap('Back to the calculator');
+  expect(picked('Material')).toBe('Primer');
+  await openTab('Records');
+  expect(texts('record-row')).toHaveLength(1);
+});

@@ -1,0 +1,106 @@
+import { createStorage } from '../../src/api/storage/createStorage';
+import { deleteMaterial, duplicateMaterial, saveMaterial } from '../../src/stores/materials';
+import { addRecord, deleteRecord, editRecord } from '../../src/stores/records';
+import { createMemoryEngine, engine } from '../support/memoryEngine';
+import { forgetState } from '../support/restart';
+import { idOf, material, record, storedValues } from '../support/sampleData';
+
+jest.mock('uuid', () => ({ v4: () => 'abcdef01-0000-4000-8000-000000000000' }));
+jest.useFakeTimers({ now: new Date('2027-01-06T09:41:00Z') });
+
+const primer = material(0);
+const roof = record(1, {}, primer);
+const START = storedValues({ materials: [primer, material(2)], records: [roof, record(3)] });
+
+const doubleTheRatios = (values) =>
+  Object.fromEntries(
+    Object.entries(values).map(([key, text]) => [
+      key,
+      text.replace(/"baseParts":2/g, '"baseParts":4'),
+    ]),
+  );
+
+const ACTIONS = {
+  'saving a new material': () => saveMaterial(idOf(9), material(9)),
+  'editing a material': () => saveMaterial(primer.id, { ...primer, baseParts: 5 }),
+  'duplicating a material': () => duplicateMaterial(primer),
+  'deleting a material': () => deleteMaterial(primer.id),
+  'saving a record': () => addRecord(idOf(9), roof, roof),
+  'editing a record': () => editRecord(roof, { ...roof, notes: 'Second coat' }),
+  'deleting a record': () => deleteRecord(roof.id),
+  'a migration': () =>
+    createStorage(engine, [doubleTheRatios])
+      .getAll('records')
+      .catch(() => false),
+};
+
+/** What a fresh start of the app finds. */
+async function reopened(values) {
+  const version = JSON.parse(values['settings:'])[0].schemaVersion;
+  const storage = createStorage(createMemoryEngine(values), version === 1 ? [] : [doubleTheRatios]);
+  return [await storage.getAll('materials'), await storage.getAll('records')];
+}
+
+describe.each([
+  ['once', false],
+  ['for good', true],
+])('when the Nth engine call fails %s', (_, forGood) => {
+  test.each(Object.keys(ACTIONS))('%s leaves the old state or the new', async (name) => {
+    engine.reset(START);
+    expect(await ACTIONS[name]()).toBeTruthy();
+    const [after, callCount] = [engine.values, engine.calls.length];
+    expect(await reopened(after)).not.toEqual(await reopened(START));
+
+    for (let n = 1; n <= callCount; n += 1) {
+      forgetState();
+      engine.reset(START);
+      engine.failCall(n, forGood);
+      const succeeded = await ACTIONS[name]();
+      expect(succeeded ? [after] : [START, after]).toContainEqual(engine.values);
+      expect([await reopened(START), await reopened(after)]).toContainEqual(
+        await reopened(engine.values),
+      );
+      // A read can fail after a migration has been written. Any other failure changes nothing.
+      if (name !== 'a migration')
+        expect([Boolean(succeeded), engine.values]).toEqual([false, START]);
+    }
+  });
+});
+
+test('a transaction that throws writes none of its changes', async () => {
+  engine.reset(START);
+  const work = createStorage(engine, []).transaction(async ({ put, remove }) => {
+    await put('materials', material(9));
+    await remove('records', roof.id);
+    throw new Error('halfway');
+  });
+  await expect(work).rejects.toThrow('halfway');
+  expect(engine.values).toEqual(START);
+});
+
+test('a row that would not load again is never written', async () => {
+  engine.reset(START);
+  const put = createStorage(engine, []).put('materials', material(9, { hardenerParts: -1 }));
+  await expect(put).rejects.toThrow('would not load again');
+  expect(engine.values).toEqual(START);
+});
+
+test('a migration that throws, and newer data, are refused and left untouched', async () => {
+  const broken = () => {
+    throw new Error('bad step');
+  };
+  engine.reset(START);
+  await expect(
+    createStorage(engine, [doubleTheRatios, broken]).getAll('records'),
+  ).rejects.toMatchObject({
+    reason: 'migrationFailed',
+  });
+  expect(engine.values).toEqual(START);
+
+  const newer = storedValues({ materials: [primer], settings: { schemaVersion: 2 } });
+  engine.reset(newer);
+  await expect(createStorage(engine, []).put('records', roof)).rejects.toMatchObject({
+    reason: 'newerData',
+  });
+  expect(engine.values).toEqual(newer);
+});

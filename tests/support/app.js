@@ -1,0 +1,102 @@
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { storage } from '../../src/api/storage';
+import { App } from '../../src/router/App';
+import { engine } from './memoryEngine';
+import { forgetState } from './restart';
+import { storedValues } from './sampleData';
+
+// Drives the whole app as an iPhone user would, by roles and labels.
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-06T09:41:00+05:30') });
+  jest.spyOn(console, 'error').mockClear();
+});
+
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
+
+/** Lets storage, animations and timers run for a while. */
+export const wait = (ms = 600) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+let running;
+
+/** Starts the app on what is stored, or on `{ materials, records, settings }`. */
+export async function launch(data) {
+  if (running && !running.isUnmounted) running.unmount();
+  forgetState();
+  if (data) engine.reset(storedValues(data));
+  running = render(<App />);
+  await wait();
+}
+
+/** The topmost sheet, or else the whole screen. */
+export function front() {
+  const sheets = screen.UNSAFE_queryAllByType(Modal).filter((modal) => modal.props.visible);
+  return sheets.length > 0 ? within(sheets[sheets.length - 1]) : screen;
+}
+
+export const button = (name) => front().getByRole('button', { name });
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(front().getAllByRole(role, { name })[0]);
+  await wait();
+}
+
+export async function doubleTap(name) {
+  const target = button(name);
+  fireEvent.press(target);
+  fireEvent.press(target);
+  await wait();
+}
+
+export const openTab = (name) => tap(name, 'tab');
+export const choose = (name) => tap(name, 'radio');
+
+/** A field by its label, with or without the unit that is spoken after it. */
+export const field = (label) => front().getByLabelText(new RegExp(`^${label}(, .*)?$`));
+
+export function type(textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) fireEvent.changeText(field(label), text);
+}
+
+/** Opens a picker's sheet, turns its wheel to `option` and taps Done. */
+export async function pick(label, option) {
+  await tap(label);
+  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
+  const wheel = sheet.find((node) => node.type === 'RNCPicker');
+  const newIndex = wheel.props.items.findIndex((item) => item.label === option);
+  const newValue = wheel.props.items[newIndex].value;
+  fireEvent(wheel, 'change', { nativeEvent: { newValue, newIndex } });
+  await tap('Done');
+  act(() => sheet.props.onDismiss());
+  await wait();
+}
+
+export const picked = (label) => button(label).props.accessibilityValue.text;
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+export const text = (testID) => {
+  const node = screen.queryByTestId(testID);
+  return node && textOf(node);
+};
+export const texts = (testID) => screen.queryAllByTestId(testID).map(textOf);
+
+/** Base, hardener, thinner, additive and total, as one line. */
+export const amounts = () =>
+  ['base', 'hardener', 'thinner', 'additive', 'total'].map((id) => text(`result-${id}`)).join(' ');
+
+export const stored = async (collection) => (await storage.getAll(collection)).rows;
+
+export async function addMaterial(textByLabel) {
+  await openTab('Materials');
+  await tap('Add material');
+  type(textByLabel);
+  await tap('Save');
+}
+
+export async function saveRecord(textByLabel) {
+  await tap('Save as record');
+  type(textByLabel);
+  await tap('Save');
+}

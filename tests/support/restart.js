@@ -1,0 +1,12 @@
+import { useCalculator } from '../../src/stores/calculator';
+import { useMaterials } from '../../src/stores/materials';
+import { useRecords } from '../../src/stores/records';
+import { useStartup } from '../../src/stores/startup';
+import { useToasts } from '../../src/stores/toasts';
+
+/** Forgets all that is not stored, as closing the app does. */
+export function forgetState() {
+  for (const store of [useCalculator, useMaterials, useRecords, useStartup, useToasts]) {
+    store.setState(store.getInitialState(), true);
+  }
+}

@@ -1,0 +1,30 @@
+import fc from 'fast-check';
+import { engine } from './memoryEngine';
+import { phone } from './phone';
+
+// Only native modules are stood in for.
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: () => require('./memoryEngine').engine,
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => require('./phone').fileSystem);
+jest.mock('@sayem314/react-native-keep-awake', () => require('./phone').keepAwake);
+jest.mock('react-native-share', () => require('./phone').share);
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock('react-native-localize', () => ({
+  getNumberFormatSettings: () => ({ decimalSeparator: globalThis.deviceMark ?? '.' }),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The stack navigator touches a deprecated API as it loads, which is nothing we can act on.
+const { warn } = console;
+console.warn = (...args) => String(args[0]).startsWith('InteractionManager') || warn(...args);
+
+fc.configureGlobal({ seed: 20270106, numRuns: 300 });
+
+beforeEach(() => {
+  engine.reset();
+  phone.reset();
+});

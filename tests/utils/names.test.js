@@ -1,0 +1,48 @@
+import { copyName, nameIsTaken, sortByName } from '../../src/utils/materialNames';
+import { searchRecords } from '../../src/utils/search';
+import { material, record } from '../support/sampleData';
+
+const named = (...names) => names.map((name, index) => material(index, { name }));
+
+test.each([
+  ['Primer', ' PRIMER ', true],
+  ['Époxy', 'E\u0301poxy', true],
+  ['Weiß', 'WEISS', true],
+  ['PU 2', 'ＰＵ  ２', true],
+  ['Époxy', 'Epoxy', false],
+])('with %j saved, %j is taken: %s', (saved, typed, taken) => {
+  expect(nameIsTaken(named(saved))(typed)).toBe(taken);
+});
+
+test.each([
+  ['Primer', [], 'Primer (copy)'],
+  ['Primer', ['primer (COPY)'], 'Primer (copy 2)'],
+  ['Primer (copy)', ['Primer (copy 2)'], 'Primer (copy 3)'],
+  ['x'.repeat(60), [], `${'x'.repeat(53)} (copy)`],
+  ['🎨'.repeat(60), [`${'🎨'.repeat(53)} (copy)`], `${'🎨'.repeat(51)} (copy 2)`],
+])('a copy of %j beside %j', (name, others, copy) => {
+  expect(copyName(name, named(name, ...others))).toBe(copy);
+});
+
+test('names sort naturally', () => {
+  const sorted = sortByName(named('Primer 10', 'zinc', 'Époxy', 'primer 2'));
+  expect(sorted.map(({ name }) => name)).toEqual(['Époxy', 'primer 2', 'Primer 10', 'zinc']);
+});
+
+test.each([
+  ['ral7035', [0]],
+  ['ＲＡＬ ７０', [0]],
+  ['facade', [1]],
+  ['lodz strasse', [2]],
+  ['屋上', [2]],
+  ['roofral', []],
+  ['.*', []],
+  ['  ', [0, 1, 2]],
+])('searching for %j', (query, found) => {
+  const rows = [
+    record(0, { projectName: 'North roof', colorCode: 'RAL 7035' }),
+    record(1, { projectName: 'Façade' }),
+    record(2, { projectName: 'Łódź Straße', colorCode: '屋上グレー' }),
+  ];
+  expect(searchRecords.find(rows, query)).toEqual(found.map((index) => rows[index]));
+});
