@@ -19,7 +19,11 @@ const range = (first, last) => Array.from({ length: last - first + 1 }, (_, i) =
 const TEXT = `${String.fromCodePoint(...range(0x20, 0x17f))}‘’“”–—…≈€`;
 
 async function writeSubset(file, characters) {
-  const font = await subsetFont(await readFile(file), characters, { targetFormat: 'woff2', noHinting: true, keepFeatures: ['kern'] });
+  const font = await subsetFont(await readFile(file), characters, {
+    targetFormat: 'woff2',
+    noHinting: true,
+    keepFeatures: ['kern'],
+  });
   await writeFile(path.join(OUTPUT, `${path.basename(file, '.ttf')}.woff2`), font);
 }
 

@@ -1,0 +1,73 @@
+import { MIX_CASES } from '../tests/support/mixCases';
+import { expect, test } from './app';
+
+for (const mix of MIX_CASES) {
+  test(mix.about, async ({ app }) => {
+    await app.open();
+    await app.enter({ 'input-unit': mix.unit, 'input-decimals': mix.decimals });
+    await app.tap(`mode-${mix.mode}`);
+    if (mix.mode === 'area') {
+      await app.tap(`input-coverage-${mix.basis}`);
+      await app.enter({
+        'input-coats': mix.coats,
+        'input-waste': mix.waste,
+        'input-coverage': mix.coverage,
+        'input-coverage-unit': mix.coverageUnit,
+      });
+    }
+    await app.enter({
+      'input-base-parts': mix.baseParts,
+      'input-hardener-parts': mix.hardenerParts,
+      'input-thinner': mix.thinner,
+      'input-additive': mix.additive,
+    });
+    await app.get(`input-${mix.mode}`).pressSequentially(mix.amount);
+    await app.expectAmounts(mix.shown);
+    await expect(app.get(/-fine$/)).toHaveText(Object.values(mix.finer));
+  });
+}
+
+test.describe('in a German browser', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('"1.250" asks, and one tap answers', async ({ app }) => {
+    await app.open();
+    await app.enter({ 'input-total': '1.250' });
+    await expect(app.get('input-total-error')).toHaveText('Do you mean 1,25 or 1250?');
+    await expect(app.get('save-record')).toBeDisabled();
+    await app.page.getByRole('button', { name: 'Use 1250' }).click();
+    await app.expectAmounts('833,33 416,67 0,00 0,00 1250,00');
+  });
+});
+
+for (const [width, height] of [
+  [360, 640],
+  [390, 844],
+  [320, 568],
+]) {
+  test(`at ${width} × ${height} the amounts stay in view, with the keyboard up too`, async ({
+    app,
+  }) => {
+    const expectInView = async (...ids) => {
+      const results = ['base', 'hardener', 'thinner', 'additive', 'total'].map(
+        (id) => `result-${id}`,
+      );
+      for (const id of [...results, 'disclaimer', ...ids]) {
+        await expect(app.get(id)).toBeInViewport({ ratio: 0.99 });
+      }
+    };
+    await app.page.setViewportSize({ width, height });
+    await app.open();
+    await expectInView('input-total', 'save-record');
+    await app.enter({ 'input-total': '0.15', 'input-base-parts': '10', 'input-additive': '1' });
+    await expectInView('input-additive');
+
+    // A browser has no keyboard to show, so the window gives up its height.
+    await app.page.setViewportSize({ width, height: Math.max(340, height - 300) });
+    await expectInView('input-additive', 'result-hardener-fine');
+    await app.enter({ 'input-total': '1000000' });
+    await expectInView('input-total');
+    await app.enter({ 'input-thinner': '150' });
+    await expectInView('input-thinner', 'input-thinner-error');
+  });
+}
