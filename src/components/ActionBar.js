@@ -1,20 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../utils/strings';
 import { space } from '../utils/theme';
-import { Text } from './Text';
 
-/** A row of buttons that wraps. `obstacle` says, beside a disabled Save, what it waits for. */
-export function ActionBar({ obstacle, children }) {
-  return (
-    <View style={styles.bar}>
-      {obstacle && (
-        <Text testID="save-obstacle" variant="small" style={styles.obstacle}>
-          {strings.obstacle.toSave(obstacle)}
-        </Text>
-      )}
-      {children}
-    </View>
-  );
+/** A row of buttons that wraps when text is large. */
+export function ActionBar({ children }) {
+  return <View style={styles.bar}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -25,5 +14,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.s,
   },
-  obstacle: { width: '100%' },
 });

@@ -20,7 +20,7 @@ export function FormScroll({ before, after, children }) {
       view.current.field?.measureLayout(content.current, (x, top, width, fieldHeight) => {
         const { offset, height } = view.current;
         const y = Math.min(top, Math.max(offset, top + fieldHeight + space.xs - height));
-        if (y !== offset) scroll.current?.scrollTo({ y, animated: false });
+        if (height > 0 && y !== offset) scroll.current?.scrollTo({ y, animated: false });
       });
     }
     return {

@@ -1,13 +1,12 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { newId } from '../../api/ids';
-import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { ConfirmButtons } from '../../components/ConfirmButtons';
 import { FormScroll } from '../../components/FormScroll';
 import { LiveText } from '../../components/LiveText';
+import { SaveBar } from '../../components/SaveBar';
 import { Sheet, SheetTitle } from '../../components/Sheet';
-import { useSinglePress } from '../../components/useSinglePress';
 import { currentMix } from '../../stores/calculator';
 import { addRecord } from '../../stores/records';
 import { isEdited, readFields } from '../../utils/readFields';
@@ -30,9 +29,10 @@ export function SaveRecordSheet({ onClose }) {
   const edited = isEdited(form, BLANK);
   useCloseWarning(edited);
 
-  const save = useSinglePress(async () => {
+  async function save() {
     if (await addRecord(id, values, mix)) onClose();
-  });
+  }
+
   const close = () => (edited ? setAsking(true) : onClose());
   const title = strings.calculator.saveAsRecord;
 
@@ -55,16 +55,9 @@ export function SaveRecordSheet({ onClose }) {
           />
         </>
       ) : (
-        <ActionBar obstacle={obstacle}>
+        <SaveBar testID="record-save" obstacle={obstacle} onSave={save}>
           <Button testID="record-cancel" label={strings.actions.cancel} onPress={close} />
-          <Button
-            testID="record-save"
-            variant="primary"
-            label={strings.actions.save}
-            disabled={Boolean(obstacle)}
-            onPress={save}
-          />
-        </ActionBar>
+        </SaveBar>
       )}
     </Sheet>
   );

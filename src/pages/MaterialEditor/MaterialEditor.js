@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { newId } from '../../api/ids';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
 import { FormScroll } from '../../components/FormScroll';
+import { SaveBar } from '../../components/SaveBar';
 import { useConfirm } from '../../components/useConfirm';
-import { useSinglePress } from '../../components/useSinglePress';
 import { saveMaterial, useMaterials } from '../../stores/materials';
 import { NEW_MATERIAL } from '../../utils/materialForm';
 import { strings } from '../../utils/strings';
@@ -24,25 +22,15 @@ export function MaterialEditor({ navigation, route }) {
   const { recipe, values, obstacle, nameTaken, edited } = useMaterialForm(material, ask);
   const leave = useLeaveGuard(edited, ask);
 
-  const save = useSinglePress(async () => {
+  async function save() {
     if (await saveMaterial(id, values)) leave(navigation.goBack);
-  });
+  }
 
   return (
     <Page
       title={material === NEW_MATERIAL ? strings.editor.newTitle : strings.editor.editTitle}
       onBack={navigation.goBack}
-      footer={
-        <ActionBar obstacle={obstacle}>
-          <Button
-            testID="material-save"
-            variant="primary"
-            label={strings.actions.save}
-            disabled={Boolean(obstacle)}
-            onPress={save}
-          />
-        </ActionBar>
-      }
+      footer={<SaveBar testID="material-save" obstacle={obstacle} onSave={save} />}
     >
       <FormScroll>
         <RecipeContext value={recipe}>

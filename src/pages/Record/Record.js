@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
 import { FormScroll } from '../../components/FormScroll';
 import { IconButton } from '../../components/IconButton';
+import { SaveBar } from '../../components/SaveBar';
 import { Text } from '../../components/Text';
 import { useConfirm } from '../../components/useConfirm';
-import { useSinglePress } from '../../components/useSinglePress';
 import { recalculate } from '../../stores/calculator';
 import { deleteRecord, editRecord, useRecords } from '../../stores/records';
 import { shareMix } from '../../stores/sharing';
@@ -35,7 +34,7 @@ export function Record({ navigation, route }) {
   const [dialog, ask] = useConfirm();
   const leave = useLeaveGuard(edited, ask);
 
-  const save = useSinglePress(() => editRecord(record, values));
+  const save = () => editRecord(record, values);
 
   const remove = () =>
     ask(words.confirmDelete(record.projectName), async () => {
@@ -56,7 +55,7 @@ export function Record({ navigation, route }) {
         <IconButton testID="record-delete" icon="delete" label={words.delete} onPress={remove} />
       }
       footer={
-        <ActionBar obstacle={obstacle}>
+        <SaveBar testID="record-save" obstacle={obstacle} disabled={!edited} onSave={save}>
           <Button
             testID="record-share"
             icon="share"
@@ -70,14 +69,7 @@ export function Record({ navigation, route }) {
               edited ? () => ask(strings.confirmDiscard, openInCalculator) : openInCalculator
             }
           />
-          <Button
-            testID="record-save"
-            variant="primary"
-            label={strings.actions.save}
-            disabled={!edited || Boolean(obstacle)}
-            onPress={save}
-          />
-        </ActionBar>
+        </SaveBar>
       }
     >
       <FormScroll before={<RecordCard record={record} />}>
