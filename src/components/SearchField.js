@@ -1,4 +1,4 @@
-import { memo, startTransition, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { strings } from '../utils/strings';
 import { TOUCH_SIZE, colors, space, typography } from '../utils/theme';
@@ -10,17 +10,9 @@ import { useFontScale } from './useFontScale';
 /** Above this text size the whole label would not fit in the field. */
 const LARGE_TEXT = 1.2;
 
-/** It starts from `query`, and reports each change to `onSearch`. */
-export const SearchField = memo(function SearchField({ label, query, onSearch, testID }) {
-  const [value, setValue] = useState(query);
+export function SearchField({ label, value, onChangeText, testID }) {
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
-
-  function change(text) {
-    setValue(text);
-    // The typed letter never waits for the list.
-    startTransition(() => onSearch(text));
-  }
 
   return (
     <View style={styles.field}>
@@ -31,7 +23,7 @@ export const SearchField = memo(function SearchField({ label, query, onSearch, t
         placeholder={fontScale > LARGE_TEXT ? strings.actions.search : label}
         placeholderTextColor={colors.muted}
         value={value}
-        onChangeText={change}
+        onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"
@@ -46,12 +38,16 @@ export const SearchField = memo(function SearchField({ label, query, onSearch, t
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <IconButton icon="close" label={strings.actions.clearSearch} onPress={() => change('')} />
+          <IconButton
+            icon="close"
+            label={strings.actions.clearSearch}
+            onPress={() => onChangeText('')}
+          />
         </View>
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center', marginHorizontal: space.m, marginVertical: space.xs },

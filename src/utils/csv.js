@@ -18,8 +18,18 @@ const BYTE_ORDER_MARK = '\ufeff';
 // papaparse's own pattern misses text with a line break in it, and signs after spaces.
 const STARTS_A_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
+const zoneByOffset = new Map();
+
+/** As dayjs's `format()`, which on its own would take a third of a large export's time. */
+function withLocalOffset(iso) {
+  const moment = new Date(iso);
+  const offset = moment.getTimezoneOffset();
+  if (!zoneByOffset.has(offset)) zoneByOffset.set(offset, dayjs(moment).format('Z'));
+  return new Date(moment - offset * 60000).toISOString().slice(0, 19) + zoneByOffset.get(offset);
+}
+
 const toCells = (record) => [
-  dayjs(record.createdAt).format(),
+  withLocalOffset(record.createdAt),
   record.projectName,
   record.colorCode,
   record.materialName,

@@ -7,11 +7,11 @@ import { UNIT_NAMES } from './units';
 // Whether a stored row is whole enough to show and to calculate from.
 
 const DIGITS = /^\d+(\.\d+)?$/;
-const MOMENT = /^\d{4}-(0[1-9]|1[0-2])-[0-3]\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 const isText = (value) => typeof value === 'string';
 const isDigits = (value) => isText(value) && DIGITS.test(value);
-const isMoment = (value) => isText(value) && MOMENT.test(value);
+const isMoment = (value) => isText(value) && MOMENT.test(value) && !Number.isNaN(Date.parse(value));
 const isFigure = (figure) =>
   isDigits(figure?.rounded) && (figure.finer === undefined || isDigits(figure.finer));
 

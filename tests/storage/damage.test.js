@@ -12,6 +12,7 @@ test.each([
   '[[1,2],{}]',
   json({ ...inBucket(9), figures: undefined }),
   json({ ...inBucket(9), createdAt: 'yesterday' }),
+  json({ ...inBucket(9), createdAt: '2027-01-06T29:00:00.000Z' }),
   json({ ...inBucket(9), inputs: { ...inBucket(9).inputs, baseParts: 0 } }),
   json({ ...inBucket(9), id: 'bb-in-the-wrong-bucket' }),
   json(inBucket(1)),

@@ -1,4 +1,4 @@
-/** Reading in batches bounds what the native side holds at once. */
+/** Reading in batches bounds what the native side holds at once, and lets a tap in between. */
 const BATCH_SIZE = 32;
 
 /** A view of the engine that collects changes, to be written together or not at all. */
@@ -25,16 +25,11 @@ export function openDraft(engine) {
 
     read,
 
-    /** Calls `visit(key, text)` for each key, on one batch while the next is being fetched. */
+    /** Calls `visit(key, text)` for each key. */
     async each(keys, visit) {
-      const batchAt = (start) => read(keys.slice(start, start + BATCH_SIZE));
-      let texts = await batchAt(0);
       for (let start = 0; start < keys.length; start += BATCH_SIZE) {
-        const visitBatch = async () => texts.forEach((text, i) => visit(keys[start + i], text));
-        [texts] = await Promise.all([
-          batchAt(start + BATCH_SIZE),
-          Promise.resolve().then(visitBatch),
-        ]);
+        const batch = keys.slice(start, start + BATCH_SIZE);
+        (await read(batch)).forEach((text, i) => visit(batch[i], text));
       }
     },
 
