@@ -54,7 +54,7 @@ test('damaged settings are set aside, and do not lock the user out', async () =>
   expect((await storage.getAll('materials')).rows).toEqual([material(0)]);
 });
 
-test.each(['garbage', '-4', '50000'])('a wrong count of %j is recounted', async (count) => {
+test.each(['garbage', '-4', '50001'])('a wrong count of %j is recounted', async (count) => {
   engine.reset({ 'records:aa': json([inBucket(1)]), 'count:records': count });
   await storage.put('records', inBucket(2));
   expect(engine.values['count:records']).toBe('2');

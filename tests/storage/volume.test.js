@@ -74,11 +74,12 @@ test('the 1,001st material is refused, and editing still works', async () => {
   expect(await countStored('materials')).toBe(1000);
 });
 
-test('the 50,001st record is refused until one is deleted', async () => {
+test('the 50,001st record is refused, without reading the rest, until one is deleted', async () => {
   const short = record(0);
   engine.reset(storedValues({ records: times(50000, copyOf(short)) }));
   expect(await addRecord('aa-new', short, short)).toBe(false);
   expect(toast()).toMatch(/up to 50000 records\. Export them as CSV, then delete/);
+  expect(engine.calls.length).toBeLessThan(5);
   await storage.remove('records', idOf(0));
   expect(await addRecord('aa-new', short, short)).toBe(true);
 });

@@ -32,7 +32,7 @@ const STRING_OR_PUNCTUATION = /"[^"\\]*(?:\\.[^"\\]*)*"|[[\]{},]/g;
  * The source text of each item of a valid JSON array. Rows are written back from these, because
  * parsing and serialising a damaged one could alter it: 1e999 would come back as null.
  */
-export function itemTexts(text) {
+function itemTexts(text) {
   const items = [];
   let depth = 0;
   let start = 0;
@@ -42,5 +42,15 @@ export function itemTexts(text) {
     else if (token === ']' || token === '}') depth -= 1;
     if (depth === 1 && (token === ',' || token === '[')) start = index + 1;
   }
-  return items.filter((item) => item.trim() !== '');
+  return items;
 }
+
+/** A bucket's text with the item at `index` replaced by `replacements`, which may be none. */
+export function withItemReplaced(text, index, replacements) {
+  const items = itemTexts(text);
+  items.splice(index, 1, ...replacements);
+  return `[${items.join(',')}]`;
+}
+
+/** The text of a bucket that has items, with one more. */
+export const withItemAdded = (text, item) => `${text.slice(0, text.lastIndexOf(']'))},${item}]`;

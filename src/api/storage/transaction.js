@@ -1,5 +1,5 @@
 import { Refusal } from '../../utils/Refusal';
-import { countDamagedRows, itemTexts, parseBucket } from './bucket';
+import { countDamagedRows, parseBucket, withItemAdded, withItemReplaced } from './bucket';
 import { COLLECTIONS, asidePrefix, bucketKey, bucketPrefix, countKey } from './collections';
 
 /** Rows and collections on top of a draft. Await each call before making the next. */
@@ -30,12 +30,12 @@ export function openTransaction(draft) {
     return { key, text, items, index: items?.findIndex((row) => row?.id === id) ?? -1 };
   }
 
-  /** A stored count spares each save from reading every row. It is never trusted to refuse one. */
+  /** A stored count spares each save from reading every row. An impossible one is redone. */
   async function changeCount(name, change) {
     const { limit, refusal } = COLLECTIONS[name];
     if (!limit) return;
     const [text] = await draft.read([countKey(name)]);
-    const trusted = /^[1-9]\d*$/.test(text) && Number(text) + change <= limit;
+    const trusted = /^[1-9]\d*$/.test(text) && Number(text) <= limit;
     const count = change + (trusted ? Number(text) : (await getAll(name)).rows.length);
     if (change > 0 && count > limit) throw new Refusal(refusal);
     draft.write(countKey(name), String(count));
@@ -58,17 +58,16 @@ export function openTransaction(draft) {
     const { key, text, items, index } = await locate(name, row.id);
     if (index < 0) await changeCount(name, 1);
     if (!items) await setAside(key, text);
-    const texts = items ? itemTexts(text ?? '[]') : [];
-    texts[index < 0 ? texts.length : index] = JSON.stringify({ id: row.id, ...row });
-    draft.write(key, `[${texts.join(',')}]`);
+    const json = JSON.stringify({ id: row.id, ...row });
+    if (index >= 0) draft.write(key, withItemReplaced(text, index, [json]));
+    else draft.write(key, items?.length ? withItemAdded(text, json) : `[${json}]`);
   }
 
   async function remove(name, id) {
     const { key, text, index } = await locate(name, id);
     if (index < 0) return;
     await changeCount(name, -1);
-    const texts = itemTexts(text).filter((_, i) => i !== index);
-    draft.write(key, `[${texts.join(',')}]`);
+    draft.write(key, withItemReplaced(text, index, []));
   }
 
   return { getAll, get, put, remove };
