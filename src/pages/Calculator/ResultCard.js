@@ -63,5 +63,5 @@ export const ResultCard = memo(function ResultCard({ pageWidth, density }) {
 });
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.m, paddingTop: 6, paddingBottom: 2 },
+  caption: { paddingHorizontal: space.m, paddingTop: 6 },
 });
