@@ -4,7 +4,7 @@ import { version } from '../../package.json';
 import { Text } from '../components/Text';
 import { strings } from '../utils/strings';
 import { colors, radius, space } from '../utils/theme';
-import { Page } from './shared/Page';
+import { Page } from './common/Page';
 
 const words = strings.about;
 

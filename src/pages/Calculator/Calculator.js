@@ -5,7 +5,7 @@ import { FormScroll } from '../../components/FormScroll';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { strings } from '../../utils/strings';
-import { PageToast } from '../shared/Toasts';
+import { PageToast } from '../common/Toasts';
 import { Actions } from './Actions';
 import { CalculatorForm } from './CalculatorForm';
 import { ResultCard } from './ResultCard';

@@ -6,11 +6,11 @@ import { describeCoverage } from '../../utils/describe';
 import { AMOUNT_FIELD } from '../../utils/limits';
 import { CUSTOM } from '../../utils/recipeForm';
 import { strings } from '../../utils/strings';
-import { CoverageFields } from '../shared/CoverageFields';
-import { NumberField } from '../shared/NumberField';
-import { RatioFields } from '../shared/RatioFields';
-import { RecipeContext } from '../shared/RecipeContext';
-import { UnitFields } from '../shared/UnitFields';
+import { CoverageFields } from '../common/CoverageFields';
+import { NumberField } from '../common/NumberField';
+import { RatioFields } from '../common/RatioFields';
+import { RecipeContext } from '../common/RecipeContext';
+import { UnitFields } from '../common/UnitFields';
 import { MaterialPicker } from './MaterialPicker';
 import { ModeSelector } from './ModeSelector';
 

@@ -11,7 +11,7 @@ import { loadMaterials } from '../../stores/startup';
 import { sortByName } from '../../utils/materialNames';
 import { CUSTOM } from '../../utils/recipeForm';
 import { strings } from '../../utils/strings';
-import { RetryButton } from '../shared/RetryButton';
+import { RetryButton } from '../common/RetryButton';
 
 const NONE = [];
 const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });

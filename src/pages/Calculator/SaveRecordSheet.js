@@ -13,9 +13,9 @@ import { isEdited, readFields } from '../../utils/readFields';
 import { RECORD_TEXT_FIELDS } from '../../utils/record';
 import { strings } from '../../utils/strings';
 import { space } from '../../utils/theme';
-import { RecordTextFields } from '../shared/RecordTextFields';
-import { SheetToast } from '../shared/Toasts';
-import { useCloseWarning } from '../shared/useLeaveGuard';
+import { RecordTextFields } from '../common/RecordTextFields';
+import { SheetToast } from '../common/Toasts';
+import { useCloseWarning } from '../common/useLeaveGuard';
 
 const BLANK = { projectName: null, colorCode: null, notes: null };
 

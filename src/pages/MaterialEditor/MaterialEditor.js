@@ -6,9 +6,9 @@ import { useConfirm } from '../../components/useConfirm';
 import { saveMaterial, useMaterials } from '../../stores/materials';
 import { NEW_MATERIAL } from '../../utils/materialForm';
 import { strings } from '../../utils/strings';
-import { Page } from '../shared/Page';
-import { RecipeContext } from '../shared/RecipeContext';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { Page } from '../common/Page';
+import { RecipeContext } from '../common/RecipeContext';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 import { MaterialFields } from './MaterialFields';
 import { useMaterialForm } from './useMaterialForm';
 

@@ -3,11 +3,11 @@ import { FieldRow } from '../../components/FieldRow';
 import { TextField } from '../../components/TextField';
 import { readText } from '../../utils/readFields';
 import { strings } from '../../utils/strings';
-import { CoverageFields } from '../shared/CoverageFields';
-import { NumberField } from '../shared/NumberField';
-import { RatioFields } from '../shared/RatioFields';
-import { useFormValue, useRecipe } from '../shared/RecipeContext';
-import { UnitFields } from '../shared/UnitFields';
+import { CoverageFields } from '../common/CoverageFields';
+import { NumberField } from '../common/NumberField';
+import { RatioFields } from '../common/RatioFields';
+import { useFormValue, useRecipe } from '../common/RecipeContext';
+import { UnitFields } from '../common/UnitFields';
 
 function WordsField({ field, error, ...props }) {
   const { setField } = useRecipe();

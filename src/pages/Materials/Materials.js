@@ -8,9 +8,9 @@ import { loadMaterials } from '../../stores/startup';
 import { sortByName } from '../../utils/materialNames';
 import { searchMaterials } from '../../utils/search';
 import { strings } from '../../utils/strings';
-import { Page } from '../shared/Page';
-import { StoredList } from '../shared/StoredList';
-import { useListSearch } from '../shared/useListSearch';
+import { Page } from '../common/Page';
+import { StoredList } from '../common/StoredList';
+import { useListSearch } from '../common/useListSearch';
 import { MaterialRow } from './MaterialRow';
 
 const words = strings.materials;

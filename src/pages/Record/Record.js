@@ -12,9 +12,9 @@ import { describeMoment } from '../../utils/describe';
 import { isEdited, readFields } from '../../utils/readFields';
 import { RECORD_TEXT_FIELDS, recordText } from '../../utils/record';
 import { strings } from '../../utils/strings';
-import { Page } from '../shared/Page';
-import { RecordTextFields } from '../shared/RecordTextFields';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { Page } from '../common/Page';
+import { RecordTextFields } from '../common/RecordTextFields';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 import { RecordCard } from './RecordCard';
 
 const words = strings.record;

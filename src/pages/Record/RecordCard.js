@@ -8,7 +8,7 @@ import { useContentWidth } from '../../components/useContentWidth';
 import { describeInput, describeMoment, joinPhrases } from '../../utils/describe';
 import { strings } from '../../utils/strings';
 import { CONTENT_WIDTH, space } from '../../utils/theme';
-import { useRecordMaterialName } from '../shared/useRecordMaterialName';
+import { useRecordMaterialName } from '../common/useRecordMaterialName';
 
 /** A record's frozen inputs and results. */
 export const RecordCard = memo(function RecordCard({ record }) {

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { describeMoment } from '../../utils/describe';
 import { leadingText } from '../../utils/figures';
 import { colors, space } from '../../utils/theme';
-import { useRecordMaterialName } from '../shared/useRecordMaterialName';
+import { useRecordMaterialName } from '../common/useRecordMaterialName';
 
 /** A longer total is set smaller, so that it never breaks across lines. */
 const LONG_TOTAL = 12;

@@ -6,9 +6,9 @@ import { loadRecords, useRecords } from '../../stores/records';
 import { exportRecords } from '../../stores/sharing';
 import { searchRecords } from '../../utils/search';
 import { strings } from '../../utils/strings';
-import { Page } from '../shared/Page';
-import { StoredList } from '../shared/StoredList';
-import { useListSearch } from '../shared/useListSearch';
+import { Page } from '../common/Page';
+import { StoredList } from '../common/StoredList';
+import { useListSearch } from '../common/useListSearch';
 import { RecordRow } from './RecordRow';
 
 const words = strings.records;
