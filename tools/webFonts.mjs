@@ -10,7 +10,7 @@ const OUTPUT = path.join(import.meta.dirname, '../web/generated');
 
 const allGlyphs = require(GLYPH_MAP);
 const glyphs = Object.fromEntries(
-  Object.values(require('../src/utils/icons.json')).map((name) => [name, allGlyphs[name]]),
+  Object.values(require('../src/utils/look/icons.json')).map((name) => [name, allGlyphs[name]]),
 );
 
 const range = (first, last) => Array.from({ length: last - first + 1 }, (_, i) => first + i);

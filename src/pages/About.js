@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { version } from '../../package.json';
-import { Text } from '../components/Text';
-import { strings } from '../utils/strings';
-import { colors, radius, space } from '../utils/theme';
-import { Page } from './common/Page';
+import { Text } from '../components/text/Text';
+import { colors, radius, space } from '../utils/look/theme';
+import { strings } from '../utils/words/strings';
+import { Page } from './common/page/Page';
 
 const words = strings.about;
 

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { StateMessage } from '../components/StateMessage';
-import { CONTENT_WIDTH } from '../utils/theme';
+import { StateMessage } from '../components/feedback/StateMessage';
+import { CONTENT_WIDTH } from '../utils/look/theme';
 
 /** A whole screen for something that stops the app, with the way out as its child. */
 export function Problem({ title, hint, children }) {

@@ -2,12 +2,12 @@ import { useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { Button } from '../components/Button';
-import { RetryButton } from '../pages/common/RetryButton';
+import { Button } from '../components/buttons/Button';
+import { RetryButton } from '../pages/common/page/RetryButton';
 import { Problem } from '../pages/Problem';
 import { loadMaterials, recover, start, useStartup } from '../stores/startup';
-import { strings } from '../utils/strings';
-import { colors } from '../utils/theme';
+import { colors } from '../utils/look/theme';
+import { strings } from '../utils/words/strings';
 import { Navigation } from './Navigation';
 import { SafeArea } from './SafeArea';
 

@@ -7,7 +7,7 @@ import { MaterialEditor } from '../pages/MaterialEditor/MaterialEditor';
 import { Materials } from '../pages/Materials/Materials';
 import { Record } from '../pages/Record/Record';
 import { Records } from '../pages/Records/Records';
-import { colors } from '../utils/theme';
+import { colors } from '../utils/look/theme';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 

@@ -1,10 +1,9 @@
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { useFontScale } from '../components/useFontScale';
-import { useKeyboardShown } from '../components/useKeyboardShown';
-import { fonts } from '../utils/fonts';
-import { strings } from '../utils/strings';
+import { useFontScale } from '../components/screen/useFontScale';
+import { useKeyboardShown } from '../components/screen/useKeyboardShown';
+import { Icon } from '../components/text/Icon';
+import { Text } from '../components/text/Text';
+import { fonts } from '../utils/look/fonts';
 import {
   CONTENT_WIDTH,
   LOW_SCREEN,
@@ -12,7 +11,8 @@ import {
   TOUCH_SIZE,
   colors,
   space,
-} from '../utils/theme';
+} from '../utils/look/theme';
+import { strings } from '../utils/words/strings';
 
 /** Any larger and "Calculator" would not fit a third of the narrowest screen. */
 const MAX_LABEL_SCALE = 1.5;

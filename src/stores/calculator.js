@@ -8,9 +8,9 @@ import {
   evaluateForm,
   fitsInput,
   formFromInput,
-} from '../utils/calculatorForm';
-import { MODES } from '../utils/limits';
-import { CUSTOM, recipeForm, withUnit } from '../utils/recipeForm';
+} from '../utils/calculator/calculatorForm';
+import { MODES } from '../utils/fields/limits';
+import { CUSTOM, recipeForm, withUnit } from '../utils/fields/recipeForm';
 import { useMaterials } from './materials';
 import { attempt } from './toasts';
 

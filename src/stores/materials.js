@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { newId } from '../api/ids';
 import { storage } from '../api/storage';
-import { copyName, nameIsTaken } from '../utils/materialNames';
+import { copyName, nameIsTaken } from '../utils/materials/materialNames';
 import { Refusal } from '../utils/Refusal';
 import { attempt } from './toasts';
 

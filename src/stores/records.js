@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { storage } from '../api/storage';
-import { createRecord, recordText, sortNewestFirst } from '../utils/record';
-import { newestRecordIds } from '../utils/rowChecks';
+import { newestRecordIds } from '../utils/fields/rowChecks';
+import { createRecord, recordText, sortNewestFirst } from '../utils/records/record';
 import { attempt } from './toasts';
 
 const SCREENFUL = 7;

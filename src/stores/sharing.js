@@ -1,8 +1,8 @@
 import { clearOldCsvFiles, prepareCsvFile } from '../api/csvFiles';
 import { decimalMark } from '../api/locale';
 import { shareText } from '../api/shareText';
-import { csvFileName, recordsToCsv } from '../utils/csv';
-import { summaryText } from '../utils/summary';
+import { csvFileName, recordsToCsv } from '../utils/records/csv';
+import { summaryText } from '../utils/words/summary';
 import { attempt, clearToast, reportFailure, reportSuccess } from './toasts';
 
 // A share can report itself dismissed, or never report at all, so neither action waits on one.

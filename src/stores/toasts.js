@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { strings } from '../utils/strings';
+import { strings } from '../utils/words/strings';
 
 const SUCCESS_MS = 4000;
 

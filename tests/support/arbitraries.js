@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { NO_AMOUNTS } from '../../src/utils/calculatorForm';
-import { COVERAGE_BASES, coverageUnitsFor } from '../../src/utils/coverage';
-import { AMOUNT_FIELD, DECIMALS, MODES } from '../../src/utils/limits';
-import { UNIT_NAMES } from '../../src/utils/units';
+import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
+import { AMOUNT_FIELD, DECIMALS, MODES } from '../../src/utils/fields/limits';
+import { COVERAGE_BASES, coverageUnitsFor } from '../../src/utils/mix/coverage';
+import { UNIT_NAMES } from '../../src/utils/mix/units';
 
 /** Any number that can be typed, above 0 and up to `max`. */
 export const positive = (max) =>

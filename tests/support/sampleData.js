@@ -1,10 +1,10 @@
 import { bucketKey } from '../../src/api/storage/collections';
-import { NO_AMOUNTS } from '../../src/utils/calculatorForm';
-import { coverageUnitsFor } from '../../src/utils/coverage';
-import { AMOUNT_FIELD, DECIMALS, MODES } from '../../src/utils/limits';
-import { CUSTOM } from '../../src/utils/recipeForm';
-import { createRecord } from '../../src/utils/record';
-import { UNIT_NAMES } from '../../src/utils/units';
+import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
+import { AMOUNT_FIELD, DECIMALS, MODES } from '../../src/utils/fields/limits';
+import { CUSTOM } from '../../src/utils/fields/recipeForm';
+import { coverageUnitsFor } from '../../src/utils/mix/coverage';
+import { UNIT_NAMES } from '../../src/utils/mix/units';
+import { createRecord } from '../../src/utils/records/record';
 
 // Made-up materials and records, the same on every run, for the tests and the benchmark.
 

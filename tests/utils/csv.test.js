@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { csvFileName, recordsToCsv } from '../../src/utils/csv';
+import { csvFileName, recordsToCsv } from '../../src/utils/records/csv';
 import { material, record } from '../support/sampleData';
 
 const readBack = (records) =>

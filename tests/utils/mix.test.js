@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
-import { amountPerSquareMetre } from '../../src/utils/coverage';
-import { exact } from '../../src/utils/decimal';
-import { describeConvertedCoverage } from '../../src/utils/describe';
-import { leadingText, toFigures } from '../../src/utils/figures';
-import { AMOUNTS, COMPONENTS, calculateMix } from '../../src/utils/mix';
-import { CUSTOM } from '../../src/utils/recipeForm';
-import { sideColumn } from '../../src/utils/sideColumn';
+import { CUSTOM } from '../../src/utils/fields/recipeForm';
+import { amountPerSquareMetre } from '../../src/utils/mix/coverage';
+import { leadingText, toFigures } from '../../src/utils/mix/figures';
+import { AMOUNTS, COMPONENTS, calculateMix } from '../../src/utils/mix/mix';
+import { sideColumn } from '../../src/utils/mix/sideColumn';
+import { exact } from '../../src/utils/numbers/decimal';
+import { describeConvertedCoverage } from '../../src/utils/words/describe';
 import { anyInput } from '../support/arbitraries';
 import { inputFor } from '../support/sampleData';
 

@@ -1,5 +1,5 @@
-import { copyName, nameIsTaken, sortByName } from '../../src/utils/materialNames';
-import { searchRecords } from '../../src/utils/search';
+import { copyName, nameIsTaken, sortByName } from '../../src/utils/materials/materialNames';
+import { searchRecords } from '../../src/utils/search/search';
 import { material, record } from '../support/sampleData';
 
 const named = (...names) => names.map((name, index) => material(index, { name }));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { formatNumber } from '../../src/utils/decimal';
-import { parseNumber } from '../../src/utils/parseNumber';
-import { readNumber, readText } from '../../src/utils/readFields';
+import { readNumber, readText } from '../../src/utils/fields/readFields';
+import { formatNumber } from '../../src/utils/numbers/decimal';
+import { parseNumber } from '../../src/utils/numbers/parseNumber';
 import { positive } from '../support/arbitraries';
 
 const readTotal = (typed, mark = '.') => readNumber('totalAmount', typed, mark);

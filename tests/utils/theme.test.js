@@ -1,6 +1,6 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import icons from '../../src/utils/icons.json';
-import { colors } from '../../src/utils/theme';
+import icons from '../../src/utils/look/icons.json';
+import { colors } from '../../src/utils/look/theme';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]

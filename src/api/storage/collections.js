@@ -1,5 +1,5 @@
-import { MAX_MATERIALS, MAX_RECORDS } from '../../utils/limits';
-import { isMaterial, isRecord, isSettings } from '../../utils/rowChecks';
+import { MAX_MATERIALS, MAX_RECORDS } from '../../utils/fields/limits';
+import { isMaterial, isRecord, isSettings } from '../../utils/fields/rowChecks';
 
 /**
  * A collection is spread over buckets by the first `idDigits` hex digits of each row's id, which

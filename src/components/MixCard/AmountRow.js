@@ -1,8 +1,8 @@
 import { memo, useContext } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { PILL_PADDING, SHORT_LABEL, SIDE_SIZE, SWATCH_WIDTH } from '../../utils/cardLayout';
-import { fonts, textSize } from '../../utils/fonts';
-import { colors, componentColors, space, textSizes, typography } from '../../utils/theme';
+import { PILL_PADDING, SHORT_LABEL, SIDE_SIZE, SWATCH_WIDTH } from '../../utils/look/cardLayout';
+import { fonts, textSize } from '../../utils/look/fonts';
+import { colors, componentColors, space, textSizes, typography } from '../../utils/look/theme';
 import { CardContext, RowText } from './CardContext';
 
 /** One amount. With a finer figure, that leads and the rounded one sits small under the label. */

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { textSize } from '../../utils/fonts';
-import { strings } from '../../utils/strings';
-import { colors, radius, space } from '../../utils/theme';
-import { Text } from '../Text';
+import { textSize } from '../../utils/look/fonts';
+import { colors, radius, space } from '../../utils/look/theme';
+import { strings } from '../../utils/words/strings';
+import { Text } from '../text/Text';
 
 export const Disclaimer = memo(function Disclaimer() {
   return (

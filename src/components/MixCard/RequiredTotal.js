@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
-import { withMark } from '../../utils/decimal';
-import { finerText } from '../../utils/figures';
-import { strings } from '../../utils/strings';
+import { finerText } from '../../utils/mix/figures';
+import { withMark } from '../../utils/numbers/decimal';
+import { strings } from '../../utils/words/strings';
 
 /** Area mode's required total, to be nested in a line of text. */
 export function RequiredTotal({ figure, unit, mark }) {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../utils/theme';
-import { controlStyles } from '../controlStyles';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { space } from '../../utils/look/theme';
+import { controlStyles } from '../fields/controlStyles';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
 
 export const chosenLabel = (options, value) => options.find((each) => each.value === value)?.label;
 

@@ -1,11 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { strings } from '../../utils/strings';
-import { colors } from '../../utils/theme';
-import { ActionBar } from '../ActionBar';
-import { Button } from '../Button';
-import { Sheet, SheetTitle } from '../Sheet';
+import { colors } from '../../utils/look/theme';
+import { strings } from '../../utils/words/strings';
+import { ActionBar } from '../buttons/ActionBar';
+import { Button } from '../buttons/Button';
+import { Sheet, SheetTitle } from '../sheets/Sheet';
 import { PickerFace, chosenLabel } from './PickerFace';
 import { pickerItems } from './pickerItems';
 

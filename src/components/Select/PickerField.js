@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../utils/theme';
-import { controlStyles } from '../controlStyles';
+import { colors } from '../../utils/look/theme';
+import { controlStyles } from '../fields/controlStyles';
 import { pickerItems } from './pickerItems';
 
 /** Android's own control. */

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { typography } from '../../utils/theme';
+import { typography } from '../../utils/look/theme';
 import { PickerFace, chosenLabel } from './PickerFace';
 import { pickerItems } from './pickerItems';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { controlStyles } from '../controlStyles';
-import { useRowCell } from '../FieldRow';
-import { Text } from '../Text';
+import { controlStyles } from '../fields/controlStyles';
+import { useRowCell } from '../fields/FieldRow';
+import { Text } from '../text/Text';
 import { PickerField } from './PickerField';
 
 /** A labelled picker. `options` are `{ value, label }`, with strings for values. */

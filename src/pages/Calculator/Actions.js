@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
+import { ActionBar } from '../../components/buttons/ActionBar';
+import { Button } from '../../components/buttons/Button';
 import { currentMix, resetCalculator, selectOutcome, useCalculator } from '../../stores/calculator';
 import { shareMix } from '../../stores/sharing';
-import { strings } from '../../utils/strings';
+import { strings } from '../../utils/words/strings';
 
 const selectInvalid = (state) => !selectOutcome(state).figures;
 

@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { FormScroll } from '../../components/FormScroll';
-import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { strings } from '../../utils/strings';
-import { PageToast } from '../common/Toasts';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { FormScroll } from '../../components/fields/FormScroll';
+import { Header } from '../../components/screen/Header';
+import { strings } from '../../utils/words/strings';
+import { PageToast } from '../common/page/Toasts';
 import { Actions } from './Actions';
 import { CalculatorForm } from './CalculatorForm';
 import { ResultCard } from './ResultCard';

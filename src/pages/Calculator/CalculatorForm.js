@@ -1,16 +1,16 @@
 import { memo } from 'react';
 import { decimalMark } from '../../api/locale';
-import { FieldRow } from '../../components/FieldRow';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { setField, setUnit, useCalculator } from '../../stores/calculator';
-import { describeCoverage } from '../../utils/describe';
-import { AMOUNT_FIELD } from '../../utils/limits';
-import { CUSTOM } from '../../utils/recipeForm';
-import { strings } from '../../utils/strings';
-import { CoverageFields } from '../common/CoverageFields';
-import { NumberField } from '../common/NumberField';
-import { RatioFields } from '../common/RatioFields';
-import { RecipeContext } from '../common/RecipeContext';
-import { UnitFields } from '../common/UnitFields';
+import { AMOUNT_FIELD } from '../../utils/fields/limits';
+import { CUSTOM } from '../../utils/fields/recipeForm';
+import { describeCoverage } from '../../utils/words/describe';
+import { strings } from '../../utils/words/strings';
+import { CoverageFields } from '../common/form/CoverageFields';
+import { NumberField } from '../common/form/NumberField';
+import { RatioFields } from '../common/form/RatioFields';
+import { RecipeContext } from '../common/form/RecipeContext';
+import { UnitFields } from '../common/form/UnitFields';
 import { MaterialPicker } from './MaterialPicker';
 import { ModeSelector } from './ModeSelector';
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { FieldRow } from '../../components/FieldRow';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/feedback/Notice';
+import { FieldRow } from '../../components/fields/FieldRow';
 import { Select } from '../../components/Select/Select';
 import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { useMaterials } from '../../stores/materials';
 import { loadMaterials } from '../../stores/startup';
-import { sortByName } from '../../utils/materialNames';
-import { CUSTOM } from '../../utils/recipeForm';
-import { strings } from '../../utils/strings';
-import { RetryButton } from '../common/RetryButton';
+import { CUSTOM } from '../../utils/fields/recipeForm';
+import { sortByName } from '../../utils/materials/materialNames';
+import { strings } from '../../utils/words/strings';
+import { RetryButton } from '../common/page/RetryButton';
 
 const NONE = [];
 const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { controlStyles } from '../../components/controlStyles';
-import { Segmented } from '../../components/Segmented';
-import { Text } from '../../components/Text';
+import { controlStyles } from '../../components/fields/controlStyles';
+import { Segmented } from '../../components/fields/Segmented';
+import { Text } from '../../components/text/Text';
 import { setMode } from '../../stores/calculator';
-import { offersArea } from '../../utils/calculatorForm';
-import { MODES } from '../../utils/limits';
-import { strings } from '../../utils/strings';
+import { offersArea } from '../../utils/calculator/calculatorForm';
+import { MODES } from '../../utils/fields/limits';
+import { strings } from '../../utils/words/strings';
 
 export function ModeSelector({ mode, material }) {
   const noArea = !offersArea(material);

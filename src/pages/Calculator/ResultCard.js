@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { MixCard } from '../../components/MixCard/MixCard';
 import { RequiredTotal } from '../../components/MixCard/RequiredTotal';
-import { SplitLine } from '../../components/SplitLine';
+import { SplitLine } from '../../components/text/SplitLine';
 import { selectOutcome, useCalculator } from '../../stores/calculator';
-import { describeExtras, describeRatio, joinPhrases } from '../../utils/describe';
-import { byAmount } from '../../utils/mix';
-import { strings } from '../../utils/strings';
-import { space } from '../../utils/theme';
+import { space } from '../../utils/look/theme';
+import { byAmount } from '../../utils/mix/mix';
+import { describeExtras, describeRatio, joinPhrases } from '../../utils/words/describe';
+import { strings } from '../../utils/words/strings';
 
 /** Holds the side column's place, so that the amounts do not jump when a result appears. */
 const NO_SIDE = { texts: byAmount(() => '') };

@@ -1,21 +1,21 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { newId } from '../../api/ids';
-import { Button } from '../../components/Button';
-import { ConfirmButtons } from '../../components/ConfirmButtons';
-import { FormScroll } from '../../components/FormScroll';
-import { LiveText } from '../../components/LiveText';
-import { SaveBar } from '../../components/SaveBar';
-import { Sheet, SheetTitle } from '../../components/Sheet';
+import { Button } from '../../components/buttons/Button';
+import { SaveBar } from '../../components/buttons/SaveBar';
+import { LiveText } from '../../components/feedback/LiveText';
+import { FormScroll } from '../../components/fields/FormScroll';
+import { ConfirmButtons } from '../../components/sheets/ConfirmButtons';
+import { Sheet, SheetTitle } from '../../components/sheets/Sheet';
 import { currentMix } from '../../stores/calculator';
 import { addRecord } from '../../stores/records';
-import { isEdited, readFields } from '../../utils/readFields';
-import { RECORD_TEXT_FIELDS } from '../../utils/record';
-import { strings } from '../../utils/strings';
-import { space } from '../../utils/theme';
-import { RecordTextFields } from '../common/RecordTextFields';
-import { SheetToast } from '../common/Toasts';
-import { useCloseWarning } from '../common/useLeaveGuard';
+import { isEdited, readFields } from '../../utils/fields/readFields';
+import { space } from '../../utils/look/theme';
+import { RECORD_TEXT_FIELDS } from '../../utils/records/record';
+import { strings } from '../../utils/words/strings';
+import { useCloseWarning } from '../common/form/useLeaveGuard';
+import { SheetToast } from '../common/page/Toasts';
+import { RecordTextFields } from '../common/record/RecordTextFields';
 
 const BLANK = { projectName: null, colorCode: null, notes: null };
 

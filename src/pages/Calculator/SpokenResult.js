@@ -1,9 +1,9 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { decimalMark } from '../../api/locale';
-import { LiveText } from '../../components/LiveText';
+import { LiveText } from '../../components/feedback/LiveText';
 import { selectOutcome, useCalculator } from '../../stores/calculator';
-import { spokenSummary } from '../../utils/summary';
+import { spokenSummary } from '../../utils/words/summary';
 
 const PAUSE_MS = 1000;
 

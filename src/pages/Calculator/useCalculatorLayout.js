@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useContentWidth } from '../../components/useContentWidth';
-import { useFontScale } from '../../components/useFontScale';
-import { CONTENT_WIDTH, TAB_BAR_HEIGHT } from '../../utils/theme';
+import { useContentWidth } from '../../components/screen/useContentWidth';
+import { useFontScale } from '../../components/screen/useFontScale';
+import { CONTENT_WIDTH, TAB_BAR_HEIGHT } from '../../utils/look/theme';
 
 // Heights at the standard text size.
 const FIELD = 76;

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { newId } from '../../api/ids';
-import { FormScroll } from '../../components/FormScroll';
-import { SaveBar } from '../../components/SaveBar';
-import { useConfirm } from '../../components/useConfirm';
+import { SaveBar } from '../../components/buttons/SaveBar';
+import { FormScroll } from '../../components/fields/FormScroll';
+import { useConfirm } from '../../components/sheets/useConfirm';
 import { saveMaterial, useMaterials } from '../../stores/materials';
-import { NEW_MATERIAL } from '../../utils/materialForm';
-import { strings } from '../../utils/strings';
-import { Page } from '../common/Page';
-import { RecipeContext } from '../common/RecipeContext';
-import { useLeaveGuard } from '../common/useLeaveGuard';
+import { NEW_MATERIAL } from '../../utils/materials/materialForm';
+import { strings } from '../../utils/words/strings';
+import { RecipeContext } from '../common/form/RecipeContext';
+import { useLeaveGuard } from '../common/form/useLeaveGuard';
+import { Page } from '../common/page/Page';
 import { MaterialFields } from './MaterialFields';
 import { useMaterialForm } from './useMaterialForm';
 

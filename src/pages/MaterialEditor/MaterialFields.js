@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { FieldRow } from '../../components/FieldRow';
-import { TextField } from '../../components/TextField';
-import { readText } from '../../utils/readFields';
-import { strings } from '../../utils/strings';
-import { CoverageFields } from '../common/CoverageFields';
-import { NumberField } from '../common/NumberField';
-import { RatioFields } from '../common/RatioFields';
-import { useFormValue, useRecipe } from '../common/RecipeContext';
-import { UnitFields } from '../common/UnitFields';
+import { FieldRow } from '../../components/fields/FieldRow';
+import { TextField } from '../../components/fields/TextField';
+import { readText } from '../../utils/fields/readFields';
+import { strings } from '../../utils/words/strings';
+import { CoverageFields } from '../common/form/CoverageFields';
+import { NumberField } from '../common/form/NumberField';
+import { RatioFields } from '../common/form/RatioFields';
+import { useFormValue, useRecipe } from '../common/form/RecipeContext';
+import { UnitFields } from '../common/form/UnitFields';
 
 function WordsField({ field, error, ...props }) {
   const { setField } = useRecipe();

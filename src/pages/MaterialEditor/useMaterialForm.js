@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { decimalMark } from '../../api/locale';
 import { useMaterials } from '../../stores/materials';
-import { describeMeasure } from '../../utils/describe';
-import { materialForm, readMaterialForm } from '../../utils/materialForm';
-import { nameIsTaken } from '../../utils/materialNames';
-import { isEdited } from '../../utils/readFields';
-import { withUnit } from '../../utils/recipeForm';
-import { strings } from '../../utils/strings';
-import { sameFamily } from '../../utils/units';
+import { isEdited } from '../../utils/fields/readFields';
+import { withUnit } from '../../utils/fields/recipeForm';
+import { materialForm, readMaterialForm } from '../../utils/materials/materialForm';
+import { nameIsTaken } from '../../utils/materials/materialNames';
+import { sameFamily } from '../../utils/mix/units';
+import { describeMeasure } from '../../utils/words/describe';
+import { strings } from '../../utils/words/strings';
 
 /** The editor's form for `material`, with the `recipe` that its shared fields bind to. */
 export function useMaterialForm(material, ask) {

@@ -1,19 +1,19 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
-import { Button } from '../../components/Button';
-import { cardStyles } from '../../components/cardStyles';
-import { SplitLine } from '../../components/SplitLine';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { cardStyles } from '../../components/screen/cardStyles';
+import { SplitLine } from '../../components/text/SplitLine';
+import { Text } from '../../components/text/Text';
+import { space } from '../../utils/look/theme';
 import {
   describeCoverageValue,
   describeExtras,
   describeMeasure,
   describeParts,
   joinPhrases,
-} from '../../utils/describe';
-import { strings } from '../../utils/strings';
-import { space } from '../../utils/theme';
+} from '../../utils/words/describe';
+import { strings } from '../../utils/words/strings';
 
 export const MaterialRow = memo(function MaterialRow({ material, onEdit, onDuplicate, onDelete }) {
   const action = (name, label, onPress, variant = 'plain') => (

@@ -1,16 +1,16 @@
 import { useCallback, useMemo } from 'react';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { useConfirm } from '../../components/useConfirm';
-import { useSinglePress } from '../../components/useSinglePress';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { useSinglePress } from '../../components/buttons/useSinglePress';
+import { useConfirm } from '../../components/sheets/useConfirm';
 import { deleteMaterial, duplicateMaterial, useMaterials } from '../../stores/materials';
 import { loadMaterials } from '../../stores/startup';
-import { sortByName } from '../../utils/materialNames';
-import { searchMaterials } from '../../utils/search';
-import { strings } from '../../utils/strings';
-import { Page } from '../common/Page';
-import { StoredList } from '../common/StoredList';
-import { useListSearch } from '../common/useListSearch';
+import { sortByName } from '../../utils/materials/materialNames';
+import { searchMaterials } from '../../utils/search/search';
+import { strings } from '../../utils/words/strings';
+import { StoredList } from '../common/list/StoredList';
+import { useListSearch } from '../common/list/useListSearch';
+import { Page } from '../common/page/Page';
 import { MaterialRow } from './MaterialRow';
 
 const words = strings.materials;

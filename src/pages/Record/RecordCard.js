@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { MixCard } from '../../components/MixCard/MixCard';
 import { RequiredTotal } from '../../components/MixCard/RequiredTotal';
-import { Text } from '../../components/Text';
-import { useContentWidth } from '../../components/useContentWidth';
-import { describeInput, describeMoment, joinPhrases } from '../../utils/describe';
-import { strings } from '../../utils/strings';
-import { CONTENT_WIDTH, space } from '../../utils/theme';
-import { useRecordMaterialName } from '../common/useRecordMaterialName';
+import { useContentWidth } from '../../components/screen/useContentWidth';
+import { Text } from '../../components/text/Text';
+import { CONTENT_WIDTH, space } from '../../utils/look/theme';
+import { describeInput, describeMoment, joinPhrases } from '../../utils/words/describe';
+import { strings } from '../../utils/words/strings';
+import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 
 /** A record's frozen inputs and results. */
 export const RecordCard = memo(function RecordCard({ record }) {

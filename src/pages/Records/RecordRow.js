@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
-import { cardStyles } from '../../components/cardStyles';
-import { Icon } from '../../components/Icon';
-import { SplitLine } from '../../components/SplitLine';
-import { Text } from '../../components/Text';
-import { describeMoment } from '../../utils/describe';
-import { leadingText } from '../../utils/figures';
-import { colors, space } from '../../utils/theme';
-import { useRecordMaterialName } from '../common/useRecordMaterialName';
+import { cardStyles } from '../../components/screen/cardStyles';
+import { Icon } from '../../components/text/Icon';
+import { SplitLine } from '../../components/text/SplitLine';
+import { Text } from '../../components/text/Text';
+import { colors, space } from '../../utils/look/theme';
+import { leadingText } from '../../utils/mix/figures';
+import { describeMoment } from '../../utils/words/describe';
+import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 
 /** A longer total is set smaller, so that it never breaks across lines. */
 const LONG_TOTAL = 12;

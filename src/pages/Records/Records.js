@@ -1,14 +1,14 @@
 import { useCallback, useLayoutEffect, useMemo, useState } from 'react';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { useSinglePress } from '../../components/useSinglePress';
+import { ActionBar } from '../../components/buttons/ActionBar';
+import { Button } from '../../components/buttons/Button';
+import { useSinglePress } from '../../components/buttons/useSinglePress';
 import { loadRecords, useRecords } from '../../stores/records';
 import { exportRecords } from '../../stores/sharing';
-import { searchRecords } from '../../utils/search';
-import { strings } from '../../utils/strings';
-import { Page } from '../common/Page';
-import { StoredList } from '../common/StoredList';
-import { useListSearch } from '../common/useListSearch';
+import { searchRecords } from '../../utils/search/search';
+import { strings } from '../../utils/words/strings';
+import { StoredList } from '../common/list/StoredList';
+import { useListSearch } from '../common/list/useListSearch';
+import { Page } from '../common/page/Page';
 import { RecordRow } from './RecordRow';
 
 const words = strings.records;

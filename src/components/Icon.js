@@ -1,9 +1,0 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { memo } from 'react';
-import icons from '../utils/icons.json';
-import { colors } from '../utils/theme';
-
-/** `name` is a key of icons.json, which also decides what the browser's icon font holds. */
-export const Icon = memo(function Icon({ name, tone = 'ink', size = 24 }) {
-  return <MaterialDesignIcons aria-hidden name={icons[name]} size={size} color={colors[tone]} />;
-});

@@ -1,0 +1,62 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+const VARIANTS = {
+  primary: { tone: 'surface', box: 'primary', pressed: 'primaryPressed' },
+  danger: { tone: 'surface', box: 'danger', pressed: 'dangerPressed' },
+  secondary: { tone: 'action', box: 'secondary', pressed: 'pressed' },
+  plain: { tone: 'action', box: 'plain', pressed: 'pressed' },
+  plainDanger: { tone: 'error', box: 'plain', pressed: 'pressed' },
+};
+
+/** `spokenLabel` is for a label that needs its context, such as "Edit" in a row. */
+export function Button({ label, spokenLabel, icon, variant = 'secondary', disabled, ...props }) {
+  const { box, pressed: pressedBox, tone: enabledTone } = VARIANTS[variant];
+  const tone = disabled ? 'muted' : enabledTone;
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.button,
+        box !== 'plain' && styles.boxed,
+        styles[box],
+        pressed && styles[pressedBox],
+        disabled && box !== 'plain' && styles.disabled,
+      ]}
+      {...props}
+    >
+      {icon && <Icon name={icon} tone={tone} size={22} />}
+      <Text variant="button" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  boxed: { flexGrow: 1, minHeight: 52, paddingHorizontal: space.s, borderWidth: 1 },
+  primary: { flexGrow: 3, backgroundColor: colors.action, borderColor: colors.action },
+  primaryPressed: { backgroundColor: colors.actionPressed },
+  danger: { backgroundColor: colors.error, borderColor: colors.error },
+  dangerPressed: { backgroundColor: colors.errorPressed },
+  secondary: { backgroundColor: colors.surface, borderColor: colors.action },
+  plain: { paddingHorizontal: space.s },
+  pressed: { backgroundColor: colors.tint },
+  disabled: { backgroundColor: colors.disabled, borderColor: colors.disabled },
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { TOUCH_SIZE, colors, space, typography } from '../../utils/look/theme';
+import { strings } from '../../utils/words/strings';
+import { IconButton } from '../buttons/IconButton';
+import { useFontScale } from '../screen/useFontScale';
+import { Icon } from '../text/Icon';
+import { controlStyles } from './controlStyles';
+
+/** Above this text size the whole label would not fit in the field. */
+const LARGE_TEXT = 1.2;
+
+export function SearchField({ label, value, onChangeText, testID }) {
+  const [focused, setFocused] = useState(false);
+  const fontScale = useFontScale();
+
+  return (
+    <View style={styles.field}>
+      <TextInput
+        testID={testID}
+        role="searchbox"
+        aria-label={label}
+        placeholder={fontScale > LARGE_TEXT ? strings.actions.search : label}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        disableFullscreenUI
+        returnKeyType="search"
+        style={[controlStyles.box, styles.input, focused && controlStyles.focused]}
+      />
+      <View style={styles.icon}>
+        <Icon name="search" tone="muted" />
+      </View>
+      {value !== '' && (
+        <View style={styles.clear}>
+          <IconButton
+            icon="close"
+            label={strings.actions.clearSearch}
+            onPress={() => onChangeText('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { justifyContent: 'center', marginHorizontal: space.m, marginVertical: space.xs },
+  input: { ...typography.body, paddingLeft: 44, paddingRight: TOUCH_SIZE },
+  icon: { position: 'absolute', left: space.m, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 2 },
+});

@@ -1,0 +1,46 @@
+import Fraction from 'fraction.js';
+import { MAX_TYPED_DECIMALS } from '../fields/limits';
+
+// "Digits" here are a decimal string with "." as its mark, and no grouping or exponent.
+
+const trimZeros = (digits) => (digits.includes('.') ? digits.replace(/\.?0*$/, '') : digits);
+const powerOfTen = (places) => BigInt(`1${'0'.repeat(places)}`);
+const digitsOf = (typedNumber) => trimZeros(typedNumber.toFixed(MAX_TYPED_DECIMALS));
+
+/** A typed number as an exact fraction. fraction.js would approximate it if given the number. */
+export const exact = (typedNumber) => new Fraction(digitsOf(typedNumber));
+
+export const withMark = (digits, mark) => digits.replace('.', mark);
+
+/** A typed number written out so that it reads back unchanged. */
+export const formatNumber = (typedNumber, mark) => withMark(digitsOf(typedNumber), mark);
+
+/** Rounds half up to a whole count of the last place: 1.005 at 2 places is 101. */
+export const countOf = (value, places) =>
+  (2n * value.n * powerOfTen(places) + value.d) / (2n * value.d);
+
+/** The digits of such a count: 101 at 2 places is "1.01". */
+export function countToDigits(count, places) {
+  const text = String(count).padStart(places + 1, '0');
+  return places === 0 ? text : `${text.slice(0, -places)}.${text.slice(-places)}`;
+}
+
+export function isWithinOnePercent(count, places, value) {
+  const target = value.n * powerOfTen(places);
+  const miss = count * value.d - target;
+  return (miss < 0n ? -miss : miss) * 100n <= target;
+}
+
+/** A positive value to three significant digits. Whole digits are never dropped. */
+export function threeDigits(value) {
+  let places = 0;
+  while (value.n * powerOfTen(places) < 100n * value.d) places += 1;
+  return trimZeros(countToDigits(countOf(value, places), places));
+}
+
+/** Moves the mark to the right: "0.0136" by 3 places is "13.6". */
+export function shiftDigits(digits, places) {
+  const [whole, decimals = ''] = digits.split('.');
+  const count = BigInt(whole + decimals.padEnd(places, '0'));
+  return countToDigits(count, Math.max(0, decimals.length - places));
+}

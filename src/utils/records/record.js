@@ -1,0 +1,46 @@
+import { toFigures } from '../mix/figures';
+import { byAmount, calculateMix } from '../mix/mix';
+
+/**
+ * @typedef {object} WorkRecord Also holds the five amounts, unrounded, under their own names.
+ * @property {string} id
+ * @property {string} projectName
+ * @property {string} colorCode
+ * @property {string} notes
+ * @property {?string} materialId
+ * @property {string} materialName
+ * @property {'total'|'base'|'area'} mode
+ * @property {CalculationInput} inputs
+ * @property {Object<string, Figure>} figures The digits the calculator showed. Never recomputed.
+ * @property {string} unit
+ * @property {string} createdAt
+ * @property {string} updatedAt
+ */
+
+export const RECORD_TEXT_FIELDS = ['projectName', 'colorCode', 'notes'];
+
+export const recordText = ({ projectName, colorCode, notes }) => ({
+  projectName,
+  colorCode,
+  notes,
+});
+
+export function createRecord({ id, now, text, materialName, inputs }) {
+  const mix = calculateMix(inputs);
+  return {
+    id,
+    ...recordText(text),
+    materialId: inputs.materialId,
+    materialName,
+    mode: inputs.mode,
+    inputs,
+    ...byAmount((name) => mix[name].valueOf()),
+    figures: toFigures(mix, inputs.decimals),
+    unit: inputs.unit,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export const sortNewestFirst = (records) =>
+  [...records].sort((a, b) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0));
