@@ -1,0 +1,2 @@
+/** "1 coat", "2 coats". */
+export const count = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;

@@ -1,0 +1,14 @@
+export const data = {
+  blocked: { title: 'Could not open your data' },
+
+  outcomes: {
+    exportCsv: { failed: 'Could not export the CSV file' },
+  },
+
+  refusals: {
+    newerData:
+      'Your data was saved by a newer version of this app, and is untouched. Update the app to open it.',
+    migrationFailed:
+      'Your data could not be updated for this version of the app, and is untouched. Free some storage space, then retry.',
+  },
+};

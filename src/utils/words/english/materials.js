@@ -1,0 +1,38 @@
+import { MAX_MATERIALS } from '../../fields/limits';
+import { count } from './count';
+
+export const materials = {
+  materials: {
+    title: 'Materials',
+    search: 'Search materials',
+    add: 'Add material',
+    edit: 'Edit',
+    duplicate: 'Duplicate',
+    empty: 'No materials yet',
+    emptyHint: 'Enter a product’s ratio once, then pick it in the calculator.',
+    noMatch: 'No materials match',
+    noMatchHint: 'Try another part of the name.',
+    loadFailed: 'Your materials did not open',
+    unreadable: (number) => `${count(number, 'material')} could not be loaded`,
+    copySuffix: (number) => (number === 1 ? ' (copy)' : ` (copy ${number})`),
+    copySuffixPattern: / \(copy( \d+)?\)$/,
+    confirmDelete: (name) => ({
+      title: `Delete “${name}”?`,
+      body: 'This cannot be undone. Records made with it are kept.',
+      yes: 'Delete',
+      no: 'Cancel',
+    }),
+  },
+
+  outcomes: {
+    saveMaterial: { done: 'Material saved', failed: 'Could not save material' },
+    duplicateMaterial: { done: 'Material duplicated', failed: 'Could not duplicate material' },
+    deleteMaterial: { done: 'Material deleted', failed: 'Could not delete material' },
+    loadMaterials: { failed: 'Could not load materials', standing: true },
+  },
+
+  refusals: {
+    nameTaken: 'Another material has this name.',
+    materialsFull: `The app holds up to ${MAX_MATERIALS} materials. Delete one that you no longer use.`,
+  },
+};
