@@ -60,8 +60,16 @@ export default [
   },
   {
     files: ['src/**'],
-    languageOptions: { globals: { setTimeout: 'readonly', clearTimeout: 'readonly' } },
-    rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
+    languageOptions: {
+      globals: { setTimeout: 'readonly', clearTimeout: 'readonly', console: 'readonly' },
+    },
+    rules: {
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Pressable'], message: 'Use Tappable.' },
+      ],
+    },
   },
   {
     files: ['src/utils/**'],

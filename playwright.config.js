@@ -1,7 +1,8 @@
 const { defineConfig } = require('@playwright/test');
 const { chromiumOptions } = require('./tools/browser.cjs');
 
-const PORTS = { build: 4719, development: 4720 };
+const PORT = Number(process.env.PORT ?? 4719);
+const PORTS = { build: PORT, development: PORT + 1 };
 const servedOn = (port) => ({ baseURL: `http://localhost:${port}` });
 
 module.exports = defineConfig({

@@ -9,10 +9,21 @@ const BLANK = '<link rel="icon" href="data:,">';
 /** The app in one tab, driven by its test IDs. */
 export function drive(page) {
   const get = (id) => page.getByTestId(id).filter({ visible: true });
+  let last = {};
   const app = {
     page,
     get,
-    tap: (id) => get(id).first().click(),
+
+    /** A tap of its own: never so soon after one at the same spot as to be half a double tap. */
+    async tap(id) {
+      const target = get(id).first();
+      await target.click({ trial: true });
+      const { x, y, width, height } = await target.boundingBox();
+      const spot = { x: x + width / 2, y: y + height / 2 };
+      if (Math.hypot(spot.x - last.x, spot.y - last.y) < 30) await page.waitForTimeout(450);
+      await target.click();
+      last = spot;
+    },
 
     /** Opens the app, after storing `{ materials, records, settings }` and any `raw` values. */
     async open(data, raw) {
@@ -64,7 +75,11 @@ export function drive(page) {
 export const test = base.extend({
   app: async ({ page, context, baseURL }, provide) => {
     const faults = [];
-    context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    context.on('console', (message) => {
+      // A failure that the test brought about says so.
+      if (message.type() === 'error' && !message.text().includes('on purpose'))
+        faults.push(message.text());
+    });
     context.on('weberror', (error) => faults.push(error.error().stack));
     context.on('request', (request) => {
       if (new URL(request.url()).origin !== baseURL) faults.push(request.url());

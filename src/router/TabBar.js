@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Tappable } from '../components/buttons/Tappable';
 import { useFontScale } from '../components/screen/useFontScale';
 import { useKeyboardShown } from '../components/screen/useKeyboardShown';
 import { Icon } from '../components/text/Icon';
@@ -30,7 +31,7 @@ export function TabBar({ state, navigation, insets }) {
           const selected = index === state.index;
           const tone = selected ? 'action' : 'muted';
           return (
-            <Pressable
+            <Tappable
               key={route.key}
               testID={`tab-${name}`}
               role="tab"
@@ -46,7 +47,7 @@ export function TabBar({ state, navigation, insets }) {
               >
                 {strings[name].title}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

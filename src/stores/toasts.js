@@ -1,40 +1,47 @@
 import { create } from 'zustand';
+import { logError } from '../api/log';
+import { Refusal } from '../utils/Refusal';
 import { strings } from '../utils/words/strings';
 
 const SUCCESS_MS = 4000;
+const UNDO_MS = 10000;
 
-/**
- * At most one toast per action, the newest last; only that one shows. So an error outlasts any
- * later success of another action, and goes when it is dismissed or its own action succeeds.
- */
-export const useToasts = create(() => ({ toasts: [], sheetIsOpen: false }));
+/** One toast at a time: the latest outcome. An error has no time limit. */
+export const useToasts = create(() => ({ toast: null, sheetIsOpen: false }));
 
-const keepToasts = (keep) => useToasts.setState(({ toasts }) => ({ toasts: toasts.filter(keep) }));
-
-export const dismissToast = (toast) => keepToasts((other) => other !== toast);
-
-export const clearToast = (action) => keepToasts((other) => other.action !== action);
-
-export const setSheetIsOpen = (sheetIsOpen) => useToasts.setState({ sheetIsOpen });
-
-function show(toast) {
-  useToasts.setState(({ toasts }) => ({
-    toasts: [...toasts.filter((other) => other.isError && other.action !== toast.action), toast],
-  }));
+function clearIf(test) {
+  const { toast } = useToasts.getState();
+  if (toast && test(toast)) useToasts.setState({ toast: null });
 }
 
-export function reportSuccess(action) {
-  const text = strings.outcomes[action].done;
+export const dismissToast = (toast) => clearIf((shown) => shown === toast);
+
+export const clearToast = (action) => clearIf((shown) => shown.action === action);
+
+/** An error is about the page or sheet that raised it, unless its outcome is `standing`. */
+export const clearErrorToast = () =>
+  clearIf(({ isError, action }) => isError && !strings.outcomes[action].standing);
+
+export function setSheetIsOpen(sheetIsOpen) {
+  clearErrorToast();
+  useToasts.setState({ sheetIsOpen });
+}
+
+/** `text` replaces the action's usual words; `undo` adds a button that calls it. */
+export function reportSuccess(action, { text = strings.outcomes[action].done, undo } = {}) {
   if (!text) return clearToast(action);
-  const toast = { action, text };
-  show(toast);
-  setTimeout(() => dismissToast(toast), SUCCESS_MS);
+  const toast = { action, text, undo };
+  useToasts.setState({ toast });
+  setTimeout(() => dismissToast(toast), undo ? UNDO_MS : SUCCESS_MS);
 }
 
+/** A refusal is told with its reason. Any other error is unexpected, and is logged too. */
 export function reportFailure(action, error) {
   const { failed } = strings.outcomes[action];
-  const reason = strings.refusals[error?.reason];
-  show({ action, text: reason ? `${failed}. ${reason}` : failed, isError: true });
+  const refused = error instanceof Refusal;
+  if (!refused || error.cause) logError(action, error.cause ?? error);
+  const text = refused ? `${failed}. ${strings.refusals[error.reason]}` : failed;
+  useToasts.setState({ toast: { action, text, isError: true } });
 }
 
 /** Runs `work`, tells the user how `action` went, and resolves to whether it succeeded. */

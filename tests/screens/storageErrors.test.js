@@ -16,6 +16,7 @@ import {
   type,
   wait,
 } from '../support/app';
+import { loggedFaults } from '../support/deviceFault';
 import { engine } from '../support/memoryEngine';
 import { material, record, storedValues } from '../support/sampleData';
 
@@ -41,17 +42,39 @@ test('a failed save shows inside the sheet, keeps the text, and stays until a re
   expect([text('toast'), (await stored('records')).length]).toEqual([null, 1]);
 });
 
-test('a failed delete keeps the row, and its toast outlasts another success', async () => {
+test('a failed delete keeps the row, is logged, and its toast does not outlive a later success', async () => {
   await launch(DATA);
   await openTab('Materials');
   engine.failNextWrite();
   await tap('Delete Primer');
   await tap('Delete');
   expect([text('toast'), texts('material-row').length]).toEqual(['Could not delete material', 1]);
+  expect(loggedFaults).toEqual(['setMany failed']);
   await tap('Duplicate Primer');
   await wait(5000);
-  expect(text('toast')).toBe('Could not delete material');
-  await tap('Dismiss');
+  expect(text('toast')).toBeNull();
+});
+
+test('“Could not save” goes with its form', async () => {
+  await launch(DATA);
+  await openTab('Materials');
+  await tap('Edit Primer');
+  type({ Notes: 'Stir' });
+  engine.failNextWrite();
+  await tap('Save');
+  expect(text('toast')).toBe('Could not save material');
+  await tap('Back');
+  await tap('Discard');
+  expect(text('toast')).toBeNull();
+
+  await openTab('Calculator');
+  type({ 'Target total': '3' });
+  await wait();
+  engine.failNextWrite();
+  await saveRecord({ 'Project name': 'Hall' });
+  expect(text('toast')).toBe('Could not save record');
+  await tap('Cancel');
+  await tap('Discard');
   expect(text('toast')).toBeNull();
 });
 
@@ -111,9 +134,9 @@ test('newer data gets the error screen and stays untouched', async () => {
 test('a crash shows a way back, with the data intact', async () => {
   await launch(DATA);
   await openTab('Records');
-  console.error.mockImplementationOnce(() => {});
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   act(() => useRecords.setState({ rows: [{ id: 'not a record' }] }));
-  console.error.mockClear();
+  logged.mockRestore();
   expect(screen.getByText('Something went wrong')).toBeVisible();
   await tap('Back to the calculator');
   expect(picked('Material')).toBe('Primer');

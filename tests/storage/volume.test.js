@@ -9,7 +9,7 @@ import { idOf, material, record, storedValues, times } from '../support/sampleDa
 jest.useFakeTimers();
 beforeEach(forgetState);
 
-const toast = () => useToasts.getState().toasts.at(-1).text;
+const toast = () => useToasts.getState().toast.text;
 const countStored = async (name) => (await storage.getAll(name)).rows.length;
 
 const JAPANESE = {

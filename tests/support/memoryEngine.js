@@ -1,3 +1,5 @@
+import { DeviceFault } from './deviceFault';
+
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 const MAX_KEYS_PER_CALL = 999;
 
@@ -52,7 +54,7 @@ export function createMemoryEngine(initial = {}) {
     const fails = engine.shouldFail(method);
     // Lets other callers in, as real storage does.
     await Promise.resolve();
-    if (fails) throw new Error(`${method} failed`);
+    if (fails) throw new DeviceFault(`${method} failed`);
     if (keys.length > MAX_KEYS_PER_CALL) throw new Error('too many SQL variables');
   }
 

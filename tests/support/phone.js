@@ -1,3 +1,5 @@
+import { DeviceFault } from './deviceFault';
+
 // Stand-ins for the native modules, built from their published source and documentation.
 
 export const phone = {
@@ -24,7 +26,7 @@ export const share = {
     ) {
       throw new Error('Failed to find configured root');
     }
-    if (phone.sheet === 'breaks') throw new Error('No activity');
+    if (phone.sheet === 'breaks') throw new DeviceFault('No activity');
     phone.shares.push({ ...options, contents: phone.files.get(path) });
     if (phone.sheet === 'hangs') await new Promise(() => {});
     if (phone.sheet === 'dismisses' && options.failOnCancel !== false) {
@@ -41,7 +43,7 @@ export const fileSystem = {
   },
   async writeFile(path, text, encoding) {
     if (!phone.folders.has(parentOf(path))) throw new Error('ENOENT');
-    if (phone.diskIsFull) throw new Error('ENOSPC');
+    if (phone.diskIsFull) throw new DeviceFault('ENOSPC');
     phone.files.set(path, Buffer.from(text, encoding));
   },
   async readdir(path) {

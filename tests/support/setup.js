@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DeviceFault, loggedFaults } from './deviceFault';
 import { engine } from './memoryEngine';
 import { phone } from './phone';
 
@@ -24,7 +25,17 @@ console.warn = (...args) => String(args[0]).startsWith('InteractionManager') || 
 
 fc.configureGlobal({ seed: 20270106, numRuns: 300 });
 
+const unexpected = [];
+console.error = (...args) => {
+  const fault = args.find((arg) => arg instanceof DeviceFault);
+  if (fault) loggedFaults.push(fault.message);
+  else unexpected.push(args);
+};
+
+afterEach(() => expect(unexpected.splice(0)).toEqual([]));
+
 beforeEach(() => {
+  loggedFaults.length = 0;
   engine.reset();
   phone.reset();
 });

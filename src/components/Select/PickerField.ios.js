@@ -1,10 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { ActionBar } from '../buttons/ActionBar';
 import { Button } from '../buttons/Button';
+import { Tappable } from '../buttons/Tappable';
 import { Sheet, SheetTitle } from '../sheets/Sheet';
 import { PickerFace, chosenLabel } from './PickerFace';
 import { pickerItems } from './pickerItems';
@@ -31,7 +32,7 @@ export function PickerField({ label, options, value, onChange, testID }) {
 
   return (
     <>
-      <Pressable
+      <Tappable
         testID={testID}
         role="button"
         aria-label={label}
@@ -39,7 +40,7 @@ export function PickerField({ label, options, value, onChange, testID }) {
         onPress={show}
       >
         {({ pressed }) => <PickerFace text={text} highlighted={pressed} />}
-      </Pressable>
+      </Tappable>
       <Sheet
         visible={open}
         title={label}

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
+import { Tappable } from './Tappable';
 
 const VARIANTS = {
   primary: { tone: 'surface', box: 'primary', pressed: 'primaryPressed' },
@@ -9,14 +10,23 @@ const VARIANTS = {
   secondary: { tone: 'action', box: 'secondary', pressed: 'pressed' },
   plain: { tone: 'action', box: 'plain', pressed: 'pressed' },
   plainDanger: { tone: 'error', box: 'plain', pressed: 'pressed' },
+  inverse: { tone: 'surface', box: 'plain', pressed: 'primaryPressed' },
 };
 
 /** `spokenLabel` is for a label that needs its context, such as "Edit" in a row. */
-export function Button({ label, spokenLabel, icon, variant = 'secondary', disabled, ...props }) {
+export function Button({
+  label,
+  spokenLabel,
+  icon,
+  endIcon,
+  variant = 'secondary',
+  disabled,
+  ...props
+}) {
   const { box, pressed: pressedBox, tone: enabledTone } = VARIANTS[variant];
   const tone = disabled ? 'muted' : enabledTone;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spokenLabel}
       disabled={disabled}
@@ -33,7 +43,8 @@ export function Button({ label, spokenLabel, icon, variant = 'secondary', disabl
       <Text variant="button" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </Pressable>
+      {endIcon && <Icon name={endIcon} tone={tone} size={22} />}
+    </Tappable>
   );
 }
 
@@ -48,15 +59,18 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: space.xs,
     borderRadius: radius.control,
+    // Unseen, except in forced colours.
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  boxed: { flexGrow: 1, minHeight: 52, paddingHorizontal: space.s, borderWidth: 1 },
-  primary: { flexGrow: 3, backgroundColor: colors.action, borderColor: colors.action },
+  boxed: { flexGrow: 1, paddingHorizontal: space.s },
+  primary: { flexGrow: 3, backgroundColor: colors.action },
   primaryPressed: { backgroundColor: colors.actionPressed },
-  danger: { backgroundColor: colors.error, borderColor: colors.error },
+  danger: { backgroundColor: colors.error },
   dangerPressed: { backgroundColor: colors.errorPressed },
-  secondary: { backgroundColor: colors.surface, borderColor: colors.action },
+  secondary: { backgroundColor: colors.tint },
   plain: { paddingHorizontal: space.s },
-  pressed: { backgroundColor: colors.tint },
-  disabled: { backgroundColor: colors.disabled, borderColor: colors.disabled },
+  pressed: { opacity: 0.6 },
+  disabled: { backgroundColor: colors.disabled },
 });

@@ -1,17 +1,18 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../utils/look/theme';
 import { Icon } from '../text/Icon';
+import { Tappable } from './Tappable';
 
 export function IconButton({ icon, label, tone, ...props }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       {...props}
     >
       <Icon name={icon} tone={tone} size={26} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -11,7 +11,7 @@ import { useSinglePress } from './useSinglePress';
  * A second tap does nothing while `onSave` is under way.
  */
 export function SaveBar({ obstacle, disabled, onSave, testID, children }) {
-  const save = useSinglePress(onSave);
+  const [save] = useSinglePress(onSave);
   return (
     <View>
       {obstacle && (

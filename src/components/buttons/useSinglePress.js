@@ -1,18 +1,23 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
-/** Wraps an async action so that a second tap does nothing while the first is under way. */
+/** `[press, busy]` for an async action. A press does nothing while an earlier one is under way. */
 export function useSinglePress(action) {
-  const busy = useRef(false);
-  return useCallback(
+  // The state is a render behind, so it cannot be the guard.
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const press = useCallback(
     async (...args) => {
-      if (busy.current) return;
-      busy.current = true;
+      if (running.current) return;
+      running.current = true;
+      setBusy(true);
       try {
         await action(...args);
       } finally {
-        busy.current = false;
+        running.current = false;
+        setBusy(false);
       }
     },
     [action],
   );
+  return [press, busy];
 }

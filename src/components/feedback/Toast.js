@@ -1,18 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
+import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../text/Icon';
 import { LiveText } from './LiveText';
 
 /** It takes its own place in the layout, and so never covers a button. */
-export function Toast({ text, isError, onDismiss }) {
+export function Toast({ text, isError, undo, onDismiss }) {
   return (
     <View style={[styles.toast, isError && styles.error]}>
       <Icon name={isError ? 'error' : 'done'} tone="surface" />
       <LiveText testID="toast" variant="button" tone="surface" style={styles.text}>
         {text}
       </LiveText>
+      {undo && (
+        <Button testID="toast-undo" variant="inverse" label={strings.actions.undo} onPress={undo} />
+      )}
       {isError && (
         <IconButton
           testID="toast-dismiss"

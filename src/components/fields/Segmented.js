@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
+import { Tappable } from '../buttons/Tappable';
 import { Text } from '../text/Text';
 import { controlStyles } from './controlStyles';
 
@@ -10,7 +11,7 @@ export function Segmented({ label, options, value, onChange }) {
       {options.map((option, index) => {
         const chosen = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             testID={option.testID}
             role="radio"
@@ -33,7 +34,7 @@ export function Segmented({ label, options, value, onChange }) {
             >
               {option.label}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

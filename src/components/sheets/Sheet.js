@@ -2,6 +2,7 @@ import { useLayoutEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, colors, radius, space } from '../../utils/look/theme';
+import { unlessDoubleTap } from '../buttons/doubleTap';
 import { useKeyboardShown } from '../screen/useKeyboardShown';
 import { Text } from '../text/Text';
 
@@ -44,7 +45,7 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, children
         <View
           style={[styles.outside, { minHeight: top + space.s }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={unlessDoubleTap(onClose)}
         />
         <View
           onAccessibilityEscape={onClose}

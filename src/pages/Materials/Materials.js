@@ -23,7 +23,7 @@ export function Materials({ navigation }) {
 
   const add = () => navigation.navigate('MaterialEditor');
   const edit = useCallback(({ id }) => navigation.navigate('MaterialEditor', { id }), [navigation]);
-  const duplicate = useSinglePress(
+  const [duplicate] = useSinglePress(
     useCallback(
       async (material) => {
         // The second half of a double tap can land while the editor is still sliding in.

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
+import { Tappable } from '../../components/buttons/Tappable';
 import { cardStyles } from '../../components/screen/cardStyles';
 import { Icon } from '../../components/text/Icon';
 import { SplitLine } from '../../components/text/SplitLine';
@@ -19,7 +20,7 @@ export const RecordRow = memo(function RecordRow({ record, chosen, onPress }) {
   const total = leadingText(record.figures.grandTotal, record.unit, decimalMark);
   const selecting = chosen !== undefined;
   return (
-    <Pressable
+    <Tappable
       testID="record-row"
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={chosen}
@@ -41,7 +42,7 @@ export const RecordRow = memo(function RecordRow({ record, chosen, onPress }) {
           end={describeMoment(record.createdAt)}
         />
       </View>
-    </Pressable>
+    </Tappable>
   );
 });
 

@@ -45,7 +45,7 @@ export function Records({ navigation }) {
     [chosen, state.rows],
   );
   const toExport = state.status === 'ready' ? (chosenRows ?? search.matches) : [];
-  const exportCsv = useSinglePress(() => exportRecords(toExport));
+  const [exportCsv] = useSinglePress(() => exportRecords(toExport));
 
   return (
     <Page

@@ -60,3 +60,6 @@ export const isSettings = (row) => Number.isInteger(row.schemaVersion);
 /** The settings' list of the newest records. It is only a hint, so damage to it is ignored. */
 export const newestRecordIds = ({ newestRecordIds: ids }) =>
   Array.isArray(ids) ? ids.filter(isText) : [];
+
+export const asMaterial = (row) => (isMaterial(row) ? row : null);
+export const asRecord = (row) => (isRecord(row) ? row : null);

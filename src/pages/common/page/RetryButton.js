@@ -3,6 +3,6 @@ import { useSinglePress } from '../../../components/buttons/useSinglePress';
 import { strings } from '../../../utils/words/strings';
 
 export function RetryButton({ onRetry, variant = 'primary' }) {
-  const retry = useSinglePress(onRetry);
+  const [retry] = useSinglePress(onRetry);
   return <Button testID="retry" variant={variant} label={strings.actions.retry} onPress={retry} />;
 }

@@ -3,21 +3,16 @@ import { useLayoutEffect } from 'react';
 import { Toast } from '../../../components/feedback/Toast';
 import { dismissToast, setSheetIsOpen, useToasts } from '../../../stores/toasts';
 
-function NewestToast({ errorsOnly }) {
-  const toast = useToasts(({ toasts }) =>
-    toasts.filter((each) => each.isError || !errorsOnly).pop(),
-  );
-  return (
-    toast && (
-      <Toast text={toast.text} isError={toast.isError} onDismiss={() => dismissToast(toast)} />
-    )
-  );
+function LatestToast({ errorsOnly }) {
+  const toast = useToasts((state) => state.toast);
+  if (!toast || (errorsOnly && !toast.isError)) return null;
+  return <Toast {...toast} onDismiss={() => dismissToast(toast)} />;
 }
 
 export function PageToast() {
   const focused = useIsFocused();
   const covered = useToasts((state) => state.sheetIsOpen);
-  return focused && !covered && <NewestToast />;
+  return focused && !covered && <LatestToast />;
 }
 
 /** Takes error toasts over from the page while a sheet covers it. */
@@ -26,5 +21,5 @@ export function SheetToast() {
     setSheetIsOpen(true);
     return () => setSheetIsOpen(false);
   }, []);
-  return <NewestToast errorsOnly />;
+  return <LatestToast errorsOnly />;
 }

@@ -1,0 +1,8 @@
+// eslint-disable-next-line no-restricted-imports -- the one place that may
+import { Pressable } from 'react-native';
+import { unlessDoubleTap } from './doubleTap';
+
+/** What everything that takes a tap is made of. `onPress` gets no argument. */
+export function Tappable({ onPress, ...props }) {
+  return <Pressable onPress={unlessDoubleTap(onPress)} {...props} />;
+}
