@@ -7,27 +7,28 @@ import { ActionBar } from '../buttons/ActionBar';
 import { Button } from '../buttons/Button';
 import { Tappable } from '../buttons/Tappable';
 import { Sheet, SheetTitle } from '../sheets/Sheet';
-import { PickerFace, chosenLabel } from './PickerFace';
-import { pickerItems } from './pickerItems';
+import { chosenLabel, pickerItems } from './pickerItems';
 
 /**
  * On iOS the picker is a tall wheel, so a field opens it in a sheet. The choice is reported only
  * once the sheet has gone: passing over a unit must not clear the amounts, and iOS cannot open a
  * dialog while a sheet is closing.
  */
-export function PickerField({ label, options, value, onChange, testID }) {
-  const [open, setOpen] = useState(false);
+export function PickerField({ label, options, value, onChange, testID, face, style }) {
+  const [sheet, setSheet] = useState('closed');
   const [picked, setPicked] = useState(value);
   const text = chosenLabel(options, value);
 
   function show() {
     setPicked(value);
-    setOpen(true);
+    setSheet('open');
   }
 
-  function cancel() {
-    setPicked(value);
-    setOpen(false);
+  const close = () => setSheet('closed');
+
+  function report() {
+    close();
+    if (sheet === 'done') onChange(picked);
   }
 
   return (
@@ -38,15 +39,11 @@ export function PickerField({ label, options, value, onChange, testID }) {
         aria-label={label}
         aria-valuetext={text}
         onPress={show}
+        style={style}
       >
-        {({ pressed }) => <PickerFace text={text} highlighted={pressed} />}
+        {({ pressed }) => face({ text, highlighted: pressed })}
       </Tappable>
-      <Sheet
-        visible={open}
-        title={label}
-        onClose={cancel}
-        onGone={() => picked !== value && onChange(picked)}
-      >
+      <Sheet visible={sheet === 'open'} title={label} onClose={close} onGone={report}>
         <SheetTitle>{label}</SheetTitle>
         <Picker
           testID={`${testID}-wheel`}
@@ -59,8 +56,8 @@ export function PickerField({ label, options, value, onChange, testID }) {
           {pickerItems(options)}
         </Picker>
         <ActionBar>
-          <Button label={strings.actions.cancel} onPress={cancel} />
-          <Button label={strings.actions.done} variant="primary" onPress={() => setOpen(false)} />
+          <Button label={strings.actions.cancel} onPress={close} />
+          <Button label={strings.actions.done} variant="primary" onPress={() => setSheet('done')} />
         </ActionBar>
       </Sheet>
     </>

@@ -2,21 +2,20 @@ import { Picker } from '@react-native-picker/picker';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typography } from '../../utils/look/theme';
-import { PickerFace, chosenLabel } from './PickerFace';
-import { pickerItems } from './pickerItems';
+import { chosenLabel, pickerItems } from './pickerItems';
 
-/** A real `<select>`, laid unseen over a face that looks like the other fields. */
-export function PickerField({ label, options, value, onChange, testID }) {
+/** A real `<select>`, laid unseen over the face. */
+export function PickerField({ label, options, value, onChange, testID, face, style }) {
   const [focused, setFocused] = useState(false);
   const items = useMemo(() => pickerItems(options), [options]);
   return (
-    <View>
-      <PickerFace text={chosenLabel(options, value)} highlighted={focused} />
+    <View style={style}>
+      {face({ text: chosenLabel(options, value), highlighted: focused })}
       <Picker
         testID={testID}
         aria-label={label}
         selectedValue={value}
-        onValueChange={(picked) => picked !== value && onChange(picked)}
+        onValueChange={(picked) => onChange(picked)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.select}

@@ -44,7 +44,7 @@ export function MaterialPicker() {
           hideLabel
           options={options}
           value={optionFor(material).value}
-          onChange={pickMaterial}
+          onChange={(id) => id !== optionFor(material).value && pickMaterial(id)}
         />
         {status === 'ready' && rows.length === 0 && (
           <View style={styles.link}>

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { fonts } from '../../utils/look/fonts';
+import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
+import { controlStyles } from '../fields/controlStyles';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+// How a closed picker can look. Each is a `face` for PickerField, and wraps a long name.
+
+const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize = 20 }) =>
+  function Face({ text, highlighted }) {
+    return (
+      <View aria-hidden style={[styles.face, box, highlighted && controlStyles.focused]}>
+        <Text variant={variant} tone={tone} style={[styles.text, textStyle]}>
+          {text}
+        </Text>
+        <Icon name="open" tone="action" size={iconSize} />
+      </View>
+    );
+  };
+
+const styles = StyleSheet.create({
+  face: {
+    flexGrow: 1,
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingLeft: space.m,
+    paddingRight: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  text: { flexShrink: 1 },
+  title: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: 0 },
+  tinted: { backgroundColor: colors.tint },
+  pill: { justifyContent: 'center', paddingLeft: space.l, borderRadius: TOUCH_SIZE / 2 },
+  unit: {
+    justifyContent: 'center',
+    gap: 0,
+    paddingLeft: space.s,
+    paddingRight: space.xs,
+    borderRadius: 0,
+    borderTopRightRadius: radius.control - 1,
+    borderBottomRightRadius: radius.control - 1,
+  },
+});
+
+/** Like a text field. */
+export const BoxFace = faceOf({
+  box: controlStyles.box,
+  variant: 'input',
+  tone: 'ink',
+  iconSize: 24,
+});
+
+/** A page's title. */
+export const TitleFace = faceOf({ box: styles.title, variant: 'title', tone: 'ink', iconSize: 26 });
+
+export const PillFace = faceOf({ box: [styles.tinted, styles.pill] });
+
+/** The end of a text field, inside its border. */
+export const UnitFace = faceOf({ box: [styles.tinted, styles.unit] });
+
+export const TintFace = faceOf({ box: styles.tinted, textStyle: fonts.bold });
