@@ -1,5 +1,6 @@
-// Not UTC, so that a local time written as UTC fails a test.
-process.env.TZ = 'Asia/Kolkata';
+// Ten and a half hours from UTC in January, and nine and a half from April to October, so that a
+// local time taken for UTC fails a test, as does a day taken for 24 hours.
+process.env.TZ = 'Australia/Adelaide';
 
 const shippedAsModules = [
   '(jest-)?react-native[^/]*',

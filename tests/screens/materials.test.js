@@ -66,8 +66,8 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
       defaultCoats: 2,
       defaultWastePct: 10,
       notes: 'Stir',
-      createdAt: expect.stringMatching(/^2027-01-06T04:11/),
-      updatedAt: expect.stringMatching(/^2027-01-06T04:11/),
+      createdAt: expect.stringMatching(/^2027-01-05T23:11/),
+      updatedAt: expect.stringMatching(/^2027-01-05T23:11/),
     },
   ]);
   await tap('Edit Hull');

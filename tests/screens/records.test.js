@@ -133,7 +133,7 @@ test('editing changes the text and updatedAt, and nothing else', async () => {
     ...roof,
     projectName: 'South roof',
     notes: 'Second coat',
-    updatedAt: expect.stringMatching(/^2027-01-06/),
+    updatedAt: expect.stringMatching(/^2027-01-05T23:11/),
   });
   await tap('Back');
   expect(texts('record-row')[1]).toMatch(/^South roof/);

@@ -9,7 +9,7 @@ import { storedValues } from './sampleData';
 // Drives the whole app as an iPhone user would, by roles and labels.
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-06T09:41:00+05:30') });
+  jest.useFakeTimers({ now: new Date('2027-01-06T09:41:00+10:30') });
 });
 
 /** Lets storage, animations and timers run for a while. */

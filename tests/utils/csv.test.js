@@ -14,13 +14,13 @@ test('the file, byte for byte', () => {
   expect(recordsToCsv([small])).toBe(
     '\ufeff"createdAt","projectName","colorCode","materialName","mode","base","hardener",' +
       '"thinner","additive","grandTotal","unit","notes"\r\n' +
-      '"2024-03-04T13:30:00+05:30","Hall ""B""","RAL 7035","Primer","total","0.136","0.0136",' +
+      '"2024-03-04T18:30:00+10:30","Hall ""B""","RAL 7035","Primer","total","0.136","0.0136",' +
       '"0.00","0.00","0.15","kg","Dry, 14 °C\nBatch 2"',
   );
 });
 
 test('the file is named by the local time', () => {
-  expect(csvFileName(new Date('2027-01-06T20:05:00Z'))).toBe('mix-records-20270107-0135.csv');
+  expect(csvFileName(new Date('2027-01-06T20:05:00Z'))).toBe('mix-records-20270107-0635.csv');
 });
 
 test.each([
