@@ -23,6 +23,8 @@ const zones = [
   { target: 'src/pages', from: 'src/api/storage', message: 'Go through a store.' },
 ];
 
+const HERMES_GLOBALS = ['setTimeout', 'clearTimeout', 'console', 'TextEncoder', 'atob', 'btoa'];
+
 const missingInHermes = [
   { property: 'toSorted' },
   { property: 'groupBy' },
@@ -61,7 +63,7 @@ export default [
   {
     files: ['src/**'],
     languageOptions: {
-      globals: { setTimeout: 'readonly', clearTimeout: 'readonly', console: 'readonly' },
+      globals: Object.fromEntries(HERMES_GLOBALS.map((name) => [name, 'readonly'])),
     },
     rules: {
       'no-restricted-properties': ['error', ...missingInHermes],

@@ -5,12 +5,8 @@ import { material, storedValues } from '../support/sampleData';
 
 // As a later release would be, with one step.
 jest.mock('../../src/api/storage/migrations', () => ({
-  migrations: [
-    (values) =>
-      Object.fromEntries(
-        Object.entries(values).map(([key, text]) => [key, text.replace('Old', 'New')]),
-      ),
-  ],
+  ...jest.requireActual('../../src/api/storage/migrations'),
+  migrations: [{ materials: (row) => ({ ...row, name: row.name.replace('Old', 'New') }) }],
 }));
 
 test('a failed migration gets the error screen and leaves the data; Retry completes it', async () => {

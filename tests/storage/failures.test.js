@@ -1,4 +1,5 @@
 import { createStorage } from '../../src/api/storage/createStorage';
+import { migrations } from '../../src/api/storage/migrations';
 import { deleteMaterial, duplicateMaterial, saveMaterial } from '../../src/stores/materials';
 import { addRecord, deleteRecord, editRecord } from '../../src/stores/records';
 import { createMemoryEngine, engine } from '../support/memoryEngine';
@@ -12,13 +13,8 @@ const primer = material(0);
 const roof = record(1, {}, primer);
 const START = storedValues({ materials: [primer, material(2)], records: [roof, record(3)] });
 
-const doubleTheRatios = (values) =>
-  Object.fromEntries(
-    Object.entries(values).map(([key, text]) => [
-      key,
-      text.replace(/"baseParts":2/g, '"baseParts":4'),
-    ]),
-  );
+const doubleTheRatios = { materials: (row) => ({ ...row, baseParts: row.baseParts * 2 }) };
+const later = [...migrations, doubleTheRatios];
 
 const ACTIONS = {
   'saving a new material': () => saveMaterial(idOf(9), material(9)),
@@ -29,7 +25,7 @@ const ACTIONS = {
   'editing a record': () => editRecord(roof, { ...roof, notes: 'Second coat' }),
   'deleting a record': () => deleteRecord(roof.id),
   'a migration': () =>
-    createStorage(engine, [doubleTheRatios])
+    createStorage(engine, later)
       .getAll('records')
       .catch(() => false),
 };
@@ -37,7 +33,7 @@ const ACTIONS = {
 /** What a fresh start of the app finds. */
 async function reopened(values) {
   const version = JSON.parse(values['settings:'])[0].schemaVersion;
-  const storage = createStorage(createMemoryEngine(values), version === 1 ? [] : [doubleTheRatios]);
+  const storage = createStorage(createMemoryEngine(values), later.slice(0, version - 1));
   return [await storage.getAll('materials'), await storage.getAll('records')];
 }
 
@@ -69,7 +65,7 @@ describe.each([
 
 test('a transaction that throws writes none of its changes', async () => {
   engine.reset(START);
-  const work = createStorage(engine, []).transaction(async ({ put, remove }) => {
+  const work = createStorage(engine, migrations).transaction(async ({ put, remove }) => {
     await put('materials', material(9));
     await remove('records', roof.id);
     throw new Error('halfway');
@@ -80,7 +76,10 @@ test('a transaction that throws writes none of its changes', async () => {
 
 test('a row that would not load again is never written', async () => {
   engine.reset(START);
-  const put = createStorage(engine, []).put('materials', material(9, { hardenerParts: -1 }));
+  const put = createStorage(engine, migrations).put(
+    'materials',
+    material(9, { hardenerParts: -1 }),
+  );
   await expect(put).rejects.toThrow('would not load again');
   expect(engine.values).toEqual(START);
 });
@@ -91,15 +90,15 @@ test('a migration that throws, and newer data, are refused and left untouched', 
   };
   engine.reset(START);
   await expect(
-    createStorage(engine, [doubleTheRatios, broken]).getAll('records'),
+    createStorage(engine, [...later, { records: broken }]).getAll('records'),
   ).rejects.toMatchObject({
     reason: 'migrationFailed',
   });
   expect(engine.values).toEqual(START);
 
-  const newer = storedValues({ materials: [primer], settings: { schemaVersion: 2 } });
+  const newer = storedValues({ materials: [primer], settings: { schemaVersion: 99 } });
   engine.reset(newer);
-  await expect(createStorage(engine, []).put('records', roof)).rejects.toMatchObject({
+  await expect(createStorage(engine, migrations).put('records', roof)).rejects.toMatchObject({
     reason: 'newerData',
   });
   expect(engine.values).toEqual(newer);

@@ -38,13 +38,14 @@ export function createMemoryEngine(initial = {}) {
       await call('getMany', keys);
       // Like the native module, it leaves out keys that hold nothing.
       const held = keys.filter((key) => key in engine.values);
+      // Android takes a value of any size, and fails only when it is read.
+      if (held.some((key) => Buffer.byteLength(String(engine.values[key])) > MAX_VALUE_BYTES)) {
+        throw new Error('Row too big to fit into CursorWindow requiredPos=0, totalRows=1');
+      }
       return Object.fromEntries(held.map((key) => [key, engine.values[key]]));
     },
     async setMany(entries) {
       await call('setMany', Object.keys(entries));
-      if (Object.values(entries).some((text) => Buffer.byteLength(text) > MAX_VALUE_BYTES)) {
-        throw new Error('Row too big to fit into CursorWindow');
-      }
       Object.assign(engine.values, entries);
     },
   };

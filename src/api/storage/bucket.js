@@ -1,37 +1,16 @@
-import { COLLECTIONS, bucketKey } from './collections';
+import { parseJson } from '../../utils/work/parseJson';
+import { bucketKey, readRow } from './collections';
 
-// A bucket is one stored value: a JSON array of rows.
-
-function parseArray(text) {
-  try {
-    const items = JSON.parse(text ?? '[]');
-    return Array.isArray(items) ? items : null;
-  } catch {
-    return null;
-  }
-}
-
-/** Each item of a bucket as a row, or as null if unusable. Null if the bucket itself is damaged. */
-export function parseBucket(name, key, text) {
-  const seen = new Set();
-  const isUsable = (row) =>
-    typeof row?.id === 'string' &&
-    bucketKey(name, row.id) === key &&
-    COLLECTIONS[name].isRow(row) &&
-    !seen.has(row.id) &&
-    seen.add(row.id);
-  return parseArray(text)?.map((row) => (isUsable(row) ? row : null)) ?? null;
-}
-
-/** How many rows a damaged bucket appears to hold. */
-export const countDamagedRows = (text) => Math.max(1, text.split('{"id":').length - 1);
+/**
+ * @typedef {object} Bucket One stored value: a JSON array of rows.
+ * @property {Map<string, object>} rows The readable ones, by id.
+ * @property {string[]} damaged The source text of the others. They are written back from it, as
+ *   parsing and serialising could alter one: 1e999 would come back as null.
+ */
 
 const STRING_OR_PUNCTUATION = /"[^"\\]*(?:\\.[^"\\]*)*"|[[\]{},]/g;
 
-/**
- * The source text of each item of a valid JSON array. Rows are written back from these, because
- * parsing and serialising a damaged one could alter it: 1e999 would come back as null.
- */
+/** The source text of each item of a valid JSON array. */
 function itemTexts(text) {
   const items = [];
   let depth = 0;
@@ -45,12 +24,24 @@ function itemTexts(text) {
   return items;
 }
 
-/** A bucket's text with the item at `index` replaced by `replacements`, which may be none. */
-export function withItemReplaced(text, index, replacements) {
-  const items = itemTexts(text);
-  items.splice(index, 1, ...replacements);
-  return `[${items.join(',')}]`;
+/** The bucket in a stored text, or null if that is damaged as a whole. */
+export function parseBucket(name, key, text, upgrade) {
+  const items = parseJson(text ?? '[]');
+  if (!Array.isArray(items)) return null;
+  const rows = new Map();
+  const damaged = [];
+  let sources;
+  items.forEach((item, index) => {
+    const row = readRow(name, item, upgrade);
+    if (row && bucketKey(name, row.id) === key && !rows.has(row.id)) rows.set(row.id, row);
+    else damaged.push((sources ??= itemTexts(text))[index]);
+  });
+  return { rows, damaged };
 }
 
-/** The text of a bucket that has items, with one more. */
-export const withItemAdded = (text, item) => `${text.slice(0, text.lastIndexOf(']'))},${item}]`;
+/** Readable rows come first, so that one stays ahead of a second row with its id. */
+export function bucketText({ rows, damaged }) {
+  const readable = JSON.stringify([...rows.values()]);
+  if (damaged.length === 0) return readable;
+  return `${readable.slice(0, -1)}${rows.size > 0 ? ',' : ''}${damaged.join(',')}]`;
+}

@@ -1,5 +1,9 @@
 import { MAX_MATERIALS, MAX_RECORDS } from '../../utils/fields/limits';
-import { isMaterial, isRecord, isSettings } from '../../utils/fields/rowChecks';
+import { asMaterial, asRecord } from '../../utils/fields/rowChecks';
+import { isVersion } from './migrations';
+
+/** Only the version is demanded, so that a newer app's settings are still recognised as newer. */
+const asSettings = (row) => (isVersion(row.schemaVersion) ? row : null);
 
 /**
  * A collection is spread over buckets by the first `idDigits` hex digits of each row's id, which
@@ -7,9 +11,9 @@ import { isMaterial, isRecord, isSettings } from '../../utils/fields/rowChecks';
  * and are few, so they take 16 buckets to the records' 256.
  */
 export const COLLECTIONS = {
-  settings: { idDigits: 0, isRow: isSettings },
-  materials: { idDigits: 1, isRow: isMaterial, limit: MAX_MATERIALS, refusal: 'materialsFull' },
-  records: { idDigits: 2, isRow: isRecord, limit: MAX_RECORDS, refusal: 'recordsFull' },
+  settings: { idDigits: 0, asRow: asSettings },
+  materials: { idDigits: 1, asRow: asMaterial, limit: MAX_MATERIALS, refusal: 'materialsFull' },
+  records: { idDigits: 2, asRow: asRecord, limit: MAX_RECORDS, refusal: 'recordsFull' },
 };
 
 export const SETTINGS_ID = 'app';
@@ -17,4 +21,7 @@ export const SETTINGS_ID = 'app';
 export const bucketPrefix = (name) => `${name}:`;
 export const bucketKey = (name, id) => bucketPrefix(name) + id.slice(0, COLLECTIONS[name].idDigits);
 export const countKey = (name) => `count:${name}`;
-export const asidePrefix = (keyOrPrefix) => `damaged:${keyOrPrefix}`;
+
+/** The row as the app uses it, or null if it is unreadable. `upgrade` comes before the check. */
+export const readRow = (name, item, upgrade) =>
+  typeof item?.id === 'string' ? COLLECTIONS[name].asRow(upgrade ? upgrade(item) : item) : null;

@@ -1,39 +1,50 @@
 import { Refusal } from '../../utils/Refusal';
-import { SETTINGS_ID } from './collections';
+import { bucketText, parseBucket } from './bucket';
+import { COLLECTIONS, SETTINGS_ID, bucketPrefix } from './collections';
 import { openDraft } from './draft';
 import { exclusively } from './exclusively';
+import { upgradeFrom } from './migrations';
+import { openReader } from './reader';
+import { eachValue, getAll, scan } from './scan';
 import { openTransaction } from './transaction';
 
 /**
  * The app's storage, over an AsyncStorage instance. Collections are 'materials' and 'records'.
  *
- * - `getAll(collection)` resolves to `{ rows, unreadable }`.
+ * - `getAll(collection)` resolves to `{ rows, unreadable, unreadableIds }`, and `scan(collection,
+ *   visit)` goes through the same piece by piece. Neither keeps a save waiting, so a change that
+ *   is made meanwhile may or may not be in what they give.
  * - `put(collection, row)` adds or replaces a row by its id; `remove(collection, id)` removes one.
- * - `transaction(work)` gives `work` those three, and `get(collection, id)`, `settings` and
- *   `putSettings(changes)`. What it changes is stored whole, or not at all if anything fails.
+ * - `transaction(work)` gives `work` those four, `get`, `putMany`, `removeMany`, `keepDamage`,
+ *   `settings` and `putSettings(changes)`. What it changes is stored whole, or not at all.
+ *
+ * The calls that can take long accept `onProgress` as their last argument.
  */
 export function createStorage(engine, migrations) {
   const schemaVersion = migrations.length + 1;
   const defaultSettings = {
     id: SETTINGS_ID,
-    schemaVersion,
     lastMaterialId: null,
     lastMode: 'total',
     newestRecordIds: [],
   };
 
-  async function migrate(settings) {
-    const draft = openDraft(engine);
-    for (let version = settings.schemaVersion; version < schemaVersion; version += 1) {
-      const values = {};
-      await draft.each(await draft.keys(), (key, text) => {
-        values[key] = text;
+  async function upgradeRows(draft, version) {
+    for (const name of Object.keys(COLLECTIONS)) {
+      const upgrade = upgradeFrom(version, name, migrations);
+      if (!upgrade) continue;
+      const keys = (await draft.keys()).filter((key) => key.startsWith(bucketPrefix(name)));
+      await eachValue(draft, keys, (key, text) => {
+        const bucket = parseBucket(name, key, text, upgrade);
+        if (bucket?.rows.size) draft.write(key, bucketText(bucket));
       });
-      const changes = migrations[version - 1](values);
-      for (const [key, text] of Object.entries(changes)) draft.write(key, text);
     }
-    const rows = openTransaction(draft);
-    await rows.put('settings', { ...(await rows.get('settings', SETTINGS_ID)), schemaVersion });
+  }
+
+  async function migrate(draft, version) {
+    await upgradeRows(draft, version);
+    const { get, put } = openTransaction(draft);
+    await put('settings', { ...(await get('settings', SETTINGS_ID)), schemaVersion });
     await draft.commit();
   }
 
@@ -42,15 +53,17 @@ export function createStorage(engine, migrations) {
     const draft = openDraft(engine);
     const rows = openTransaction(draft);
     const stored = await rows.get('settings', SETTINGS_ID);
-    const settings = { ...defaultSettings, ...stored };
-    if (settings.schemaVersion > schemaVersion) throw new Refusal('newerData');
-    if (settings.schemaVersion < schemaVersion) {
-      await migrate(settings).catch((cause) => {
+    if (stored?.schemaVersion > schemaVersion) throw new Refusal('newerData');
+    if (stored?.schemaVersion < schemaVersion) {
+      await migrate(draft, stored.schemaVersion).catch((cause) => {
         throw new Refusal('migrationFailed', { cause });
       });
       return run(work);
     }
+    // Without a version there is either no data, or data of any age.
+    if (!stored) await upgradeRows(draft, 1);
 
+    const settings = { ...defaultSettings, ...stored, schemaVersion };
     const putSettings = (changes) => rows.put('settings', Object.assign(settings, changes));
     const result = await work({ ...rows, settings, putSettings });
     if (draft.hasChanges()) {
@@ -63,9 +76,19 @@ export function createStorage(engine, migrations) {
 
   const transaction = (work) => exclusively(() => run(work));
 
+  /** Waits its turn only to check the version. */
+  const outsideTheQueue =
+    (read) =>
+    async (...args) => {
+      await transaction(() => {});
+      return read(openReader(engine), ...args);
+    };
+
   return {
+    schemaVersion,
     transaction,
-    getAll: (name) => transaction(({ getAll }) => getAll(name)),
+    getAll: outsideTheQueue(getAll),
+    scan: outsideTheQueue(scan),
     put: (name, row) => transaction(({ put }) => put(name, row)),
     remove: (name, id) => transaction(({ remove }) => remove(name, id)),
   };

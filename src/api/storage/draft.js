@@ -1,43 +1,46 @@
-/** Reading in batches bounds what the native side holds at once, and lets a tap in between. */
-const BATCH_SIZE = 32;
+import { Refusal } from '../../utils/Refusal';
+import { TOO_LARGE, openReader } from './reader';
 
-/** A view of the engine that collects changes, to be written together or not at all. */
+/** Android accepts a value of over 2 MB, and then cannot read it back. */
+const MAX_VALUE_BYTES = 2000000;
+
+// A character takes at most three bytes, so most values need no measuring.
+const fits = (text) =>
+  text.length * 3 <= MAX_VALUE_BYTES || new TextEncoder().encode(text).length <= MAX_VALUE_BYTES;
+
+/** A reader that also collects changes, to be written together or not at all. */
 export function openDraft(engine) {
-  const stored = new Map();
-  const changes = new Map();
+  const reader = openReader(engine);
+  const texts = new Map();
+  const changed = new Set();
   let storedKeys;
-
-  /** The text under each key, or null. */
-  async function read(keys) {
-    const unread = keys.filter((key) => !stored.has(key));
-    if (unread.length > 0) {
-      const values = await engine.getMany(unread);
-      for (const key of unread) stored.set(key, values[key] ?? null);
-    }
-    return keys.map((key) => changes.get(key) ?? stored.get(key));
-  }
 
   return {
     async keys() {
-      storedKeys ??= await engine.getAllKeys();
-      return [...new Set([...storedKeys, ...changes.keys()])];
+      storedKeys ??= await reader.keys();
+      return [...new Set([...storedKeys, ...changed])];
     },
 
-    read,
-
-    /** Calls `visit(key, text)` for each key. */
-    async each(keys, visit) {
-      for (let start = 0; start < keys.length; start += BATCH_SIZE) {
-        const batch = keys.slice(start, start + BATCH_SIZE);
-        (await read(batch)).forEach((text, i) => visit(batch[i], text));
+    async read(keys) {
+      const unread = keys.filter((key) => !texts.has(key));
+      if (unread.length > 0) {
+        (await reader.read(unread)).forEach((text, index) => texts.set(unread[index], text));
       }
+      return keys.map((key) => texts.get(key));
     },
 
-    write: (key, text) => changes.set(key, text),
+    write(key, text) {
+      const old = texts.get(key) ?? '';
+      if (text === old) return;
+      // A value that was read although it is over the limit shows that this device has none.
+      if (old === TOO_LARGE || (!fits(text) && fits(old))) throw new Refusal('valueTooLarge');
+      texts.set(key, text);
+      changed.add(key);
+    },
 
-    hasChanges: () => changes.size > 0,
+    hasChanges: () => changed.size > 0,
 
     /** One `setMany`, which is atomic on every platform. */
-    commit: () => engine.setMany(Object.fromEntries(changes)),
+    commit: () => engine.setMany(Object.fromEntries([...changed].map((k) => [k, texts.get(k)]))),
   };
 }

@@ -1,6 +1,16 @@
 /**
- * The first entry takes version 1 to 2, the second 2 to 3, and so on. Each is given every stored
- * value as `{ key: text }` and returns those that it changes. It must leave alone what it cannot
- * read. Adding an entry is what raises the schema version.
+ * The first entry takes version 1 to 2, the second 2 to 3, and so on. Adding one is what raises the
+ * version. An entry has a step for each collection that changes, from a row to its new form.
+ *
+ * A step is given unchecked rows, and returns the same object where it has nothing to change. It
+ * must do no harm to a newer row, as data that has lost its version goes through every step.
  */
 export const migrations = [];
+
+export const isVersion = (value) => Number.isSafeInteger(value) && value >= 1;
+
+/** A function that brings a collection's rows of `version` up to date, or null if they are. */
+export function upgradeFrom(version, name, entries = migrations) {
+  const steps = entries.slice(version - 1).flatMap((entry) => entry[name] ?? []);
+  return steps.length > 0 ? (row) => steps.reduce((older, step) => step(older), row) : null;
+}

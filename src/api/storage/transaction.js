@@ -1,74 +1,91 @@
 import { Refusal } from '../../utils/Refusal';
-import { countDamagedRows, parseBucket, withItemAdded, withItemReplaced } from './bucket';
-import { COLLECTIONS, asidePrefix, bucketKey, bucketPrefix, countKey } from './collections';
+import { inGroups, inTurns } from '../../utils/work/inTurns';
+import { parseJson } from '../../utils/work/parseJson';
+import { bucketText, parseBucket } from './bucket';
+import { COLLECTIONS, bucketKey, countKey, readRow } from './collections';
+import { damagedRow, keepDamage, setAside } from './damage';
+import { eachValue, getAll, scan } from './scan';
 
 /** Rows and collections on top of a draft. Await each call before making the next. */
 export function openTransaction(draft) {
-  const keysFrom = async (prefix) => (await draft.keys()).filter((key) => key.startsWith(prefix));
-
-  async function getAll(name) {
-    const rows = [];
-    let unreadable = 0;
-    await draft.each(await keysFrom(bucketPrefix(name)), (key, text) => {
-      const items = parseBucket(name, key, text);
-      if (!items) unreadable += countDamagedRows(text);
-      for (const row of items ?? []) {
-        if (row) rows.push(row);
-        else unreadable += 1;
-      }
-    });
-    await draft.each(await keysFrom(asidePrefix(bucketPrefix(name))), (key, text) => {
-      unreadable += countDamagedRows(text);
-    });
-    return { rows, unreadable };
-  }
-
-  async function locate(name, id) {
+  async function get(name, id) {
     const key = bucketKey(name, id);
     const [text] = await draft.read([key]);
-    const items = parseBucket(name, key, text);
-    return { key, text, items, index: items?.findIndex((row) => row?.id === id) ?? -1 };
+    return parseBucket(name, key, text)?.rows.get(id);
   }
 
-  /** A stored count spares each save from reading every row. An impossible one is redone. */
+  /** A stored count spares each save from reading every row. It never decides a refusal. */
   async function changeCount(name, change) {
     const { limit, refusal } = COLLECTIONS[name];
-    if (!limit) return;
+    if (!limit || change === 0) return;
     const [text] = await draft.read([countKey(name)]);
-    const trusted = /^[1-9]\d*$/.test(text) && Number(text) <= limit;
-    const count = change + (trusted ? Number(text) : (await getAll(name)).rows.length);
+    let count = /^\d+$/.test(text) ? Number(text) + change : -1;
+    if (count < 0 || count > limit) {
+      count = 0;
+      await scan(draft, name, ({ rows }) => (count += rows.length));
+    }
     if (change > 0 && count > limit) throw new Refusal(refusal);
     draft.write(countKey(name), String(count));
   }
 
-  async function setAside(key, text) {
-    const taken = await keysFrom(asidePrefix(key));
-    let number = 1;
-    while (taken.includes(`${asidePrefix(key)}:${number}`)) number += 1;
-    draft.write(`${asidePrefix(key)}:${number}`, text);
+  /** Calls `change(key, text, its items)` once for each bucket that `items` fall into. */
+  async function eachBucket(name, items, change, onProgress) {
+    const byKey = new Map();
+    await inTurns(inGroups(items, 1000), (group) => {
+      for (const item of group) {
+        const key = bucketKey(name, item.id ?? item);
+        if (!byKey.has(key)) byKey.set(key, []);
+        byKey.get(key).push(item);
+      }
+    });
+    const visit = (key, text) => change(key, text, byKey.get(key));
+    await eachValue(draft, [...byKey.keys()], visit, onProgress);
   }
 
-  async function get(name, id) {
-    const { items, index } = await locate(name, id);
-    return items?.[index];
+  async function putMany(name, rows, onProgress) {
+    let added = 0;
+    async function putInto(key, text, own) {
+      let bucket = parseBucket(name, key, text);
+      if (!bucket) await setAside(draft, name, key, text);
+      bucket ??= parseBucket(name, key, null);
+      for (const row of own) {
+        if (!readRow(name, row)) throw new Error(`This row of ${name} would not load again`);
+        if (!bucket.rows.has(row.id)) added += 1;
+        // The id leads, as that is how the rows of a damaged value are counted.
+        bucket.rows.set(row.id, { id: row.id, ...row });
+      }
+      draft.write(key, bucketText(bucket));
+    }
+    await eachBucket(name, rows, putInto, onProgress);
+    await changeCount(name, added);
   }
 
-  async function put(name, row) {
-    if (!COLLECTIONS[name].isRow(row)) throw new Error(`This row of ${name} would not load again`);
-    const { key, text, items, index } = await locate(name, row.id);
-    if (index < 0) await changeCount(name, 1);
-    if (!items) await setAside(key, text);
-    const json = JSON.stringify({ id: row.id, ...row });
-    if (index >= 0) draft.write(key, withItemReplaced(text, index, [json]));
-    else draft.write(key, items?.length ? withItemAdded(text, json) : `[${json}]`);
+  async function removeMany(name, ids, onProgress) {
+    let removed = 0;
+    const twins = [];
+    function removeFrom(key, text, own) {
+      const bucket = parseBucket(name, key, text);
+      const gone = new Set(own.filter((id) => bucket?.rows.delete(id)));
+      if (gone.size === 0) return;
+      removed += gone.size;
+      // Left in the bucket, a second row with a removed id would take the first one's place.
+      const damaged = [];
+      for (const row of bucket.damaged) (gone.has(parseJson(row)?.id) ? twins : damaged).push(row);
+      draft.write(key, bucketText({ ...bucket, damaged }));
+    }
+    await eachBucket(name, ids, removeFrom, onProgress);
+    await keepDamage(draft, name, twins.map(damagedRow));
+    await changeCount(name, -removed);
   }
 
-  async function remove(name, id) {
-    const { key, text, index } = await locate(name, id);
-    if (index < 0) return;
-    await changeCount(name, -1);
-    draft.write(key, withItemReplaced(text, index, []));
-  }
-
-  return { getAll, get, put, remove };
+  return {
+    get,
+    getAll: (name) => getAll(draft, name),
+    scan: (name, visit, onProgress) => scan(draft, name, visit, onProgress),
+    put: (name, row) => putMany(name, [row]),
+    putMany,
+    remove: (name, id) => removeMany(name, [id]),
+    removeMany,
+    keepDamage: (name, damage) => keepDamage(draft, name, damage),
+  };
 }

@@ -6,6 +6,7 @@ export const data = {
   },
 
   refusals: {
+    valueTooLarge: 'It is more than the app can keep in one place. Nothing was changed.',
     newerData:
       'Your data was saved by a newer version of this app, and is untouched. Update the app to open it.',
     migrationFailed:

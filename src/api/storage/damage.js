@@ -1,0 +1,64 @@
+import { parseJson } from '../../utils/work/parseJson';
+
+/**
+ * @typedef {object} Damage Stored text that cannot be read.
+ * @property {string} text
+ * @property {number} count How many rows it appears to hold.
+ */
+
+export const asidePrefix = (name) => `damaged:${name}:`;
+
+/** In place of a bucket's digits: the key holds a list of damage, not one damaged value. */
+const LIST = 'list';
+
+/** JSON takes at most six bytes for a character, so a piece fits a list, and a list a value. */
+const PIECE = /[^]{1,100000}/gu;
+const LIST_LENGTH = 650000;
+
+export const isDamage = (item) =>
+  typeof item?.text === 'string' && Number.isSafeInteger(item.count) && item.count >= 0;
+
+export const damagedRow = (text) => ({ text, count: 1 });
+export const damagedValue = (text) => ({
+  text,
+  count: Math.max(1, text.split('{"id":').length - 1),
+});
+
+/** The damage under a key that starts with `asidePrefix`. */
+export function parseAside(name, key, text) {
+  const list = key.startsWith(asidePrefix(name) + LIST) && parseJson(text);
+  return Array.isArray(list) && list.every(isDamage) ? list : [damagedValue(text)];
+}
+
+/** The same damage, in pieces that can always be stored. The first one keeps the count. */
+export const inPieces = ({ text, count }) =>
+  (text.match(PIECE) ?? ['']).map((piece, index) => ({ text: piece, count: index ? 0 : count }));
+
+async function writeUnderFreeKey(draft, prefix, text) {
+  const taken = new Set(await draft.keys());
+  let number = 1;
+  while (taken.has(`${prefix}:${number}`)) number += 1;
+  draft.write(`${prefix}:${number}`, text);
+}
+
+/** Keeps damage that belongs to no bucket, in as few values as will hold it. */
+export async function keepDamage(draft, name, damage) {
+  const lists = [];
+  let room = 0;
+  for (const piece of damage.flatMap(inPieces)) {
+    const json = JSON.stringify(piece);
+    if (json.length >= room) {
+      lists.push([]);
+      room = LIST_LENGTH;
+    }
+    lists[lists.length - 1].push(json);
+    room -= json.length + 1;
+  }
+  for (const list of lists) await writeUnderFreeKey(draft, asidePrefix(name) + LIST, `[${list}]`);
+}
+
+/** Keeps a bucket's damaged value byte for byte, so that its key can be used again. */
+export const setAside = (draft, name, key, text) =>
+  text.length <= LIST_LENGTH
+    ? writeUnderFreeKey(draft, `damaged:${key}`, text)
+    : keepDamage(draft, name, [damagedValue(text)]);

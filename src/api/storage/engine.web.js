@@ -1,0 +1,56 @@
+import { openDB } from 'idb';
+
+const TABLE = 'entries';
+
+/**
+ * AsyncStorage's calls, on its own browser database. The library itself keeps one connection for
+ * good, so that once the browser has closed it, every call fails until the page is reloaded.
+ */
+export function openEngine(name) {
+  let connection = null;
+
+  function disconnect() {
+    connection?.then((database) => database.close()).catch(() => {});
+    connection = null;
+  }
+
+  async function inTransaction(mode, work) {
+    connection ??= openDB(name, 1, {
+      upgrade: (database) => database.createObjectStore(TABLE),
+      blocking: disconnect,
+      terminated: disconnect,
+    });
+    try {
+      const transaction = (await connection).transaction(TABLE, mode);
+      const [result] = await Promise.all([work(transaction), transaction.done]);
+      return result;
+    } catch (error) {
+      disconnect();
+      throw error;
+    }
+  }
+
+  async function putAll(transaction, entries) {
+    const puts = [];
+    try {
+      for (const [key, text] of Object.entries(entries))
+        puts.push(transaction.store.put(text, key));
+    } catch (error) {
+      // A request that fails undoes the others, but one that is not even accepted does not.
+      transaction.abort();
+      puts.push(Promise.reject(error));
+    }
+    await Promise.all(puts);
+  }
+
+  return {
+    getAllKeys: () =>
+      inTransaction('readonly', async ({ store }) => (await store.getAllKeys()).map(String)),
+    getMany: (keys) =>
+      inTransaction('readonly', async ({ store }) => {
+        const values = await Promise.all(keys.map(async (key) => store.get(key)));
+        return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
+      }),
+    setMany: (entries) => inTransaction('readwrite', (transaction) => putAll(transaction, entries)),
+  };
+}

@@ -1,0 +1,8 @@
+/** Undefined for what is not JSON. */
+export function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
