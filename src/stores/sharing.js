@@ -1,8 +1,9 @@
-import { clearOldCsvFiles, prepareCsvFile } from '../api/csvFiles';
+import { createFile } from '../api/files/newFiles';
 import { decimalMark } from '../api/locale';
 import { shareText } from '../api/shareText';
-import { csvFileName, recordsToCsv } from '../utils/records/csv';
+import { csvFileName, writeCsv } from '../utils/records/csv';
 import { summaryText } from '../utils/words/summary';
+import { withProgress } from './progress';
 import { attempt, clearToast, reportFailure, reportSuccess } from './toasts';
 
 // A share can report itself dismissed, or never report at all, so neither action waits on one.
@@ -15,11 +16,14 @@ export function shareMix(mix) {
   );
 }
 
-/** Resolves once the file is written. */
+/** Resolves to whether the file was written. `useProgress` has how far 'exportCsv' has come. */
 export const exportRecords = (records) =>
   attempt('exportCsv', async () => {
-    await clearOldCsvFiles();
-    const offer = await prepareCsvFile(csvFileName(new Date()), recordsToCsv(records));
+    const file = await withProgress('exportCsv', (onProgress) =>
+      createFile(csvFileName(new Date()), 'text/csv', (append) =>
+        writeCsv(records, decimalMark, append, onProgress),
+      ),
+    );
     clearToast('share');
-    offer().catch((error) => reportFailure('share', error));
+    file.share().catch((error) => reportFailure('share', error));
   });

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { clearOldCsvFiles } from '../api/csvFiles';
+import { clearOldFiles } from '../api/files/newFiles';
 import { storage } from '../api/storage';
 import { Refusal } from '../utils/Refusal';
 import { resetCalculator, resume } from './calculator';
@@ -40,5 +40,5 @@ export function recover() {
 
 export async function start() {
   await loadMaterials();
-  await clearOldCsvFiles();
+  await clearOldFiles();
 }

@@ -17,8 +17,8 @@ test('a preset reads back unchanged, and amounts use the comma', () => {
   expect(text('input-total-error')).toBe('Do you mean 1,25 or 1250?');
 });
 
-test('the CSV still uses a point', async () => {
+test('the CSV uses the comma too', async () => {
   await openTab('Records');
   await tap('Export CSV (1)');
-  expect(String(phone.shares[0].contents)).toContain('"2.00","1.00","0.00","0.00","3.00"');
+  expect(String(phone.shares[0].contents)).toContain('"2,00","1,00","0,00","0,00","3,00"');
 });

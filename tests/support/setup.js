@@ -8,6 +8,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: () => require('./memoryEngine').engine,
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./phone').fileSystem);
+jest.mock('@react-native-documents/picker', () => require('./phone').documents);
 jest.mock('@sayem314/react-native-keep-awake', () => require('./phone').keepAwake);
 jest.mock('react-native-share', () => require('./phone').share);
 jest.mock('react-native-get-random-values', () => ({}));

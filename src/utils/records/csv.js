@@ -1,6 +1,9 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { AMOUNTS } from '../mix/mix';
+import { withMark } from '../numbers/decimal';
+import { inGroups, inTurns } from '../work/inTurns';
+import { guardFormulas } from './formulaGuard';
 
 const COLUMNS = [
   'createdAt',
@@ -14,34 +17,35 @@ const COLUMNS = [
 ];
 
 const BYTE_ORDER_MARK = '\ufeff';
+const RECORDS_PER_PIECE = 100;
 
-// papaparse's own pattern misses text with a line break in it, and signs after spaces.
-const STARTS_A_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+/** The digits of a record's amount that the file holds: the ones to mix by, in the record's unit. */
+export const csvDigits = ({ figures }, name) => figures[name].finer ?? figures[name].rounded;
 
-const zoneByOffset = new Map();
+/** A spreadsheet with the other decimal mark reads 0.125 as 125, but leaves 0.1250 as text. */
+const amountCell = (digits, mark) =>
+  withMark(digits[digits.length - 4] === '.' ? `${digits}0` : digits, mark);
 
-/** As dayjs's `format()`, which on its own would take a third of a large export's time. */
-function withLocalOffset(iso) {
-  const moment = new Date(iso);
-  const offset = moment.getTimezoneOffset();
-  if (!zoneByOffset.has(offset)) zoneByOffset.set(offset, dayjs(moment).format('Z'));
-  return new Date(moment - offset * 60000).toISOString().slice(0, 19) + zoneByOffset.get(offset);
-}
-
-const toCells = (record) => [
-  withLocalOffset(record.createdAt),
-  record.projectName,
-  record.colorCode,
-  record.materialName,
+const toCells = (record, mark) => [
+  dayjs(record.createdAt).format(),
+  guardFormulas(record.projectName),
+  guardFormulas(record.colorCode),
+  guardFormulas(record.materialName),
   record.mode,
-  ...AMOUNTS.map((name) => record.figures[name].finer ?? record.figures[name].rounded),
+  ...AMOUNTS.map((name) => amountCell(csvDigits(record, name), mark)),
   record.unit,
-  record.notes,
+  guardFormulas(record.notes),
 ];
 
-export function recordsToCsv(records) {
-  const options = { quotes: true, escapeFormulae: STARTS_A_FORMULA };
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data: records.map(toCells) }, options);
+const toLines = (rows) => Papa.unparse(rows, { quotes: true });
+
+/** Gives the file's text to `append`, piece by piece. `mark` is the decimal mark. */
+export async function writeCsv(records, mark, append, onProgress) {
+  await append(BYTE_ORDER_MARK + toLines([COLUMNS]));
+  const step = (piece) => append(`\r\n${toLines(piece.map((record) => toCells(record, mark)))}`);
+  await inTurns(inGroups(records, RECORDS_PER_PIECE), step, onProgress);
 }
 
-export const csvFileName = (now) => `mix-records-${dayjs(now).format('YYYYMMDD-HHmm')}.csv`;
+export const fileStamp = (now) => dayjs(now).format('YYYYMMDD-HHmm');
+
+export const csvFileName = (now) => `mix-records-${fileStamp(now)}.csv`;

@@ -1,0 +1,32 @@
+import { read, stat, unlink } from '@dr.pogodin/react-native-fs';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { createDecoder } from './base64';
+import { unlessCancelled } from './dialog';
+import { checkSize, readPieces } from './readPieces';
+
+/** Asks for a file of any type, as mail can change that. Null if the user chose none. */
+export const chooseFile = () => unlessCancelled(pick());
+
+/** Gives a chosen file to `onText` piece by piece, as `readPieces` describes. */
+export async function readFile(file, maxBytes, onText, onProgress) {
+  // Judged before any copy is made, which on Android would fail for an empty file.
+  checkSize(file.size, maxBytes);
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: file.uri, fileName: 'chosen' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') throw new Error(copy.copyError);
+  const path = decodeURIComponent(copy.localUri);
+  try {
+    const source = {
+      // The dialog does not always know it.
+      size: Number((await stat(path)).size),
+      read: (start, length) => read(path, length, start, 'base64'),
+      decode: createDecoder(),
+    };
+    await readPieces(source, maxBytes, onText, onProgress);
+  } finally {
+    // The copy has a folder of its own, in a cache that the system clears if this cannot.
+    await unlink(path.slice(0, path.lastIndexOf('/'))).catch(() => {});
+  }
+}

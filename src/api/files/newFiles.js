@@ -1,0 +1,57 @@
+import {
+  CachesDirectoryPath,
+  appendFile,
+  mkdir,
+  readdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { saveDocuments } from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import { newId } from '../ids';
+import { toBase64 } from './base64';
+import { unlessCancelled } from './dialog';
+
+// Only the cache directory is open to other apps through the share library's file provider.
+const EXPORTS = `${CachesDirectoryPath}/exports`;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** What cannot be removed now goes with the old files, so its failure is no news to the user. */
+const remove = (folder) => unlink(folder).catch(() => {});
+
+/**
+ * Makes a file from the pieces of text that `write(append)` gives. Resolves to two ways of handing
+ * it over: `share()` through the share sheet, and `save()`, which resolves to whether it was saved.
+ */
+export async function createFile(name, type, write) {
+  await clearOldFiles();
+  // A folder each, as two exports in one minute have the same name. Its name starts with its time.
+  const folder = `${EXPORTS}/${Date.now()}-${newId()}`;
+  const path = `${folder}/${name}`;
+  await mkdir(folder);
+  try {
+    await writeFile(path, '', 'base64');
+    await write((text) => appendFile(path, toBase64(text), 'base64'));
+  } catch (error) {
+    await remove(folder);
+    throw error;
+  }
+
+  async function save() {
+    const sourceUris = [encodeURI(`file://${path}`)];
+    const saving = saveDocuments({ sourceUris, fileName: name, mimeType: type, copy: true });
+    const saved = await unlessCancelled(saving).finally(() => remove(folder));
+    if (saved?.error) throw new Error(saved.error);
+    return saved !== null;
+  }
+
+  return { save, share: () => Share.open({ url: `file://${path}`, type, failOnCancel: false }) };
+}
+
+/** Shared files stay for a day, as on Android the share call returns before one has been read. */
+export async function clearOldFiles() {
+  // There is no folder before the first file.
+  for (const folder of await readdir(EXPORTS).catch(() => [])) {
+    if (Date.now() - parseInt(folder, 10) >= DAY_MS) await remove(`${EXPORTS}/${folder}`);
+  }
+}
