@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Tappable } from '../components/buttons/Tappable';
 import { useFontScale } from '../components/screen/useFontScale';
 import { useKeyboardShown } from '../components/screen/useKeyboardShown';
@@ -17,6 +17,8 @@ import { strings } from '../utils/words/strings';
 
 /** Any larger and "Calculator" would not fit a third of the narrowest screen. */
 const MAX_LABEL_SCALE = 1.5;
+/** iOS has no trait for a tab, so VoiceOver would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }) {
   const fontSize = 14 * Math.min(useFontScale(), MAX_LABEL_SCALE);
@@ -34,7 +36,7 @@ export function TabBar({ state, navigation, insets }) {
             <Tappable
               key={route.key}
               testID={`tab-${name}`}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(route.name)}
               style={({ pressed }) => [styles.tab, slim && styles.slim, pressed && styles.pressed]}

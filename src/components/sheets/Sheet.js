@@ -5,6 +5,7 @@ import { CONTENT_WIDTH, colors, radius, space } from '../../utils/look/theme';
 import { unlessDoubleTap } from '../buttons/doubleTap';
 import { useKeyboardShown } from '../screen/useKeyboardShown';
 import { Text } from '../text/Text';
+import { useShowProps } from './useShowProps';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
@@ -23,6 +24,7 @@ export function SheetTitle({ children }) {
 export function Sheet({ visible = true, title, onClose, onShow, onGone, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
+  const showProps = useShowProps(onShow, visible);
 
   // A keyboard that is already up would cover the sheet, which has not heard it open.
   useLayoutEffect(() => {
@@ -38,8 +40,8 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, children
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
-      onShow={onShow}
       onDismiss={onGone}
+      {...showProps}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
