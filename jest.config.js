@@ -11,11 +11,21 @@ const shippedAsModules = [
   'uuid',
 ];
 
-module.exports = {
+/** The main journeys, all that touches the device, and the layout. */
+const ALSO_ON_ANDROID = '(screens.(acceptance|device|materials|platform|records)|layout.\\w+)';
+
+const project = (platform, files) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   roots: ['<rootDir>/tests'],
+  testRegex: `${files}\\.test\\.js$`,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${shippedAsModules.join('|')})/)`],
+});
+
+module.exports = {
+  projects: [project('ios', ''), project('android', ALSO_ON_ANDROID)],
   testTimeout: 120000,
 };

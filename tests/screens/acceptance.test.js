@@ -9,6 +9,7 @@ import {
   launch,
   openTab,
   pick,
+  picked,
   saveRecord,
   stored,
   tap,
@@ -43,7 +44,7 @@ test('check 1: a fresh install has empty states, and Custom works', async () => 
   expect(screen.getByText('No saved records')).toBeVisible();
   expect(button('Export CSV')).toBeDisabled();
   await openTab('Calculator');
-  expect(button('Material')).toHaveAccessibilityValue({ text: 'Custom' });
+  expect(picked('Material')).toBe('Custom');
   type({ 'Target total': '3' });
   expect(amounts()).toBe('2.00 1.00 0.00 0.00 3.00');
 });

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { button, choose, launch, openTab, tap, text, type, wait } from '../support/app';
+import { tellAppState } from '../support/device';
 import { phone } from '../support/phone';
 import { material, record } from '../support/sampleData';
 
@@ -120,7 +120,7 @@ describe('CSV export', () => {
 test('the screen stays awake only while the calculator is in view', async () => {
   expect(phone.awake).toBe(true);
   phone.awake = false;
-  AppState.addEventListener.mock.calls.at(-1)[1]('active');
+  tellAppState('change', 'active');
   expect(phone.awake).toBe(true);
   await openTab('Records');
   expect(phone.awake).toBe(false);
@@ -128,14 +128,6 @@ test('the screen stays awake only while the calculator is in view', async () => 
   expect(phone.awake).toBe(true);
   await tap('About');
   expect(phone.awake).toBe(false);
-});
-
-test('the tab bar gives way to the keyboard', () => {
-  const keyboard = { endCoordinates: { screenX: 0, screenY: 340, width: 360, height: 300 } };
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
-  expect(screen.queryAllByRole('tab')).toHaveLength(0);
-  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
-  expect(screen.queryAllByRole('tab')).toHaveLength(3);
 });
 
 test('About has the disclaimer, formulas, rounding, privacy and version', async () => {

@@ -3,10 +3,11 @@ import { Modal } from 'react-native';
 import { storage } from '../../src/api/storage';
 import { App } from '../../src/router/App';
 import { engine } from './memoryEngine';
+import { pickerFor } from './picker';
 import { forgetState } from './restart';
 import { storedValues } from './sampleData';
 
-// Drives the whole app as an iPhone user would, by roles and labels.
+// Drives the whole app as a user would, by roles and labels.
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-06T09:41:00+10:30') });
@@ -46,7 +47,11 @@ export async function doubleTap(name) {
   await wait();
 }
 
-export const openTab = (name) => tap(name, 'tab');
+export async function openTab(name) {
+  fireEvent.press(front().getByTestId(`tab-${name.toLowerCase()}`));
+  await wait();
+}
+
 export const choose = (name) => tap(name, 'radio');
 
 /** A field by its label, with or without the unit that is spoken after it. */
@@ -56,20 +61,14 @@ export function type(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) fireEvent.changeText(field(label), text);
 }
 
-/** Opens a picker's sheet, turns its wheel to `option` and taps Done. */
+const picker = pickerFor({ front, tap });
+
 export async function pick(label, option) {
-  await tap(label);
-  const sheet = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props.visible);
-  const wheel = sheet.find((node) => node.type === 'RNCPicker');
-  const newIndex = wheel.props.items.findIndex((item) => item.label === option);
-  const newValue = wheel.props.items[newIndex].value;
-  fireEvent(wheel, 'change', { nativeEvent: { newValue, newIndex } });
-  await tap('Done');
-  act(() => sheet.props.onDismiss());
+  await picker.pick(label, option);
   await wait();
 }
 
-export const picked = (label) => button(label).props.accessibilityValue.text;
+export const { picked } = picker;
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 

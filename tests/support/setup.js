@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { NativeModules } from 'react-native';
+import { PHONES, hold } from './device';
 import { DeviceFault, loggedFaults } from './deviceFault';
 import { engine } from './memoryEngine';
 import { phone } from './phone';
@@ -15,9 +17,11 @@ jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-localize', () => ({
   getNumberFormatSettings: () => ({ decimalSeparator: globalThis.deviceMark ?? '.' }),
 }));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+jest.mock('react-native-safe-area-context', () => require('./safeArea').safeArea);
+
+// A native animation tells the value that it ends on. Without it, Android's pages never fade in.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((id, node, config, end) =>
+  setTimeout(() => end({ finished: true, value: config.toValue }), 16),
 );
 
 // The stack navigator touches a deprecated API as it loads, which is nothing we can act on.
@@ -39,4 +43,5 @@ beforeEach(() => {
   loggedFaults.length = 0;
   engine.reset();
   phone.reset();
+  hold(PHONES.usual.upright);
 });

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { Modal, Platform, TextInput } from 'react-native';
+import { field, launch, openTab, pick, picked, stored, tap, type, wait } from '../support/app';
+import { PHONES, hideKeyboard, hold, showKeyboard, tellAppState } from '../support/device';
+import { material } from '../support/sampleData';
+
+// What Android and iOS do differently.
+
+const android = Platform.OS === 'android';
+
+beforeEach(() => launch({ materials: [material(0, { name: 'Epoxy', unit: 'kg' })] }));
+
+async function editEpoxy() {
+  await openTab('Materials');
+  await tap('Edit Epoxy');
+}
+
+test('a declined pick leaves the picker showing what is saved', async () => {
+  await editEpoxy();
+  await pick('Unit', 'L');
+  await tap(/^Keep/);
+  expect(picked('Unit')).toBe('kg');
+  type({ Name: 'Epoxy 2' });
+  await tap('Save');
+  expect(await stored('materials')).toMatchObject([{ name: 'Epoxy 2', unit: 'kg' }]);
+});
+
+test('the tab bar gives way at the keyboard event that the page makes room at', () => {
+  const tense = [android ? 'Did' : 'Will'];
+  showKeyboard(tense);
+  expect(screen.queryByTestId('tab-records')).toBeNull();
+  hideKeyboard(tense);
+  expect(screen.getByTestId('tab-records')).toBeVisible();
+});
+
+test('a tab has a role that the screen reader knows, and says when it is selected', () => {
+  const role = android ? 'tab' : 'button';
+  expect(screen.getByRole(role, { name: 'Calculator' })).toBeSelected();
+  expect(screen.getByRole(role, { name: 'Records' })).not.toBeSelected();
+});
+
+test('the save sheet focuses its field once its window can take the keyboard', async () => {
+  const { focus } = TextInput.prototype;
+  type({ 'Target total': '3' });
+  focus.mockClear();
+  await tap('Save as record');
+  screen
+    .UNSAFE_getAllByType(Modal)
+    .find((sheet) => sheet.props.visible)
+    .props.onShow?.();
+  if (android) {
+    expect(focus).not.toHaveBeenCalled();
+    tellAppState('blur');
+  }
+  expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Project name']);
+});
+
+test('an edited form outlasts turning the phone and a change of text size', async () => {
+  await editEpoxy();
+  type({ Name: 'Half typed' });
+  hold(PHONES.usual.sideways, 2);
+  await wait();
+  expect(field('Name')).toHaveDisplayValue('Half typed');
+});
