@@ -20,13 +20,13 @@ const MAX_LABEL_SCALE = 1.5;
 /** iOS has no trait for a tab, so VoiceOver would not say that it can be pressed. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation, insets: { bottom, left, right } }) {
   const fontSize = 14 * Math.min(useFontScale(), MAX_LABEL_SCALE);
   const slim = useWindowDimensions().height < LOW_SCREEN;
   if (useKeyboardShown()) return null;
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name.toLowerCase();

@@ -68,8 +68,10 @@ export function hold({ width, height, keyboard, ...insets }, fontScale = 1) {
 const TENSES = Platform.OS === 'ios' ? ['Will', 'Did'] : ['Did'];
 
 function moveKeyboard(verb, height, tenses) {
-  const { width, height: screenHeight } = useDevice.getState();
-  const endCoordinates = { screenX: 0, screenY: screenHeight - height, width, height };
+  const { width, height: screenHeight, insets } = useDevice.getState();
+  // Android does not count its navigation bar in the keyboard's height.
+  const told = Platform.OS === 'android' && height ? height - insets.bottom : height;
+  const endCoordinates = { screenX: 0, screenY: screenHeight - height, width, height: told };
   useDevice.setState({ covered: height });
   for (const tense of tenses) {
     act(() => DeviceEventEmitter.emit(`keyboard${tense}${verb}`, { endCoordinates }));

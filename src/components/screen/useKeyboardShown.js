@@ -1,10 +1,26 @@
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useFontScale } from './useFontScale';
 
-/** Whether the on-screen keyboard is up. Always false in a browser, which does not tell. */
-export const useKeyboardShown = create(() => false);
+/** The height of the on-screen keyboard, or null while it is down. A browser does not tell. */
+const useKeyboard = create(() => ({ height: null }));
 
 // The events that KeyboardAvoidingView follows, so that the layout changes once.
 const tense = Platform.OS === 'ios' ? 'Will' : 'Did';
-Keyboard.addListener(`keyboard${tense}Show`, () => useKeyboardShown.setState(true));
-Keyboard.addListener(`keyboard${tense}Hide`, () => useKeyboardShown.setState(false));
+Keyboard.addListener(`keyboard${tense}Show`, ({ endCoordinates: { height } }) =>
+  useKeyboard.setState({ height }),
+);
+Keyboard.addListener(`keyboard${tense}Hide`, () => useKeyboard.setState({ height: null }));
+
+export const useKeyboardShown = () => useKeyboard(({ height }) => height !== null);
+
+/** The height of a header, a field with its message and a row of buttons. */
+const roomForForm = (fontScale) => 110 + 140 * fontScale;
+
+/** Whether the keyboard leaves room for the field being typed in, and little else. */
+export function useCramped() {
+  const needed = roomForForm(useFontScale());
+  const room = useWindowDimensions().height - useSafeAreaInsets().top;
+  return useKeyboard(({ height }) => height !== null && room - height < needed);
+}

@@ -3,7 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, colors, radius, space } from '../../utils/look/theme';
 import { unlessDoubleTap } from '../buttons/doubleTap';
-import { useKeyboardShown } from '../screen/useKeyboardShown';
+import { useCramped, useKeyboardShown } from '../screen/useKeyboardShown';
 import { Text } from '../text/Text';
 import { useShowProps } from './useShowProps';
 
@@ -19,11 +19,13 @@ export function SheetTitle({ children }) {
 
 /**
  * A bottom sheet named `title`. `onClose` asks to close it: a tap outside, hardware back or Escape.
- * `onGone` is called once it has left the screen, on iOS.
+ * `onGone` is called once it has left the screen, on iOS. `footer` gives way to a keyboard that
+ * leaves little room, and a tap outside then closes only the keyboard.
  */
-export function Sheet({ visible = true, title, onClose, onShow, onGone, children }) {
+export function Sheet({ visible = true, title, onClose, onShow, onGone, footer, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
+  const cramped = useCramped();
   const showProps = useShowProps(onShow, visible);
 
   // A keyboard that is already up would cover the sheet, which has not heard it open.
@@ -47,7 +49,7 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, children
         <View
           style={[styles.outside, { minHeight: top + space.s }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={unlessDoubleTap(onClose)}
+          onResponderRelease={unlessDoubleTap(cramped ? Keyboard.dismiss : onClose)}
         />
         <View
           onAccessibilityEscape={onClose}
@@ -57,6 +59,7 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, children
           ]}
         >
           {children}
+          {!cramped && footer}
         </View>
       </KeyboardAvoidingView>
     </Modal>
