@@ -4,10 +4,15 @@ import { expect, test } from './app';
 for (const mix of MIX_CASES) {
   test(mix.about, async ({ app }) => {
     await app.open();
-    await app.enter({ 'input-unit': mix.unit, 'input-decimals': mix.decimals });
+    await app.enter({
+      'input-unit': mix.unit,
+      'input-decimals': mix.decimals,
+      'input-thinner-measure': mix.thinnerMeasure,
+      'input-additive-measure': mix.additiveMeasure,
+    });
     await app.tap(`mode-${mix.mode}`);
+    if (mix.given) await app.enter({ 'input-given': mix.given });
     if (mix.mode === 'area') {
-      await app.tap(`input-coverage-${mix.basis}`);
       await app.enter({
         'input-coats': mix.coats,
         'input-waste': mix.waste,
@@ -21,9 +26,11 @@ for (const mix of MIX_CASES) {
       'input-thinner': mix.thinner,
       'input-additive': mix.additive,
     });
-    await app.get(`input-${mix.mode}`).pressSequentially(mix.amount);
+    await app.get(`input-${mix.given ? 'hardener' : mix.mode}`).pressSequentially(mix.amount);
+    if (mix.unusual) await app.tap('input-coverage-choice');
+    if (mix.basis) await app.tap(`input-coverage-${mix.basis}`);
     await app.expectAmounts(mix.shown);
-    await expect(app.get(/-fine$/)).toHaveText(Object.values(mix.finer));
+    await expect(app.get(/^result-(?!required).*-fine$/)).toHaveText(Object.values(mix.finer));
   });
 }
 

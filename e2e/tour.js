@@ -10,6 +10,8 @@ const LONGEST = material(0, {
   additivePct: 0.4,
   decimals: 3,
   coveragePerCoat: 999.9,
+  coverageBasis: 'ready',
+  kitSize: 1000,
   defaultCoats: 20,
   defaultWastePct: 100,
 });

@@ -5,7 +5,8 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { Button } from '../components/buttons/Button';
 import { RetryButton } from '../pages/common/page/RetryButton';
 import { Problem } from '../pages/Problem';
-import { loadMaterials, recover, start, useStartup } from '../stores/startup';
+import { keepRemembering } from '../stores/remember';
+import { openData, recover, start, useStartup } from '../stores/startup';
 import { colors } from '../utils/look/theme';
 import { strings } from '../utils/words/strings';
 import { Navigation } from './Navigation';
@@ -28,13 +29,14 @@ function Crashed({ resetErrorBoundary }) {
 
 /** Waits for the remembered material, so that nothing typed is overtaken by it. */
 function StartupGate() {
-  const { status, reason } = useStartup();
+  const { status, reason, resumed } = useStartup();
+  useLayoutEffect(() => (resumed ? keepRemembering() : undefined), [resumed]);
   if (status === 'starting') return null;
   if (status === 'running') return <Navigation />;
   return (
     <SafeArea>
       <Problem title={strings.blocked.title} hint={strings.refusals[reason]}>
-        <RetryButton onRetry={loadMaterials} />
+        <RetryButton onRetry={openData} />
       </Problem>
     </SafeArea>
   );

@@ -1,96 +1,83 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { decimalMark } from '../api/locale';
-import { storage } from '../api/storage';
-import {
-  blankForm,
-  carryAmounts,
-  evaluateForm,
-  fitsInput,
-  formFromInput,
-} from '../utils/calculator/calculatorForm';
-import { MODES } from '../utils/fields/limits';
-import { CUSTOM, recipeForm, withUnit } from '../utils/fields/recipeForm';
-import { useMaterials } from './materials';
-import { attempt } from './toasts';
+import * as steps from '../utils/calculator/calculation';
+import { evaluate } from '../utils/calculator/evaluate';
+import { recalculate as fromRecord } from '../utils/calculator/recalculate';
+import { CUSTOM } from '../utils/forms/recipeForm';
+import { totalToType } from '../utils/mix/batches';
+import { formatNumber } from '../utils/numbers/decimal';
+import { isDeleted, useMaterials } from './materials';
+import { clearToast, reportSuccess } from './toasts';
 
-/** `preset` is the chosen material's values as field text; null in Custom. */
-const stateFor = (material, form) => ({
-  material,
-  preset: material === CUSTOM ? null : recipeForm(material, decimalMark),
-  form,
-});
+const NO_RESULT = { obstacle: undefined, mix: undefined, figures: undefined, side: undefined };
 
-export const useCalculator = create(() =>
-  stateFor(CUSTOM, blankForm(CUSTOM, 'total', decimalMark)),
-);
+/** A Calculation, with all that `evaluate` makes of it. */
+function stateFor(calculation) {
+  const outcome = evaluate(calculation, decimalMark);
+  return { ...calculation, ...NO_RESULT, ...outcome, wasAway: outcome.asksToKeep };
+}
 
-const { getState, getInitialState, setState } = useCalculator;
+export const useCalculator = create(() => stateFor(steps.newCalculation(CUSTOM, 'total', decimalMark)));
 
-let last = {};
+const { getState, setState } = useCalculator;
 
-/** The form's `input` with its `figures` and `side` column, or its `obstacle`. */
-export function selectOutcome({ form }) {
-  if (last.form !== form) last = { form, outcome: evaluateForm(form, decimalMark) };
-  return last.outcome;
+/** Takes a step. Undo ends with it, as undoing would then take this step back too. */
+export function update(changes) {
+  clearToast('reset');
+  setState(stateFor({ ...getState(), ...changes }));
 }
 
 /** The calculation on screen, in the terms of a record. */
 export function currentMix() {
-  const { input, figures } = selectOutcome(getState());
-  return { materialName: getState().material.name, inputs: input, figures };
+  const { material, input, figures } = getState();
+  return { materialName: material.name, inputs: input, figures };
 }
 
-const findMaterial = (id) => useMaterials.getState().byId.get(id) ?? CUSTOM;
-
-/** Shows a form, and remembers its material and mode for the next start. */
-function open(material, form) {
-  const previous = getState().form;
-  setState(stateFor(material, form));
-  if (form.materialId === previous.materialId && form.mode === previous.mode) return;
-  const choice = { lastMaterialId: form.materialId, lastMode: form.mode };
-  attempt('remember', () => storage.transaction(({ putSettings }) => putSettings(choice)));
-}
-
-export const setField = (field, value) =>
-  setState(({ form }) => ({ form: { ...form, [field]: value } }));
-
-export const setUnit = (unit) =>
-  setState(({ form }) => ({ form: carryAmounts(form, withUnit(form, unit)) }));
-
-export const setMode = (mode) => open(getState().material, { ...getState().form, mode });
-
-/** Loads a material's values, or Custom's for null. */
-export function pickMaterial(id) {
-  const { form } = getState();
-  const material = findMaterial(id);
-  open(material, carryAmounts(form, blankForm(material, form.mode, decimalMark)));
-}
-
-const clearTo = (material) =>
-  open(material, blankForm(material, getState().form.mode, decimalMark));
-
-export const resetCalculator = () => clearTo(getState().material);
-
-export function recalculate({ materialId, inputs }) {
-  const preset = findMaterial(materialId);
-  const material = fitsInput(preset, inputs) ? preset : CUSTOM;
-  open(material, formFromInput(inputs, material, decimalMark));
-}
-
-/** Returns to the remembered material and mode, unless the user has already begun. */
-export function resume({ lastMaterialId, lastMode }) {
-  if (getState() !== getInitialState()) return;
-  const material = findMaterial(lastMaterialId);
-  const mode = MODES.includes(lastMode) ? lastMode : 'total';
-  setState(stateFor(material, blankForm(material, mode, decimalMark)));
-}
-
-// Follows the chosen material when it is edited or deleted.
-useMaterials.subscribe(() => {
-  const { material } = getState();
-  const stored = findMaterial(material.id);
-  if (shallow(stored, material)) return;
-  if (stored === CUSTOM) clearTo(CUSTOM);
-  else pickMaterial(stored.id);
+/** The `stored` material with this id, or else whether it was `deleted` or could not be loaded. */
+const lookUp = (id) => ({
+  stored: useMaterials.getState().byId.get(id),
+  deleted: isDeleted(useMaterials.getState(), id),
 });
+
+export const changeForm = (changes) => update(steps.edit(getState(), changes));
+
+/** Loads a material's values, or Custom's own for null. */
+export const pickMaterial = (id) => update(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
+
+export const returnToOwnCustom = () => update(steps.ownCustom(getState()));
+
+/** Takes some components, or all, back to the material's shares. */
+export const restoreShares = (components) =>
+  changeForm(steps.materialShares(getState().material, decimalMark, components));
+
+export const keepChanges = () => update({ wasAway: false });
+export const dismissNotice = () => update({ notice: null });
+export const forgetJob = () => update({ job: null });
+
+export function openBatch(mix) {
+  const totalAmount = formatNumber(totalToType(mix, getState().input), decimalMark);
+  changeForm({ mode: 'total', totalAmount });
+}
+
+export function resetCalculator() {
+  const before = getState();
+  const next = steps.reset(before, decimalMark);
+  // A second Reset must not take the first one's Undo away.
+  if (shallow(next.form, before.form) && !before.job && !before.notice) return;
+  update(next);
+  reportSuccess('reset', { undo: () => update(before) });
+}
+
+export const recalculate = (record) =>
+  update(fromRecord(getState(), record, lookUp(record.materialId), decimalMark));
+
+/** Follows the chosen material when it is edited or deleted. */
+export function followMaterial() {
+  const { material } = getState();
+  const found = lookUp(material.id);
+  if (material === CUSTOM || shallow(found.stored, material)) return;
+  update(steps.follow(getState(), found, decimalMark));
+}
+
+useMaterials.subscribe(followMaterial);

@@ -1,9 +1,10 @@
 import { create } from 'zustand';
 import { newId } from '../api/ids';
 import { storage } from '../api/storage';
+import { mergeEdit } from '../utils/materials/materialEdit';
 import { copyName, nameIsTaken } from '../utils/materials/materialNames';
 import { Refusal } from '../utils/Refusal';
-import { attempt } from './toasts';
+import { attempt, clearToast } from './toasts';
 
 /** `status` is 'loading', 'ready' or 'failed'. `rows` are in no order. */
 export const useMaterials = create(() => ({
@@ -11,42 +12,60 @@ export const useMaterials = create(() => ({
   rows: [],
   byId: new Map(),
   unreadable: 0,
+  unreadableIds: [],
+  lastSavedId: null,
 }));
 
-export function showMaterials({ rows, unreadable }) {
-  const byId = new Map(rows.map((material) => [material.id, material]));
-  useMaterials.setState({ status: 'ready', rows, byId, unreadable });
+/** Whether a material is known to be gone, as opposed to unreadable or not loaded. */
+export const isDeleted = ({ status, byId, unreadableIds }, id) =>
+  status === 'ready' && id !== null && !byId.has(id) && !unreadableIds.some((start) => id.startsWith(start));
+
+export function showMaterials(stored, lastSavedId = null) {
+  const byId = new Map(stored.rows.map((material) => [material.id, material]));
+  clearToast('loadMaterials');
+  useMaterials.setState({ ...stored, status: 'ready', byId, lastSavedId });
 }
 
 /** Makes a change against what is stored, then shows all that is stored. */
-const change = (action, work) =>
+const change = (action, savedId, work) =>
   attempt(action, async () => {
     const stored = await storage.transaction(async (transaction) => {
       await work(transaction, (await transaction.getAll('materials')).rows);
       return transaction.getAll('materials');
     });
-    showMaterials(stored);
+    showMaterials(stored, savedId);
   });
 
-/** Adds or updates a material. Resolves to whether it was saved. */
-export const saveMaterial = (id, values) =>
-  change('saveMaterial', ({ put }, materials) => {
-    if (nameIsTaken(materials, id)(values.name)) throw new Refusal('nameTaken');
+const withId = (materials, id) => materials.find((material) => material.id === id);
+
+/**
+ * Saves an editor's `values`, and resolves to whether it did. Given the material as it was `opened`,
+ * it stores only what was edited, and refuses, calling `onGone`, if it has been deleted meanwhile.
+ */
+export const saveMaterial = (id, values, { opened, onGone } = {}) =>
+  change('saveMaterial', id, ({ put }, materials) => {
+    const stored = withId(materials, id);
+    if (opened && !stored) {
+onGone();
+throw new Refusal('materialGone');
+}
+    const row = opened ? mergeEdit(opened, values, stored) : { ...stored, ...values };
+    if (nameIsTaken(materials, id)(row.name)) throw new Refusal('nameTaken');
     const now = new Date().toISOString();
-    const stored = materials.find((material) => material.id === id);
-    return put('materials', { id, createdAt: now, ...stored, ...values, updatedAt: now });
+    return put('materials', { id, createdAt: now, ...row, updatedAt: now });
   });
 
 /** Resolves to the copy's id, or to null if it could not be made. */
 export async function duplicateMaterial(original) {
   const id = newId();
-  const saved = await change('duplicateMaterial', ({ put }, materials) => {
+  const saved = await change('duplicateMaterial', id, ({ put }, materials) => {
     const now = new Date().toISOString();
-    const name = copyName(original.name, materials);
-    return put('materials', { ...original, id, name, createdAt: now, updatedAt: now });
+    const source = withId(materials, original.id) ?? original;
+    const name = copyName(source.name, materials);
+    return put('materials', { ...source, id, name, createdAt: now, updatedAt: now });
   });
   return saved ? id : null;
 }
 
 export const deleteMaterial = (id) =>
-  change('deleteMaterial', ({ remove }) => remove('materials', id));
+  change('deleteMaterial', null, ({ remove }) => remove('materials', id));

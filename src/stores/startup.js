@@ -1,25 +1,31 @@
 import { create } from 'zustand';
 import { clearOldFiles } from '../api/files/newFiles';
+import { decimalMark } from '../api/locale';
 import { storage } from '../api/storage';
+import { reset } from '../utils/calculator/calculation';
 import { Refusal } from '../utils/Refusal';
-import { resetCalculator, resume } from './calculator';
+import { update, useCalculator } from './calculator';
 import { showMaterials, useMaterials } from './materials';
 import { useRecords } from './records';
-import { reportFailure, reportSuccess } from './toasts';
+import { resume } from './remember';
+import { reportFailure } from './toasts';
 
-/** `status` is 'starting', 'running' or 'blocked', with the `reason` the data cannot be opened. */
-export const useStartup = create(() => ({ status: 'starting', reason: null }));
+/**
+ * `status` is 'starting', 'running' or 'blocked', with the `reason` the data cannot be opened.
+ * Until the settings have been read it is not `resumed`, and must not write a calculation over them.
+ */
+export const useStartup = create(() => ({ status: 'starting', reason: null, resumed: false }));
 
 /** Reads the settings and materials. It is also what their Retry buttons call. */
-export async function loadMaterials() {
+export async function openData() {
   try {
     const { settings, materials } = await storage.transaction(async ({ settings, getAll }) => ({
       settings,
       materials: await getAll('materials'),
     }));
+    useStartup.setState({ resumed: true });
     showMaterials(materials);
     resume(settings);
-    reportSuccess('loadMaterials');
   } catch (error) {
     if (error instanceof Refusal) {
       useStartup.setState({ status: 'blocked', reason: error.reason });
@@ -32,13 +38,18 @@ export async function loadMaterials() {
   useStartup.setState({ status: 'running', reason: null });
 }
 
+// A save or a restore can bring the materials back after a failed start. The settings must follow.
+useMaterials.subscribe(({ status }, previous) => {
+  if (previous.status === 'failed' && status === 'ready' && !useStartup.getState().resumed) openData();
+});
+
 /** After a crash, drops whatever in memory may have caused it. What is stored stays. */
 export function recover() {
-  resetCalculator();
+  update(reset(useCalculator.getState(), decimalMark));
   useRecords.setState(useRecords.getInitialState());
 }
 
 export async function start() {
-  await loadMaterials();
+  await openData();
   await clearOldFiles();
 }

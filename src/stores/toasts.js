@@ -37,9 +37,11 @@ export function reportSuccess(action, { text = strings.outcomes[action].done, un
 
 /** A refusal is told with its reason. Any other error is unexpected, and is logged too. */
 export function reportFailure(action, error) {
-  const { failed } = strings.outcomes[action];
+  const { failed, minor } = strings.outcomes[action];
   const refused = error instanceof Refusal;
   if (!refused || error.cause) logError(action, error.cause ?? error);
+  // The user did not ask for a minor action, so it must not hide how one of theirs went.
+  if (minor && useToasts.getState().toast) return;
   const text = refused ? `${failed}. ${strings.refusals[error.reason]}` : failed;
   useToasts.setState({ toast: { action, text, isError: true } });
 }

@@ -102,6 +102,8 @@ test('check 7: a duplicate is identical and independent', async () => {
     thinnerPct: 5,
     coveragePerCoat: 4,
     coverageUnit: 'm²/kg',
+    coverageBasis: 'unthinned',
+    kitSize: 12,
     notes: 'Stir',
   });
   const copy = async () => (await stored('materials')).find(({ name }) => name === 'Primer (copy)');

@@ -14,6 +14,8 @@ const epoxy = material(0, {
   additiveName: 'Flow aid',
   additivePct: 0.1,
   coveragePerCoat: 0.5,
+  coverageBasis: 'ready',
+  kitSize: 5,
 });
 const records = [
   record(1, { projectName: 'Roof', colorCode: 'Grey', notes: 'Private' }),
@@ -31,15 +33,25 @@ describe('Share', () => {
     expect(phone.shares[0].message.split('\n')).toEqual([
       'Epoxy',
       '4 : 1 by weight · 0.1 % Flow aid',
+      'Percentages are of base + hardener.',
       'Area mode: 12 m², 2 coats, 10 % waste on top',
-      'Coverage 0.5 kg/m² per coat (2 m²/kg), ready mix',
+      'Coverage per coat: 0.5 kg/m² (2 m²/kg) of the whole mix',
       '',
-      'For all 2 coats',
+      'All 2 coats',
       'Base: 10.55 kg',
       'Hardener: 2.64 kg',
       'Thinner: 0.00 kg',
       'Additive (Flow aid): 13.2 g (rounds to 0.01 kg)',
       'Total: 13.20 kg',
+      '',
+      'Per coat',
+      'Base: 5.27 kg',
+      'Hardener: 1.32 kg',
+      'Thinner: 0.00 kg',
+      'Additive (Flow aid): 6.59 g (rounds to 0.01 kg)',
+      'Total: 6.60 kg',
+      '',
+      'The job takes 3 kits of 5 kg. For each coat, mix: 1 × 5.01 kg and 1.60 kg.',
       '',
       DISCLAIMER,
     ]);
@@ -52,7 +64,7 @@ describe('Share', () => {
     await tap('Share');
     const [{ message }] = phone.shares;
     expect(message).toMatch(
-      /^Roof · Grey\nCustom\n2 : 1 by weight\nTotal mode: target total 3 kg\n\nBase: 2.00 kg/,
+      /^Roof · Grey\n4 Mar 2024, 18:58\nCustom\n2 : 1 by weight\nTotal mode: target total 3 kg\n\nBase: 2.00 kg/,
     );
     expect([message.endsWith(DISCLAIMER), message.includes('Private')]).toEqual([true, false]);
   });
@@ -120,6 +132,7 @@ describe('CSV export', () => {
 test('the screen stays awake only while the calculator is in view', async () => {
   expect(phone.awake).toBe(true);
   phone.awake = false;
+  tellAppState('change', 'background');
   tellAppState('change', 'active');
   expect(phone.awake).toBe(true);
   await openTab('Records');

@@ -6,6 +6,7 @@ import {
   field,
   launch,
   openTab,
+  pause,
   pick,
   picked,
   stored,
@@ -42,11 +43,15 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
   type({ Name: ' Hull ', 'Base parts': '3' });
   expect(text('save-obstacle')).toBe('Enter hardener parts to save.');
   await pick('Unit', 'L');
+  await tap('Change to L');
   await pick('Decimals', '3');
   await pick('Coverage unit', 'm²/L');
-  await choose('Before thinning');
   type({ ...RATIO, Thinner: '2,5', Additive: '0.4', 'Additive name': 'Flow aid' });
   type({ 'Coverage per coat': '3', 'Default coats': '2', 'Default waste': '10', Notes: 'Stir' });
+  type({ 'Kit size': '20' });
+  await pause();
+  expect(text('save-obstacle')).toBe('Answer the question to save.');
+  await choose('No: base + hardener');
   await doubleTap('Save');
 
   expect((await stored('materials')).filter(({ name }) => name === 'Hull')).toEqual([
@@ -55,7 +60,12 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
       name: 'Hull',
       baseParts: 3,
       hardenerParts: 1,
+      thinnerMeasure: '%',
       thinnerPct: 2.5,
+      thinnerParts: null,
+      additiveMeasure: '%',
+      additiveParts: null,
+      kitSize: 20,
       additiveName: 'Flow aid',
       additivePct: 0.4,
       unit: 'L',
@@ -73,7 +83,7 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
   await tap('Edit Hull');
   expect(field('Coverage per coat')).toHaveDisplayValue('3');
   expect(screen.getByText('That is 0.333 L/m².')).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'Before thinning' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'No: base + hardener' })).toBeChecked();
 });
 
 test('a taken or too-long name is refused inline', async () => {

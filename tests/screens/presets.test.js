@@ -43,7 +43,7 @@ test('the material and mode are remembered, so a result takes one number', async
   await launch();
   type({ Area: '20' });
   expect(amounts()).toBe('17.60 4.40 0.00 0.00 22.00');
-  expect(screen.getByText('Coverage 2 m²/kg per coat (0.5 kg/m²), ready mix')).toBeVisible();
+  expect(screen.getByText('2 m²/kg. Waste is on top.')).toBeVisible();
   expect(field('Flow aid')).toHaveDisplayValue('0');
 });
 
@@ -60,7 +60,7 @@ test('a changed value is marked, restored in one tap, and never written to the p
   type({ Thinner: '0' });
   expect(amounts()).toBe('2.20 1.10 0.00 0.00 3.30');
   expect(await stored('materials')).toContainEqual(primer);
-  await tap('Restore 10: Thinner differs from the preset');
+  await tap('Restore thinner to 10 %');
   expect(amounts()).toBe('2.00 1.00 0.30 0.00 3.30');
 });
 

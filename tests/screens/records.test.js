@@ -165,8 +165,8 @@ test('Delete asks once, even with an unsaved edit', async () => {
 test.each([
   ['a new ratio', [{ ...primer, baseParts: 3 }], 'Primer'],
   ['a new unit', [{ ...primer, unit: 'g' }], 'Custom'],
-  ['new decimals', [{ ...primer, decimals: 0 }], 'Custom'],
-  ['a new coverage', [{ ...primer, coveragePerCoat: 1 }], 'Custom'],
+  ['new decimals', [{ ...primer, decimals: 0 }], 'Primer'],
+  ['a new coverage', [{ ...primer, coveragePerCoat: 1 }], 'Primer'],
   ['been deleted', [], 'Custom'],
 ])(
   'Recalculate gives the record’s amounts when its preset has %s',

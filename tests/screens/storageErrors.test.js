@@ -30,6 +30,7 @@ const DATA = {
 test('a failed save shows inside the sheet, keeps the text, and stays until a retry works', async () => {
   await launch();
   type({ 'Target total': '3' });
+  await wait();
   engine.failNextWrite();
   await saveRecord({ 'Project name': 'Hall' });
   await wait(60000);

@@ -7,7 +7,7 @@ import {
   loadRecords,
   useRecords,
 } from '../../src/stores/records';
-import { loadMaterials } from '../../src/stores/startup';
+import { openData } from '../../src/stores/startup';
 import { engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';
 import { material, record } from '../support/sampleData';
@@ -35,7 +35,7 @@ const anyStep = fc.record({
 
 async function restart() {
   forgetState();
-  await loadMaterials();
+  await openData();
   await loadRecords();
 }
 

@@ -16,6 +16,9 @@ beforeEach(() => {
 /** Lets storage, animations and timers run for a while. */
 export const wait = (ms = 600) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** Stops typing for long enough that a question shows and the calculation is stored. */
+export const pause = () => wait(1000);
+
 let running;
 
 /** Starts the app on what is stored, or on `{ materials, records, settings }`. */

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
-import { AMOUNT_FIELD, DECIMALS, MODES } from '../../src/utils/fields/limits';
-import { COVERAGE_BASES, coverageUnitsFor } from '../../src/utils/mix/coverage';
+import { INPUT_FIELDS } from '../../src/utils/fields/fields';
+import { applies, mapFields, optionsFor } from '../../src/utils/fields/kinds';
 import { UNIT_NAMES } from '../../src/utils/mix/units';
 
 /** Any number that can be typed, above 0 and up to `max`. */
@@ -13,32 +12,26 @@ export const positive = (max) =>
       return fc.bigInt(1n, BigInt(most)).map((count) => Number(`${count}e-${places}`));
     });
 
-const zeroOr = (max) => fc.oneof(fc.constant(0), positive(max), positive(max));
+function anyValue(field, unit) {
+  if (field.kind === 'choice') return fc.constantFrom(...optionsFor(field, { unit }));
+  if (field.kind === 'text') return fc.constant(field.required ? 'Name' : (field.default ?? null));
+  if (field.whole) return fc.integer({ min: field.min, max: field.max });
+  const some = positive(field.max);
+  return field.positive ? some : fc.oneof(fc.constant(0), some, some);
+}
 
-/** Any valid CalculationInput. */
-export const anyInput = fc
-  .tuple(fc.constantFrom(...MODES), fc.constantFrom(...UNIT_NAMES))
-  .chain(([mode, unit]) =>
-    fc
-      .record({
-        [AMOUNT_FIELD[mode]]: positive(1000000),
-        coats: mode === 'area' ? fc.integer({ min: 1, max: 20 }) : fc.constant(null),
-        wastePct: mode === 'area' ? zeroOr(100) : fc.constant(null),
-        baseParts: positive(1000),
-        hardenerParts: zeroOr(1000),
-        thinnerPct: zeroOr(100),
-        additivePct: zeroOr(100),
-        coveragePerCoat: positive(1000000),
-        coverageUnit: fc.constantFrom(...coverageUnitsFor(unit)),
-        coverageBasis: fc.constantFrom(...COVERAGE_BASES),
-        decimals: fc.constantFrom(...DECIMALS),
-      })
-      .map((values) => ({
-        materialId: null,
-        additiveName: null,
-        mode,
-        unit,
-        ...NO_AMOUNTS,
-        ...values,
-      })),
-  );
+/** Any valid values of a table of fields that has a recipe. It has a coverage, a basis and a kit. */
+export const anyValues = (fields) =>
+  fc
+    .constantFrom(...UNIT_NAMES)
+    .chain((unit) =>
+      fc.record({
+        ...mapFields(fields, (field) => anyValue(field, unit)),
+        unit: fc.constant(unit),
+      }),
+    )
+    .map((row) => (row.hardenerParts === 0 && row.given ? { ...row, given: 'base' } : row))
+    .map((row) => mapFields(fields, (field, name) => (applies(field, row) ? row[name] : null)));
+
+/** Any valid calculation in Custom. */
+export const anyInput = anyValues(INPUT_FIELDS).map((values) => ({ ...values, materialId: null }));

@@ -1,8 +1,10 @@
 import { bucketKey } from '../../src/api/storage/collections';
 import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
-import { AMOUNT_FIELD, DECIMALS, MODES } from '../../src/utils/fields/limits';
-import { CUSTOM } from '../../src/utils/fields/recipeForm';
+import { INPUT_FIELDS, RECIPE_FIELDS } from '../../src/utils/fields/fields';
+import { defaultsOf, pickFields } from '../../src/utils/fields/kinds';
+import { CUSTOM } from '../../src/utils/forms/recipeForm';
 import { coverageUnitsFor } from '../../src/utils/mix/coverage';
+import { MODE_NAMES, amountFieldOf } from '../../src/utils/mix/modes';
 import { UNIT_NAMES } from '../../src/utils/mix/units';
 import { createRecord } from '../../src/utils/records/record';
 
@@ -37,22 +39,12 @@ export const material = (index, changes) => ({
 
 /** A total of 3 of the material, but for `changes`. */
 export const inputFor = (from, changes) => ({
+  ...defaultsOf(INPUT_FIELDS),
+  ...pickFields(RECIPE_FIELDS, from),
   materialId: from.id,
-  mode: 'total',
-  ...NO_AMOUNTS,
   totalAmount: 3,
   coats: null,
   wastePct: null,
-  baseParts: from.baseParts,
-  hardenerParts: from.hardenerParts,
-  thinnerPct: from.thinnerPct,
-  additivePct: from.additivePct,
-  additiveName: from.additiveName,
-  coveragePerCoat: from.coveragePerCoat,
-  coverageUnit: from.coverageUnit,
-  coverageBasis: from.coverageBasis,
-  unit: from.unit,
-  decimals: from.decimals,
   ...changes,
 });
 
@@ -84,24 +76,26 @@ export function variedMaterial(index) {
     thinnerPct: pick([0, 2.5, 10], index, 5),
     additivePct: pick([0, 0, 0.4], index, 6),
     unit,
-    decimals: pick(DECIMALS, index, 7),
+    decimals: pick([0, 1, 2, 3], index, 7),
     coveragePerCoat: pick([0.35, 4, 250], index, 8),
     coverageUnit: pick(coverageUnitsFor(unit), index, 9),
+    coverageBasis: pick(['ready', 'unthinned'], index, 16),
     notes: pick(NOTES, index, 10),
   });
 }
 
 export function variedRecord(index, materials) {
-  const mode = pick(MODES, index, 11);
+  const mode = pick(MODE_NAMES, index, 11);
   const text = {
     projectName: `${pick(PLACES, index, 12)} ${scatter(index) % 900}`,
     colorCode: `RAL ${7000 + (scatter(index + 7) % 48)}`,
     notes: pick(NOTES, index, 13),
   };
-  return record(index, text, pick(materials, index, 14), {
+  const from = pick(materials, index, 14);
+  return record(index, text, from, {
     mode,
     ...NO_AMOUNTS,
-    [AMOUNT_FIELD[mode]]: (1 + (scatter(index + 3) % 9000)) / 100,
+    [amountFieldOf({ ...from, mode })]: (1 + (scatter(index + 3) % 9000)) / 100,
     ...(mode === 'area' && { coats: pick([1, 2, 3], index, 15), wastePct: 10 }),
   });
 }

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
-import { CUSTOM } from '../../src/utils/fields/recipeForm';
-import { amountPerSquareMetre } from '../../src/utils/mix/coverage';
+import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
+import { CUSTOM } from '../../src/utils/forms/recipeForm';
+import { planBatches, totalToType } from '../../src/utils/mix/batches';
+import { amountPerArea, isUsualCoverage } from '../../src/utils/mix/coverage';
 import { leadingText, toFigures } from '../../src/utils/mix/figures';
-import { AMOUNTS, COMPONENTS, calculateMix } from '../../src/utils/mix/mix';
+import { AMOUNTS, COMPONENTS, areaCovered, calculateMix } from '../../src/utils/mix/mix';
 import { sideColumn } from '../../src/utils/mix/sideColumn';
-import { exact } from '../../src/utils/numbers/decimal';
+import { convert } from '../../src/utils/mix/units';
 import { describeConvertedCoverage } from '../../src/utils/words/describe';
 import { anyInput } from '../support/arbitraries';
 import { inputFor } from '../support/sampleData';
@@ -13,68 +15,135 @@ import { inputFor } from '../support/sampleData';
 const always = (check, inputs = anyInput) =>
   fc.assert(fc.property(inputs, (input) => check(input, calculateMix(input))));
 
+const exact = (typed) => new Fraction(typed.toFixed(8));
 const expectEqual = (a, b) => expect(a.toFraction()).toBe(b.toFraction());
+const sum = (values) => values.reduce((total, value) => total.add(value), new Fraction(0));
+
+const SMALLER = { kg: ['g', 1000], L: ['ml', 1000], lb: ['oz', 16], gal: ['fl oz', 128] };
 
 /** What a text such as "13.6 g" or "2.00" comes to in `unit`. */
 function readBack(text, unit) {
-  expect(text).toMatch(/^\d+(\.\d+)?( (g|kg|ml|L))?$/);
-  const [digits, shownUnit = unit] = text.split(' ');
-  return new Fraction(digits).div(shownUnit === unit ? 1 : 1000);
+  const [, digits, shownUnit = unit] = /^(\d+(?:\.\d+)?)(?: (.+))?$/.exec(text);
+  if (shownUnit === unit) return new Fraction(digits);
+  expect(shownUnit).toBe(SMALLER[unit][0]);
+  return new Fraction(digits).div(SMALLER[unit][1]);
 }
 
 const expectWithinOnePercent = (shown, amount) =>
   expect(shown.sub(amount).abs().mul(100).lte(amount)).toBe(true);
 
+const byArea = anyInput.filter(({ mode }) => mode === 'area');
+
 describe('for any input', () => {
-  test('the parts sum exactly to the total, in the ratio and percentages given', () =>
-    always((input, { base, hardener, thinner, additive, grandTotal }) => {
-      expectEqual(base.add(hardener).add(thinner).add(additive), grandTotal);
+  test('the components sum exactly to the total, in the ratio and shares given', () =>
+    always((input, mix) => {
+      const { base, hardener } = mix;
+      expectEqual(sum(COMPONENTS.map((name) => mix[name])), mix.grandTotal);
       expectEqual(base.mul(exact(input.hardenerParts)), hardener.mul(exact(input.baseParts)));
-      expectEqual(thinner.mul(100), base.add(hardener).mul(exact(input.thinnerPct)));
-      expectEqual(additive.mul(100), base.add(hardener).mul(exact(input.additivePct)));
+      for (const name of ['thinner', 'additive']) {
+        if (input[`${name}Measure`] === '%') {
+          expectEqual(mix[name].mul(100), base.add(hardener).mul(exact(input[`${name}Pct`])));
+        } else {
+          expectEqual(
+            mix[name].mul(exact(input.baseParts)),
+            base.mul(exact(input[`${name}Parts`])),
+          );
+        }
+      }
     }));
 
   test('each mode meets the figure it starts from', () =>
     always((input, mix) => {
       if (input.mode === 'total') return expectEqual(mix.grandTotal, exact(input.totalAmount));
-      if (input.mode === 'base') return expectEqual(mix.base, exact(input.baseAmount));
+      if (input.mode === 'base')
+        return expectEqual(mix[input.given], exact(input[`${input.given}Amount`]));
       const covering =
         input.coverageBasis === 'ready' ? mix.grandTotal : mix.base.add(mix.hardener);
-      const area = exact(input.areaM2)
+      const area = exact(input.areaM2 ?? input.areaFt2)
         .mul(input.coats)
         .mul(exact(input.wastePct).add(100))
         .div(100);
-      return expectEqual(covering, area.mul(amountPerSquareMetre(input)));
+      expectEqual(areaCovered(mix, input), area);
+      return expectEqual(covering, area.mul(amountPerArea(input)));
     }));
 
-  test('the three modes agree with one another', () =>
+  test('starting from total, base, hardener or area agrees', () =>
     always((input, mix) => {
-      const perTotal = calculateMix({ ...input, mode: 'total', totalAmount: 1 });
-      const perBase = calculateMix({ ...input, mode: 'base', baseAmount: 1 });
-      for (const name of AMOUNTS) {
-        expectEqual(perTotal[name].mul(mix.grandTotal), mix[name]);
-        expectEqual(perBase[name].mul(mix.base), mix[name]);
+      const starts = [
+        [{ mode: 'total', totalAmount: 1 }, mix.grandTotal],
+        [{ mode: 'base', given: 'base', baseAmount: 1 }, mix.base],
+        [{ mode: 'base', given: 'hardener', hardenerAmount: 1 }, mix.hardener],
+        [{ mode: 'area', areaM2: 1, areaFt2: 1, coats: 1, wastePct: 0 }, areaCovered(mix, input)],
+      ];
+      for (const [start, amount] of starts.filter(([, each]) => each.gt(0))) {
+        const perOne = calculateMix({ ...input, ...start });
+        for (const name of AMOUNTS) expectEqual(perOne[name].mul(amount), mix[name]);
       }
     }));
+
+  test('a recipe in parts equals the same in %', () =>
+    fc.assert(
+      fc.property(
+        anyInput,
+        fc.integer({ min: 1, max: 500 }),
+        fc.integer({ min: 1, max: 500 }),
+        fc.nat(100),
+        fc.nat(100),
+        (input, baseParts, hardenerParts, thinnerPct, additivePct) => {
+          const inParts = (percent) => (percent * (baseParts + hardenerParts)) / 100;
+          const recipe = {
+            ...input,
+            baseParts,
+            hardenerParts,
+            thinnerPct,
+            additivePct,
+            thinnerParts: inParts(thinnerPct),
+            additiveParts: inParts(additivePct),
+          };
+          const [a, b] = ['%', 'parts'].map((measure) =>
+            calculateMix({ ...recipe, thinnerMeasure: measure, additiveMeasure: measure }),
+          );
+          for (const name of AMOUNTS) expectEqual(a[name], b[name]);
+        },
+      ),
+    ));
 
   test('amounts round half up, and no leading figure is over 1 % from exact', () =>
-    always(({ unit, decimals }, mix) => {
-      const figures = toFigures(mix, decimals);
+    always((input, mix) => {
+      const { unit, decimals } = input;
+      const figures = toFigures(mix, input);
       for (const name of AMOUNTS) {
-        expectEqual(new Fraction(figures[name].rounded), mix[name].round(decimals));
-        expectWithinOnePercent(readBack(leadingText(figures[name], unit, '.'), unit), mix[name]);
+        const { rounded, finer } = figures[name];
+        const shown = readBack(leadingText(figures[name], unit, '.'), unit);
+        expectEqual(new Fraction(rounded), mix[name].round(decimals));
+        expectEqual(new Fraction(finer ?? rounded), shown);
+        expectWithinOnePercent(shown, mix[name]);
       }
     }));
 
-  test('no step between running totals is over 1 % from exact', () =>
+  test('no poured step is over 1 % from exact, or finer than a scale shows', () =>
     always(
       (input, mix) => {
         const { texts } = sideColumn(mix, input, '.');
-        let previous = new Fraction(0);
-        for (const name of COMPONENTS) {
+        let inPail = new Fraction(0);
+        for (const name of COMPONENTS.filter((each) => mix[each].gt(0))) {
+          if (texts[name] === 'Separately') {
+            // No scale's last digit is coarser than this, and only a step of under 100 can be off.
+            expect(mix[name].mul(30).lt(mix.grandTotal)).toBe(true);
+            inPail = inPail.add(mix[name]);
+            continue;
+          }
           const reading = readBack(texts[name], input.unit);
-          expectWithinOnePercent(reading.sub(previous), mix[name]);
-          previous = reading;
+          expectWithinOnePercent(reading.sub(inPail), mix[name]);
+          inPail = reading;
+          const lastDigit = readBack(
+            texts[name].replace(/\d/g, '0').replace(/0( |$)/, '1$1'),
+            input.unit,
+          );
+          expect(
+            lastDigit.mul(30000).gte(mix.grandTotal) ||
+              lastDigit.mul(10 ** input.decimals).equals(1),
+          ).toBe(true);
         }
       },
       anyInput.map((input) => ({ ...input, coats: input.coats && 1 })),
@@ -84,12 +153,53 @@ describe('for any input', () => {
     always(
       (input, mix) => {
         const { texts } = sideColumn(mix, input, '.');
-        for (const name of AMOUNTS) {
+        for (const name of AMOUNTS.filter((each) => mix[each].gt(0))) {
           expectWithinOnePercent(readBack(texts[name], input.unit), mix[name].div(input.coats));
         }
       },
-      anyInput.filter(({ coats }) => coats > 1),
+      byArea.filter(({ coats }) => coats > 1),
     ));
+
+  test('one coat’s batches sum exactly to that coat, and the kits are just enough', () =>
+    always((input, mix) => {
+      const { kits, batches } = planBatches(mix, input);
+      for (const name of AMOUNTS) {
+        expectEqual(
+          sum(batches.map((batch) => batch.mix[name].mul(batch.times ?? 1))),
+          mix[name].div(input.coats),
+        );
+      }
+      const kit = exact(input.kitSize);
+      const spare = kit.mul(kits).sub(mix.base).sub(mix.hardener);
+      expect([spare.gte(0), spare.lt(kit)]).toEqual([true, true]);
+      for (const { times, mix: batch } of batches) {
+        expect(batch.base.add(batch.hardener).compare(kit)).toBe(times ? 0 : -1);
+      }
+    }, byArea));
+
+  test('a batch of a workable size shows the same figures in Total', () =>
+    always(
+      (input, mix) => {
+        const totalAmount = totalToType(mix, input);
+        const inTotal = calculateMix({ ...input, mode: 'total', totalAmount });
+        expect(toFigures(inTotal, input)).toEqual(toFigures(mix, input));
+      },
+      anyInput.filter((input) => {
+        const total = calculateMix(input).grandTotal;
+        return total.gte(0.01) && total.lte(1000000);
+      }),
+    ));
+});
+
+test.each([
+  ['gal', 'fl oz', '128'],
+  ['gal', 'L', '3.785411784'],
+  ['lb', 'oz', '16'],
+  ['lb', 'g', '453.59237'],
+  ['kg', 'g', '1000'],
+  ['L', 'ml', '1000'],
+])('1 %s in %s is exactly %s', (from, to, amount) => {
+  expectEqual(convert(new Fraction(1), from, to), new Fraction(amount));
 });
 
 const AREA = {
@@ -102,18 +212,25 @@ const AREA = {
 };
 
 test.each([
-  [{ totalAmount: 3.3, thinnerPct: 10 }, 'Scale reads', '2.00|3.00|3.30|3.30|'],
-  [{ unit: 'L' }, 'Fill to', '2.00|3.00|3.00|3.00|'],
-  [{ totalAmount: 0.15, baseParts: 10 }, 'Scale reads', '136.4 g|150.0 g|150.0 g|150.0 g|'],
+  [{ totalAmount: 3.3, thinnerPct: 10 }, 'Scale reads', '2.00|3.00|3.30||'],
+  [{ totalAmount: 3, unit: 'L' }, 'Fill to', '2.00|3.00|||'],
+  [{ totalAmount: 0.15, baseParts: 10 }, 'Scale reads', '136.4 g|150.0 g|||'],
+  [{ totalAmount: 0.25, baseParts: 10, unit: 'gal' }, 'Fill to', '29.1 fl oz|32.0 fl oz|||'],
   [
     { mode: 'base', baseAmount: 1, baseParts: 100, hardenerParts: 1.4 },
     'Scale reads',
-    '1.000|1.014|1.014|1.014|',
+    '1.000|1.014|||',
   ],
-  [AREA, 'Per coat', '8.80|2.20|0.00|0.00|11.00'],
-  [{ ...AREA, areaM2: 0.5 }, 'Per coat', '0.22 kg|55 g|0.00 kg|0.00 kg|275 g'],
+  [{ mode: 'base', baseAmount: 20, additivePct: 0.011 }, 'Scale reads', '20.00|30.00||Separately|'],
+  [
+    { mode: 'base', baseAmount: 200, hardenerParts: 0.0013, thinnerPct: 10, decimals: 0 },
+    'Scale reads',
+    '200.00|200.13|220.14||',
+  ],
+  [AREA, 'Per coat', '8.80|2.20|||11.00'],
+  [{ ...AREA, areaM2: 0.5 }, 'Per coat', '0.22 kg|55 g|||275 g'],
 ])('the side column for %j', (changes, heading, texts) => {
-  const input = inputFor(CUSTOM, changes);
+  const input = inputFor(CUSTOM, { ...NO_AMOUNTS, ...changes });
   const side = sideColumn(calculateMix(input), input, '.');
   expect([side.heading, Object.values(side.texts).join('|')]).toEqual([heading, texts]);
 });
@@ -127,6 +244,23 @@ test.each([
   [4, 'm²/L', 'L', '0.25 L/m²'],
   [8, 'm²/L', 'ml', '125 ml/m²'],
   [120, 'ml/m²', 'L', '0.12 L/m²'],
+  [200, 'ft²/gal', 'fl oz', '0.64 fl oz/ft²'],
+  [20, 'ft²/lb', 'g', '22.7 g/ft²'],
 ])('%d %s for a material in %s is also %s', (coveragePerCoat, coverageUnit, unit, converted) => {
   expect(describeConvertedCoverage({ coveragePerCoat, coverageUnit, unit }, '.')).toBe(converted);
 });
+
+test.each([
+  ['L', 'L/m²', [0.02, 1], [0.019, 1.01, 10.2]],
+  ['ml', 'm²/L', [1, 10.2, 50], [0.99, 50.1]],
+  ['kg', 'kg/m²', [0.02, 3], [0.019, 3.01, 250]],
+  ['oz', 'g/m²', [20, 3000], [0.3, 3001]],
+  // 1 L/m² is 40.7 ft²/gal, and 0.02 L/m² is 2037.3.
+  ['gal', 'ft²/gal', [41, 2037], [40, 2038]],
+])(
+  'for a material in %s, these %s are usual: %j, and these not: %j',
+  (unit, coverageUnit, usual, unusual) => {
+    const isUsual = (coveragePerCoat) => isUsualCoverage({ unit, coverageUnit, coveragePerCoat });
+    expect([...usual, ...unusual].filter(isUsual)).toEqual(usual);
+  },
+);

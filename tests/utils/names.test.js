@@ -9,6 +9,8 @@ test.each([
   ['Époxy', 'E\u0301poxy', true],
   ['Weiß', 'WEISS', true],
   ['PU 2', 'ＰＵ  ２', true],
+  ['Primer', 'Pri\u200bmer\u2060', true],
+  ['PU 2', 'PU \u00ad 2', true],
   ['Époxy', 'Epoxy', false],
 ])('with %j saved, %j is taken: %s', (saved, typed, taken) => {
   expect(nameIsTaken(named(saved))(typed)).toBe(taken);
@@ -18,8 +20,8 @@ test.each([
   ['Primer', [], 'Primer (copy)'],
   ['Primer', ['primer (COPY)'], 'Primer (copy 2)'],
   ['Primer (copy)', ['Primer (copy 2)'], 'Primer (copy 3)'],
-  ['x'.repeat(60), [], `${'x'.repeat(53)} (copy)`],
-  ['🎨'.repeat(60), [`${'🎨'.repeat(53)} (copy)`], `${'🎨'.repeat(51)} (copy 2)`],
+  [`${'x'.repeat(51)} RAL 7035`, [], `${'x'.repeat(26)}…${'x'.repeat(17)} RAL 7035 (copy)`],
+  ['🎨'.repeat(60), [], `${'🎨'.repeat(26)}…${'🎨'.repeat(26)} (copy)`],
 ])('a copy of %j beside %j', (name, others, copy) => {
   expect(copyName(name, named(name, ...others))).toBe(copy);
 });

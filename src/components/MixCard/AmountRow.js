@@ -1,92 +1,79 @@
-import { memo, useContext } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { PILL_PADDING, SHORT_LABEL, SIDE_SIZE, SWATCH_WIDTH } from '../../utils/look/cardLayout';
-import { fonts, textSize } from '../../utils/look/fonts';
-import { colors, componentColors, space, textSizes, typography } from '../../utils/look/theme';
-import { CardContext, RowText } from './CardContext';
+import { ASIDE_SIZE, PILL_PADDING, SWATCH_WIDTH } from '../../utils/look/cardLayout';
+import { fonts } from '../../utils/look/fonts';
+import { colors, componentColors, space } from '../../utils/look/theme';
+import { strings } from '../../utils/words/strings';
+import { RowText } from './CardContext';
 
-/** One amount. With a finer figure, that leads and the rounded one sits small under the label. */
-export function AmountRow({ name }) {
-  const { rows, fit, unit, sideHeading } = useContext(CardContext);
-  const { label, finer, side } = rows[name];
-  return (
-    <RowLayout
-      {...fit}
-      name={name}
-      label={label}
-      unit={unit}
-      finer={finer !== null}
-      sidePlace={fit.sidePlace === 'below' && !side ? 'hidden' : fit.sidePlace}
-      sideHeading={sideHeading}
-    />
-  );
-}
+/** Every size here already allows for the user's text size. */
+const Sized = ({ size, style, ...props }) => (
+  <Text allowFontScaling={false} style={[style, { fontSize: size }]} {...props} />
+);
 
-/** `amountSize` already allows for the user's text size. */
-const RowLayout = memo(function RowLayout({
-  name,
-  label,
-  unit,
-  finer,
-  columns,
-  amountSize,
-  labelSize,
-  rowHeight,
-  nameWidth,
-  sidePlace,
-  sideWidth,
-  sideHeading,
-}) {
+/** One amount. With a finer figure, that leads and the rounded one sits small by the label. */
+export const AmountRow = memo(function AmountRow(props) {
+  const { name, unit, required, typed, finer, blank, row, shape } = props;
+  const { amountSize, sideSize, sideWidth, sideHeading } = props;
   const isTotal = name === 'grandTotal';
   const testID = `result-${isTotal ? 'total' : name}`;
-  const longLabel = label.length > SHORT_LABEL;
-  const size = { fontSize: amountSize };
+  const asideSize = ASIDE_SIZE * shape.fontScale;
+
+  const digits = (part, suffix = '') => (
+    <Text testID={testID + suffix}>
+      {required ? (
+        <Text testID={`result-required${suffix}`}>
+          <RowText name={name} part={part} />
+        </Text>
+      ) : (
+        <RowText name={name} part={part} />
+      )}
+    </Text>
+  );
+
   return (
-    <View
-      accessible
-      style={[styles.row, columns === 2 && !isTotal && styles.half, { minHeight: rowHeight }]}
-    >
-      <View style={[styles.name, longLabel && { flexBasis: nameWidth }]}>
-        {!isTotal && <View style={[styles.swatch, swatches[name]]} />}
-        <View style={styles.labels}>
-          <Text
-            style={[
-              styles.label,
-              isTotal && fonts.bold,
-              { fontSize: textSize(longLabel ? textSizes.small : labelSize) },
-            ]}
-          >
-            {label}
-          </Text>
-          {finer && (
-            <Text style={styles.aside}>
-              ≈{' '}
-              <Text testID={testID}>
-                <RowText name={name} part="rounded" />
-              </Text>{' '}
-              {unit}
-            </Text>
+    <View accessible style={styles.row}>
+      <View style={[styles.name, row.stacked && styles.whole]}>
+        {!isTotal && <View style={[styles.swatch, swatches[name], row.quiet && styles.quietSwatch]} />}
+        <View style={[styles.labels, (shape.asideInline || row.stacked) && styles.inline]}>
+          <Sized size={row.labelSize} style={[styles.label, isTotal && fonts.bold, row.quiet && styles.quiet]}>
+            {row.label}
+          </Sized>
+          {(finer || typed) && (
+            <Sized size={asideSize} style={styles.aside}>
+              {typed && `${strings.card.typed} `}
+              {finer && <>≈ {digits('rounded')} {unit}</>}
+            </Sized>
           )}
         </View>
       </View>
-      <View style={styles.figure}>
-        <Text
-          testID={finer ? `${testID}-fine` : testID}
-          allowFontScaling={false}
-          style={[styles.amount, finer && styles.pill, size]}
-        >
-          <RowText name={name} part={finer ? 'finer' : 'rounded'} />
-        </Text>
-        {!finer && <Text style={styles.unit}>{unit}</Text>}
+      <View style={[styles.figure, { minHeight: row.height }]}>
+        {finer ? (
+          <Sized size={amountSize} style={[styles.amount, styles.pill]}>
+            {digits('finer', '-fine')}
+          </Sized>
+        ) : (
+          <Sized
+            size={row.quiet ? Math.min(shape.unitSize, amountSize) : amountSize}
+            style={[styles.amount, (row.quiet || blank) && styles.quiet]}
+          >
+            {digits('rounded')}
+            <Sized size={shape.unitSize} style={row.quiet ? styles.quiet : styles.unit}>{`\u00a0${unit}`}</Sized>
+          </Sized>
+        )}
       </View>
-      {sidePlace !== 'hidden' && (
-        <Text
-          testID={`${testID}-side`}
-          style={[styles.side, { width: sidePlace === 'beside' ? sideWidth : '100%' }]}
-        >
-          {sidePlace === 'below' && `${sideHeading} `}
+      {sideWidth > 0 && (
+        <Sized testID={`${testID}-side`} size={sideSize} style={[styles.side, { width: sideWidth }]}>
           <RowText name={name} part="side" />
-        </Text>
+        </Sized>
+      )}
+      {sideHeading !== null && (
+        <Sized size={asideSize} style={[styles.side, styles.whole, { minHeight: 1.3 * Math.max(asideSize, shape.legible) }]}>
+          {`${sideHeading} `}
+          <Sized testID={`${testID}-side`} size={sideSize}>
+            <RowText name={name} part="side" />
+          </Sized>
+        </Sized>
       )}
     </View>
   );
@@ -98,29 +85,28 @@ const swatches = StyleSheet.create(
   ),
 );
 
+const text = { color: colors.ink, includeFontPadding: false };
+
 const styles = StyleSheet.create({
-  row: {
-    width: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-  },
-  half: { width: '48%' },
-  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  swatch: { width: SWATCH_WIDTH, height: 22, marginRight: space.s, borderRadius: 3 },
-  labels: { flexShrink: 1, marginRight: space.xs },
-  label: typography.body,
-  aside: { ...typography.small, fontSize: textSize(12) },
-  figure: { flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', marginLeft: 'auto' },
-  amount: { ...fonts.bold, flexShrink: 1, color: colors.ink, includeFontPadding: false },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.m },
+  whole: { width: '100%' },
+  name: { flexDirection: 'row', alignItems: 'center' },
+  swatch: { width: SWATCH_WIDTH, height: 20, marginRight: space.s, borderRadius: 3 },
+  quietSwatch: { height: 12, opacity: 0.35 },
+  labels: { flexShrink: 1 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  label: { ...fonts.regular, ...text, flexShrink: 1 },
+  aside: { ...fonts.regular, ...text, color: colors.muted },
+  figure: { flexShrink: 1, justifyContent: 'center', marginLeft: 'auto' },
+  amount: { ...fonts.bold, ...text },
+  quiet: { ...fonts.regular, color: colors.muted },
   pill: {
     paddingHorizontal: PILL_PADDING,
-    borderRadius: space.s,
+    borderRadius: PILL_PADDING,
     overflow: 'hidden',
     color: colors.surface,
     backgroundColor: colors.ink,
   },
-  unit: { ...typography.label, marginLeft: space.xs },
-  side: { ...typography.small, fontSize: textSize(SIDE_SIZE), textAlign: 'right' },
+  unit: { ...fonts.medium, color: colors.muted },
+  side: { ...fonts.medium, ...text, textAlign: 'right' },
 });

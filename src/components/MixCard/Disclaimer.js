@@ -1,28 +1,43 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { textSize } from '../../utils/look/fonts';
-import { colors, radius, space } from '../../utils/look/theme';
+import { textWidth } from '../../utils/look/textWidth';
+import { colors, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { Text } from '../text/Text';
 
-export const Disclaimer = memo(function Disclaimer() {
+const SIZE = 13;
+const PADDING = { left: space.m, right: space.xs, full: 6, short: 2 };
+
+/** About how high the whole disclaimer is in a card of this width. */
+export function disclaimerHeight(width, fontScale) {
+  const length = textWidth(strings.disclaimer) * SIZE * fontScale;
+  const lines = Math.ceil(length / (width - PADDING.left - PADDING.right));
+  return lines * 1.2 * SIZE * fontScale + 2 * PADDING.full;
+}
+
+/** Where room runs out it is `short`: its first sentence. */
+export const Disclaimer = memo(function Disclaimer({ short }) {
   return (
-    <Text testID="disclaimer" tone="notice" style={styles.disclaimer}>
-      {strings.disclaimer}
+    <Text
+      testID="disclaimer"
+      tone="notice"
+      style={[styles.disclaimer, short && styles.short]}
+    >
+      {short ? strings.shortDisclaimer : strings.disclaimer}
     </Text>
   );
 });
 
 const styles = StyleSheet.create({
   disclaimer: {
-    fontSize: textSize(13),
+    fontSize: textSize(SIZE),
     // Two lines, even on the narrowest phone.
     letterSpacing: -0.15,
-    paddingLeft: space.m,
-    paddingRight: space.xs,
-    paddingVertical: 6,
-    borderBottomLeftRadius: radius.card - 1,
-    borderBottomRightRadius: radius.card - 1,
+    paddingLeft: PADDING.left,
+    paddingRight: PADDING.right,
+    paddingVertical: PADDING.full,
     backgroundColor: colors.noticeGround,
   },
+  short: { paddingVertical: PADDING.short },
 });

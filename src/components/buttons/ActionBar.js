@@ -1,17 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../utils/look/theme';
+import { ButtonRow } from './ButtonRow';
 
-/** A row of buttons that wraps when text is large. */
+/** The buttons at the foot of a page or sheet. */
 export function ActionBar({ children }) {
-  return <View style={styles.bar}>{children}</View>;
+  return <ButtonRow style={styles.bar}>{children}</ButtonRow>;
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.s,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-  },
-});
+const styles = StyleSheet.create({ bar: { paddingHorizontal: space.m, paddingVertical: space.s } });

@@ -10,6 +10,7 @@ const VARIANTS = {
   secondary: { tone: 'action', box: 'secondary', pressed: 'pressed' },
   plain: { tone: 'action', box: 'plain', pressed: 'pressed' },
   plainDanger: { tone: 'error', box: 'plain', pressed: 'pressed' },
+  link: { tone: 'action', box: 'plain', pressed: 'pressed', type: 'label' },
   inverse: { tone: 'surface', box: 'plain', pressed: 'primaryPressed' },
 };
 
@@ -23,7 +24,7 @@ export function Button({
   disabled,
   ...props
 }) {
-  const { box, pressed: pressedBox, tone: enabledTone } = VARIANTS[variant];
+  const { box, pressed: pressedBox, tone: enabledTone, type = 'button' } = VARIANTS[variant];
   const tone = disabled ? 'muted' : enabledTone;
   return (
     <Tappable
@@ -40,7 +41,7 @@ export function Button({
       {...props}
     >
       {icon && <Icon name={icon} tone={tone} size={22} />}
-      <Text variant="button" tone={tone} style={styles.label}>
+      <Text variant={type} tone={tone} style={styles.label}>
         {label}
       </Text>
       {endIcon && <Icon name={endIcon} tone={tone} size={22} />}

@@ -4,14 +4,12 @@ import { strings } from '../../utils/words/strings';
 import { Text } from '../text/Text';
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
-import { useSinglePress } from './useSinglePress';
 
 /**
  * A form's buttons, ending in Save. An `obstacle` disables it and says what it waits for.
- * A second tap does nothing while `onSave` is under way.
+ * While `saving` it says so, and takes no tap.
  */
-export function SaveBar({ obstacle, disabled, onSave, testID, children }) {
-  const [save] = useSinglePress(onSave);
+export function SaveBar({ obstacle, disabled, saving, onSave, testID, children }) {
   return (
     <View>
       {obstacle && (
@@ -24,9 +22,9 @@ export function SaveBar({ obstacle, disabled, onSave, testID, children }) {
         <Button
           testID={testID}
           variant="primary"
-          label={strings.actions.save}
-          disabled={Boolean(obstacle || disabled)}
-          onPress={save}
+          label={saving ? strings.actions.saving : strings.actions.save}
+          disabled={Boolean(obstacle || disabled || saving)}
+          onPress={onSave}
         />
       </ActionBar>
     </View>

@@ -2,30 +2,25 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/look/theme';
 import { useFontScale } from '../screen/useFontScale';
-import { Text } from '../text/Text';
 
 const InRow = createContext(false);
 
-/** Fields side by side, wrapping when text is large, with a hint that covers them all. */
-export function FieldRow({ hint, children }) {
+/** Fields side by side, wrapping when text is large. Within another, it takes `width` as one. */
+export function FieldRow({ width, children }) {
+  const cell = useRowCell(width);
   return (
-    <View style={styles.group}>
-      <View style={styles.row}>
-        <InRow value>{children}</InRow>
-      </View>
-      {hint && <Text variant="small">{hint}</Text>}
+    <View style={[styles.row, cell]}>
+      <InRow value>{children}</InRow>
     </View>
   );
 }
 
 /** The style of a field that needs `width` at the standard text size, if it is in a row. */
-export function useRowCell(width) {
+export function useRowCell(width, grow = 1) {
   const fontScale = useFontScale();
-  return useContext(InRow) && [styles.cell, { flexBasis: width * fontScale }];
+  return useContext(InRow) && { flexGrow: grow, flexShrink: 1, flexBasis: width * fontScale };
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.s },
 });

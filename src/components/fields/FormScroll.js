@@ -1,68 +1,54 @@
-import { createContext, useContext, useMemo, useRef } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../utils/look/theme';
+import { colors, space } from '../../utils/look/theme';
+import { createKeeper } from './keeper';
 
-const FocusContext = createContext(null);
+const KeeperContext = createContext(null);
 
-/** `{ follow(view), release(view) }` of the enclosing FormScroll. */
-export const useFieldFocus = () => useContext(FocusContext);
+/** The enclosing FormScroll's keeper. */
+export const useKeeper = () => useContext(KeeperContext);
+
+/** While `active`, keeps a message in view. A `question` goes before the focused field. */
+export function useKeptInView(ref, active, question) {
+  const keeper = useKeeper();
+  useLayoutEffect(
+    () => (active ? keeper.showMessage(ref.current, question) : undefined),
+    [keeper, ref, active, question],
+  );
+}
 
 /** A scrolling form that keeps the field being typed in, with its message, in view. */
 export function FormScroll({ before, after, children }) {
-  const scroll = useRef(null);
-  const content = useRef(null);
-  const view = useRef({ offset: 0, height: 0, field: null, dragged: false });
-
-  const focus = useMemo(() => {
-    function reveal() {
-      // Once the user has scrolled away from the field, the form stays where it was put.
-      if (view.current.dragged) return;
-      view.current.field?.measureLayout(content.current, (x, top, width, fieldHeight) => {
-        const { offset, height } = view.current;
-        const y = Math.min(top, Math.max(offset, top + fieldHeight + space.xs - height));
-        if (height > 0 && y !== offset) scroll.current?.scrollTo({ y, animated: false });
-      });
-    }
-    return {
-      reveal,
-      follow(field) {
-        Object.assign(view.current, { field, dragged: false });
-        reveal();
-      },
-      release(field) {
-        if (view.current.field === field) view.current.field = null;
-      },
-    };
-  }, []);
+  const [continues, setContinues] = useState(false);
+  const [keeper] = useState(() => createKeeper(setContinues));
 
   return (
-    <ScrollView
-      ref={scroll}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        view.current.offset = nativeEvent.contentOffset.y;
-      }}
-      onScrollBeginDrag={() => {
-        view.current.dragged = true;
-      }}
-      onLayout={({ nativeEvent }) => {
-        view.current.height = nativeEvent.layout.height;
-        focus.reveal();
-      }}
-      onContentSizeChange={focus.reveal}
-    >
-      <View ref={content} collapsable={false}>
-        {before}
-        <View style={styles.fields}>
-          <FocusContext value={focus}>{children}</FocusContext>
+    <View style={styles.frame}>
+      <ScrollView {...keeper.scrollProps} keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+        <View {...keeper.contentProps} collapsable={false}>
+          {before}
+          <View style={styles.fields}>
+            <KeeperContext value={keeper}>{children}</KeeperContext>
+          </View>
+          {after}
         </View>
-        {after}
-      </View>
-    </ScrollView>
+      </ScrollView>
+      {continues && <View testID="form-continues" style={styles.edge} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
   fields: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.xs },
+  edge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    pointerEvents: 'none',
+    backgroundColor: colors.outline,
+    boxShadow: `0 0 10px 3px ${colors.shadow}`,
+  },
 });

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { Tappable } from '../buttons/Tappable';
 import { Text } from '../text/Text';
-import { controlStyles } from './controlStyles';
 
 /** One choice of a few. `options` are `{ value, label, testID, disabled }`. */
 export function Segmented({ label, options, value, onChange }) {
   return (
-    <View role="radiogroup" aria-label={label} style={[controlStyles.box, styles.group]}>
-      {options.map((option, index) => {
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
         const chosen = option.value === value;
         return (
           <Tappable
@@ -18,22 +17,17 @@ export function Segmented({ label, options, value, onChange }) {
             aria-checked={chosen}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.option,
-              index === 0 ? styles.first : styles.later,
-              index === options.length - 1 && styles.last,
-              pressed && styles.pressed,
-              chosen && styles.chosen,
-              option.disabled && styles.disabled,
-            ]}
+            style={({ pressed }) => [styles.option, pressed && styles.pressed]}
           >
-            <Text
-              variant="button"
-              tone={chosen ? 'surface' : option.disabled ? 'muted' : 'ink'}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
+            <View style={[styles.face, chosen && styles.chosen]}>
+              <Text
+                variant={option.disabled ? 'body' : 'button'}
+                tone={chosen ? 'surface' : option.disabled ? 'muted' : 'ink'}
+                style={[styles.label, option.disabled && styles.struck]}
+              >
+                {option.label}
+              </Text>
+            </View>
           </Tappable>
         );
       })}
@@ -41,16 +35,14 @@ export function Segmented({ label, options, value, onChange }) {
   );
 }
 
-const corner = radius.control - 1;
+const INSET = 3;
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', minHeight: TOUCH_SIZE },
-  option: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center', padding: space.xs },
-  first: { borderTopLeftRadius: corner, borderBottomLeftRadius: corner },
-  later: { borderLeftWidth: 1, borderLeftColor: colors.divider },
-  last: { borderTopRightRadius: corner, borderBottomRightRadius: corner },
+  group: { flexDirection: 'row', borderRadius: radius.control + INSET, backgroundColor: colors.disabled },
+  option: { flex: 1, minHeight: TOUCH_SIZE, padding: INSET, borderRadius: radius.control + INSET },
+  face: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs, borderRadius: radius.control },
   label: { textAlign: 'center' },
-  pressed: { backgroundColor: colors.tint },
+  struck: { textDecorationLine: 'line-through' },
+  pressed: { opacity: 0.6 },
   chosen: { backgroundColor: colors.action },
-  disabled: { backgroundColor: colors.disabled },
 });

@@ -1,104 +1,121 @@
-import { useId, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { DIGIT_WIDTH, colors, space, textSizes, typography } from '../../utils/look/theme';
-import { LiveText } from '../feedback/LiveText';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CLEAR_WIDTH, FIELD_PADDING, suffixWidth } from '../../utils/look/fieldLayout';
+import { TOUCH_SIZE, colors, radius, space, typography } from '../../utils/look/theme';
 import { useFontScale } from '../screen/useFontScale';
 import { Text } from '../text/Text';
 import { controlStyles } from './controlStyles';
 import { useRowCell } from './FieldRow';
-import { useFieldFocus } from './FormScroll';
-
-const SUFFIX_LETTER_WIDTH = 10;
+import { useKeeper } from './FormScroll';
 
 /**
- * A labelled input with its message. `suffix` is its unit, `marked` highlights it, and `children`
- * go beneath. In a FieldRow it takes `width`, or more when its text would not fit in that.
+ * A labelled box around an `Input`, which is a TextInput that finds its own text. `suffix` is its
+ * unit, `clear` a button inside it and `end` a picker at its end. `marked` highlights it, and
+ * `error` is shown by the element `errorId`. In a FieldRow it takes `width` and a share of `grow`.
  */
 export function TextField({
+  Input,
   label,
-  value,
+  spokenLabel = label,
   error,
+  errorId,
   suffix,
+  clear,
+  end,
   marked,
   width = 120,
+  grow,
   multiline,
-  testID,
-  children,
+  style,
+  onBlur,
+  onBoxLayout,
   ...inputProps
 }) {
   const field = useRef(null);
-  const errorId = useId();
-  const focus = useFieldFocus();
+  const box = useRef(null);
+  const keeper = useKeeper();
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
-  const text = value ?? '';
-  const suffixWidth = suffix ? suffix.length * SUFFIX_LETTER_WIDTH + space.xs : 0;
-  const textWidth = Math.ceil(text.length * DIGIT_WIDTH * textSizes.input);
-  const cell = useRowCell(Math.max(width, textWidth + suffixWidth + 2 * space.m + 2));
+  const cell = useRowCell(width, grow);
+  const right = FIELD_PADDING + (clear ? CLEAR_WIDTH : 0);
 
-  useLayoutEffect(() => {
-    if (!focused) return undefined;
-    const view = field.current;
-    focus.follow(view);
-    return () => focus.release(view);
-  }, [focus, focused, error]);
+  useLayoutEffect(
+    () => (focused ? keeper.follow([field.current, box.current]) : undefined),
+    [keeper, focused],
+  );
 
   return (
     <View ref={field} collapsable={false} style={[controlStyles.field, cell]}>
       <Text variant="label">{label}</Text>
-      <View>
-        <TextInput
-          testID={testID}
-          aria-label={suffix ? `${label}, ${suffix}` : label}
+      <View
+        ref={box}
+        collapsable={false}
+        onLayout={onBoxLayout}
+        style={[controlStyles.box, styles.box, marked && styles.marked, error && styles.invalid]}
+      >
+        <Input
+          aria-label={suffix ? `${spokenLabel}, ${suffix}` : spokenLabel}
           aria-invalid={Boolean(error)}
           aria-describedby={error && errorId}
-          value={text}
+          // A phone's screen reader ignores the two above.
+          accessibilityHint={error}
           multiline={multiline}
           autoComplete="off"
           returnKeyType={multiline ? 'default' : 'done'}
           disableFullscreenUI
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur();
+          }}
           style={[
-            controlStyles.box,
             styles.input,
-            multiline && [styles.multiline, { minHeight: 104 * fontScale }],
-            suffix && { paddingRight: space.m + suffixWidth * fontScale },
-            marked && styles.marked,
-            focused && controlStyles.focused,
-            error && styles.invalid,
-            error && focused && styles.invalidFocused,
+            multiline && [styles.multiline, { minHeight: 88 * fontScale }],
+            { paddingRight: right + (end ? 0 : suffixWidth(suffix) * fontScale) },
+            style,
           ]}
           {...inputProps}
         />
-        {suffix && (
-          <View aria-hidden style={styles.suffix}>
-            <Text tone="muted">{suffix}</Text>
+        {suffix && !end && (
+          <View aria-hidden style={[styles.over, styles.suffix, { right }]}>
+            <Text variant="small">{suffix}</Text>
           </View>
         )}
+        {clear && <View style={[styles.over, styles.clear]}>{clear}</View>}
+        {end}
+        {/* On a view of its own: on Android a shadow on the input would cost it its padding. */}
+        {focused && <View style={[styles.ring, error && styles.invalid]} />}
       </View>
-      {error && (
-        <LiveText id={errorId} testID={`${testID}-error`} variant="label" tone="error">
-          {error}
-        </LiveText>
-      )}
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.input, paddingHorizontal: space.m, paddingVertical: space.s },
-  multiline: { ...typography.body, textAlignVertical: 'top' },
+  box: { flexDirection: 'row' },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    paddingLeft: FIELD_PADDING,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  multiline: { ...typography.body, paddingVertical: space.s, textAlignVertical: 'top' },
   marked: { backgroundColor: colors.noticeGround, borderColor: colors.notice },
   invalid: { borderColor: colors.error },
-  invalidFocused: { boxShadow: `inset 0 0 0 1.5px ${colors.error}` },
-  suffix: {
+  over: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+  suffix: { pointerEvents: 'none' },
+  clear: { right: 0, pointerEvents: 'box-none' },
+  ring: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: space.m,
-    justifyContent: 'center',
+    top: -1,
+    right: -1,
+    bottom: -1,
+    left: -1,
+    borderWidth: 2,
+    borderColor: colors.action,
+    borderRadius: radius.control,
     pointerEvents: 'none',
   },
 });

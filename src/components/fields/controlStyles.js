@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../utils/look/theme';
+import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 
 /** What text fields, pickers and segmented controls have in common. */
 export const controlStyles = StyleSheet.create({
   field: { gap: space.xs },
   box: {
-    minHeight: 52,
+    minHeight: TOUCH_SIZE + 2,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,

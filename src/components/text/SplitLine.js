@@ -7,14 +7,14 @@ import { Text } from './Text';
 const START_WIDTH = 130;
 
 /** A text at either end of a line. `endProps` go to the second. */
-export function SplitLine({ variant, start, end, endProps, style }) {
+export function SplitLine({ variant, tone, start, end, endProps, style }) {
   const flexBasis = START_WIDTH * useFontScale();
   return (
     <View style={[styles.line, style]}>
-      <Text variant={variant} style={[styles.start, { flexBasis }]}>
+      <Text variant={variant} tone={tone} style={[styles.start, { flexBasis }]}>
         {start}
       </Text>
-      <Text variant={variant} style={styles.end} {...endProps}>
+      <Text variant={variant} tone={tone} style={styles.end} {...endProps}>
         {end}
       </Text>
     </View>

@@ -1,67 +1,56 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as Span, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
-import { MixCard } from '../../components/MixCard/MixCard';
-import { RequiredTotal } from '../../components/MixCard/RequiredTotal';
-import { SplitLine } from '../../components/text/SplitLine';
-import { selectOutcome, useCalculator } from '../../stores/calculator';
-import { space } from '../../utils/look/theme';
-import { byAmount } from '../../utils/mix/mix';
-import { describeExtras, describeRatio, joinPhrases } from '../../utils/words/describe';
+import { MixAmounts } from '../../components/MixCard/MixAmounts';
+import { Text } from '../../components/text/Text';
+import { useCalculator } from '../../stores/calculator';
+import { fonts } from '../../utils/look/fonts';
+import { colors, space } from '../../utils/look/theme';
+import { recipePhrases } from '../../utils/words/describe';
 import { strings } from '../../utils/words/strings';
 
-/** Holds the side column's place, so that the amounts do not jump when a result appears. */
-const NO_SIDE = { texts: byAmount(() => '') };
+/** As text, so that only a different recipe renders the caption again. */
+const selectPhrases = ({ input, changed }) => JSON.stringify(recipePhrases(input, decimalMark, changed));
 
-const Caption = memo(function Caption({ text, byArea, required, unit, obstacle, heading }) {
+function Caption({ density }) {
+  const phrases = JSON.parse(useCalculator(selectPhrases));
+  const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
   return (
-    <SplitLine
-      variant="small"
-      start={
-        <>
-          {text}
-          {byArea && <RequiredTotal figure={required} unit={unit} mark={decimalMark} />}
-        </>
-      }
-      end={obstacle ?? heading}
-      endProps={{ testID: 'result-status', ...(obstacle && { variant: 'label', tone: 'action' }) }}
-      style={styles.caption}
-    />
+    <Text
+      testID="result-recipe"
+      variant="label"
+      tone="ink"
+      accessibilityLabel={phrases.some(({ changed }) => changed) ? spoken.join(', ') : undefined}
+      style={[styles.caption, density === 'compact' && styles.compact]}
+    >
+      {phrases.length === 0 && strings.noAmount}
+      {phrases.map(({ text, changed }, i) => (
+        <Span key={i}>
+          {i > 0 && ' · '}
+          {changed ? <Span testID="result-changed" style={styles.changed}>{text}</Span> : text}
+        </Span>
+      ))}
+    </Text>
   );
-});
+}
 
-export const ResultCard = memo(function ResultCard({ pageWidth, density }) {
-  const { input, figures, side = NO_SIDE, obstacle } = useCalculator(selectOutcome);
-  const byArea = input.mode === 'area';
-  const allCoats = input.coats > 1 ? strings.card.allCoats(input.coats) : '';
+function Amounts(props) {
+  const { input, figures, side, obstacle } = useCalculator();
+  return <MixAmounts input={input} figures={figures} side={side} status={obstacle} mark={decimalMark} {...props} />;
+}
 
-  const renderCaption = (sidePlace) => (
-    <Caption
-      text={joinPhrases(
-        describeRatio(input, decimalMark),
-        byArea ? `${strings.card.required} ` : describeExtras(input, decimalMark),
-      )}
-      byArea={byArea}
-      required={byArea && figures?.grandTotal}
-      unit={input.unit}
-      obstacle={obstacle}
-      heading={sidePlace === 'beside' ? side.heading : allCoats}
-    />
-  );
-
+/** The recipe and its five amounts, for a MixCard. */
+export const ResultCard = memo(function ResultCard({ pageWidth, density, onLayout }) {
   return (
-    <MixCard
-      input={input}
-      figures={figures}
-      side={side}
-      mark={decimalMark}
-      pageWidth={pageWidth}
-      density={density}
-      renderCaption={renderCaption}
-    />
+    <View onLayout={onLayout}>
+      <Caption density={density} />
+      <Amounts pageWidth={pageWidth} density={density} />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.m, paddingTop: 6 },
+  caption: { paddingHorizontal: space.m, paddingTop: space.s },
+  compact: { paddingTop: 2 },
+  changed: { ...fonts.bold, color: colors.notice, backgroundColor: colors.noticeGround, textDecorationLine: 'underline' },
 });

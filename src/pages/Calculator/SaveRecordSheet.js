@@ -9,37 +9,42 @@ import { ConfirmButtons } from '../../components/sheets/ConfirmButtons';
 import { Sheet, SheetTitle } from '../../components/sheets/Sheet';
 import { currentMix } from '../../stores/calculator';
 import { addRecord } from '../../stores/records';
-import { isEdited, readFields } from '../../utils/fields/readFields';
+import { RECORD_FIELDS } from '../../utils/fields/fields';
+import { defaultsOf } from '../../utils/fields/kinds';
 import { space } from '../../utils/look/theme';
-import { RECORD_TEXT_FIELDS } from '../../utils/records/record';
 import { strings } from '../../utils/words/strings';
 import { useCloseWarning } from '../common/form/useLeaveGuard';
+import { useLocalForm } from '../common/form/useLocalForm';
 import { SheetToast } from '../common/page/Toasts';
 import { RecordTextFields } from '../common/record/RecordTextFields';
 
-const BLANK = { projectName: null, colorCode: null, notes: null };
+const setUpForm = () => ({ fields: RECORD_FIELDS, idPrefix: 'record', start: defaultsOf(RECORD_FIELDS) });
 
 export function SaveRecordSheet({ onClose }) {
   const [id] = useState(newId);
   const [mix] = useState(currentMix);
-  const [form, setForm] = useState(BLANK);
+  const { binding, obstacle, edited, locked } = useLocalForm(setUpForm);
   const [asking, setAsking] = useState(false);
   const firstInput = useRef(null);
-  const { values, obstacle } = readFields(form, RECORD_TEXT_FIELDS);
-  const edited = isEdited(form, BLANK);
   useCloseWarning(edited);
 
   async function save() {
-    if (await addRecord(id, values, mix)) onClose();
+    if (await binding.submit((values) => addRecord(id, values, mix))) onClose();
   }
 
-  const close = () => (edited ? setAsking(true) : onClose());
+  function close() {
+// A save that is under way cannot be taken back.
+if (locked) return;
+if (edited) setAsking(true);
+else onClose();
+}
+
   const title = strings.calculator.saveAsRecord;
 
   return (
     <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()}>
       <FormScroll before={<SheetTitle>{title}</SheetTitle>}>
-        <RecordTextFields form={form} setForm={setForm} firstInput={firstInput} />
+        <RecordTextFields binding={binding} firstInput={firstInput} />
       </FormScroll>
       <SheetToast />
       {/* The question is asked in place, as iOS cannot close two stacked sheets at once. */}
@@ -55,8 +60,8 @@ export function SaveRecordSheet({ onClose }) {
           />
         </>
       ) : (
-        <SaveBar testID="record-save" obstacle={obstacle} onSave={save}>
-          <Button testID="record-cancel" label={strings.actions.cancel} onPress={close} />
+        <SaveBar testID="record-save" obstacle={obstacle} saving={locked} onSave={save}>
+          <Button testID="record-cancel" variant="plain" label={strings.actions.cancel} disabled={locked} onPress={close} />
         </SaveBar>
       )}
     </Sheet>

@@ -2,7 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { LiveText } from '../../components/feedback/LiveText';
-import { selectOutcome, useCalculator } from '../../stores/calculator';
+import { useCalculator } from '../../stores/calculator';
 import { spokenSummary } from '../../utils/words/summary';
 
 const PAUSE_MS = 1000;
@@ -16,8 +16,7 @@ export const SpokenResult = memo(function SpokenResult() {
     const unsubscribe = useCalculator.subscribe((state) => {
       clearTimeout(timer);
       timer = setTimeout(() => {
-        const { input, figures } = selectOutcome(state);
-        setSummary(figures ? spokenSummary(input, figures, decimalMark) : '');
+        setSummary(state.figures ? spokenSummary(state, decimalMark) : '');
       }, PAUSE_MS);
     });
     return () => {

@@ -1,17 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { AppState } from 'react-native';
+import { watchAppState } from '../../api/appState';
 import { keepAwake } from '../../api/keepAwake';
 
 function stayAwake() {
   let release = keepAwake();
   // The system may drop the request while the app is in the background.
-  const listener = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    release();
-    release = keepAwake();
-  });
+  const stopWatching = watchAppState({
+onReturn() {
+release();
+release = keepAwake();
+},
+});
   return () => {
-    listener.remove();
+    stopWatching();
     release();
   };
 }

@@ -1,41 +1,67 @@
 import { useState } from 'react';
 import { newId } from '../../api/ids';
+import { decimalMark } from '../../api/locale';
 import { SaveBar } from '../../components/buttons/SaveBar';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { useConfirm } from '../../components/sheets/useConfirm';
+import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { saveMaterial, useMaterials } from '../../stores/materials';
-import { NEW_MATERIAL } from '../../utils/materials/materialForm';
+import { MATERIAL_FIELDS } from '../../utils/fields/fields';
+import { NEW_MATERIAL, withChanges } from '../../utils/forms/recipeForm';
+import { materialForm, materialFormFrom, readMaterialForm } from '../../utils/materials/materialForm';
+import { nameIsTaken } from '../../utils/materials/materialNames';
+import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
-import { RecipeContext } from '../common/form/RecipeContext';
+import { FormContext } from '../common/form/FormContext';
 import { useLeaveGuard } from '../common/form/useLeaveGuard';
+import { useLocalForm } from '../common/form/useLocalForm';
 import { Page } from '../common/page/Page';
 import { MaterialFields } from './MaterialFields';
-import { useMaterialForm } from './useMaterialForm';
 
-/** Edits the material whose `id` is in the route, or a new one. */
+const words = strings.editor;
+
+function setUpForm(opened, fromCustom) {
+  // As they are on opening, so that a new material does not clash with itself once saved.
+  const isTaken = nameIsTaken(useMaterials.getState().rows, opened?.id);
+  return {
+    fields: MATERIAL_FIELDS,
+    idPrefix: 'material',
+    start: fromCustom
+      ? materialFormFrom(useCalculator.getState().form, decimalMark)
+      : materialForm(opened ?? NEW_MATERIAL, decimalMark),
+    read: (form) => readMaterialForm(form, decimalMark, isTaken),
+    apply: withChanges,
+  };
+}
+
+/** Edits the material whose `id` is in the route, or a new one, which may be `fromCustom`. */
 export function MaterialEditor({ navigation, route }) {
-  const [material] = useState(
-    () => useMaterials.getState().byId.get(route.params?.id) ?? NEW_MATERIAL,
-  );
-  const [id] = useState(() => material.id ?? newId());
+  const { id: openedId, fromCustom } = route.params ?? {};
+  const [opened] = useState(() => useMaterials.getState().byId.get(openedId));
+  const [id] = useState(() => opened?.id ?? newId());
+  const { binding, obstacle, edited, locked } = useLocalForm(() => setUpForm(opened, fromCustom));
   const [dialog, ask] = useConfirm();
-  const { recipe, values, obstacle, nameTaken, edited } = useMaterialForm(material, ask);
-  const leave = useLeaveGuard(edited, ask);
+  const leave = useLeaveGuard(edited, ask, locked);
 
-  async function save() {
-    if (await saveMaterial(id, values)) leave(navigation.goBack);
+  /** Without the `base` that it is an edit of, the whole form is stored. */
+  async function save(base) {
+    const onGone = () => ask(words.confirmRevive(isolate(base.name)), save, { safe: true });
+    const saved = await binding.submit((values) => saveMaterial(id, values, { opened: base, onGone }));
+    if (!saved) return;
+    if (fromCustom) pickMaterial(id);
+    leave(navigation.goBack);
   }
 
   return (
     <Page
-      title={material === NEW_MATERIAL ? strings.editor.newTitle : strings.editor.editTitle}
+      title={opened ? words.editTitle : words.newTitle}
       onBack={navigation.goBack}
-      footer={<SaveBar testID="material-save" obstacle={obstacle} onSave={save} />}
+      footer={<SaveBar testID="material-save" obstacle={obstacle} saving={locked} onSave={() => save(opened)} />}
     >
       <FormScroll>
-        <RecipeContext value={recipe}>
-          <MaterialFields nameTaken={nameTaken} />
-        </RecipeContext>
+        <FormContext value={binding}>
+          <MaterialFields />
+        </FormContext>
       </FormScroll>
       {dialog}
     </Page>

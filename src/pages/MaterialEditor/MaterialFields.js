@@ -1,46 +1,44 @@
 import { memo } from 'react';
+import { FieldGroup } from '../../components/fields/FieldGroup';
 import { FieldRow } from '../../components/fields/FieldRow';
-import { TextField } from '../../components/fields/TextField';
-import { readText } from '../../utils/fields/readFields';
+import { NEW_MATERIAL } from '../../utils/forms/recipeForm';
 import { strings } from '../../utils/words/strings';
-import { CoverageFields } from '../common/form/CoverageFields';
-import { NumberField } from '../common/form/NumberField';
-import { RatioFields } from '../common/form/RatioFields';
-import { useFormValue, useRecipe } from '../common/form/RecipeContext';
-import { UnitFields } from '../common/form/UnitFields';
+import { BasisQuestion } from '../common/form/BasisQuestion';
+import { Choice } from '../common/form/Choice';
+import { CoverageField } from '../common/form/CoverageField';
+import { Field, Fields } from '../common/form/Field';
+import { ExtraFields, RatioFields } from '../common/form/RatioFields';
+import { UnitChoice } from '../common/form/UnitChoice';
 
-function WordsField({ field, error, ...props }) {
-  const { setField } = useRecipe();
-  const text = useFormValue(field);
-  return (
-    <TextField
-      label={strings.fields[field]}
-      value={text}
-      error={readText(field, text).error ?? error}
-      onChangeText={(typed) => setField(field, typed)}
-      {...props}
-    />
-  );
-}
+const { groups, optional, wasteHint, kitHint } = strings.editor;
+const DEFAULTS = ['defaultCoats', 'defaultWastePct'];
+const selectValues = ({ values }) => values;
 
-export const MaterialFields = memo(function MaterialFields({ nameTaken }) {
+/** In the order of a data sheet. */
+export const MaterialFields = memo(function MaterialFields() {
   return (
     <>
-      <WordsField
-        field="name"
-        testID="material-name"
-        autoCorrect={false}
-        error={nameTaken ? strings.errors.nameTaken : undefined}
-      />
-      <UnitFields />
-      <RatioFields />
-      <WordsField field="additiveName" testID="material-additive-name" />
-      <CoverageFields emptyHint={strings.editor.coverageHint} />
-      <FieldRow>
-        <NumberField field="coats" id="coats" label={strings.editor.defaultCoats} />
-        <NumberField field="wastePct" id="waste" label={strings.editor.defaultWaste} suffix="%" />
-      </FieldRow>
-      <WordsField field="materialNotes" testID="material-notes" multiline />
+      <Field name="name" autoCorrect={false} />
+      <FieldGroup title={groups.ratio}>
+        <FieldRow>
+          <UnitChoice blank={NEW_MATERIAL} labelled />
+          <Choice name="decimals" labelled />
+        </FieldRow>
+        <RatioFields />
+      </FieldGroup>
+      <FieldGroup title={groups.extras} note={optional}>
+        <ExtraFields />
+        <Field name="additiveName" />
+      </FieldGroup>
+      <FieldGroup title={groups.area} note={optional}>
+        <CoverageField />
+        <BasisQuestion selectValues={selectValues} always />
+        <Fields names={DEFAULTS} hint={wasteHint} />
+      </FieldGroup>
+      <FieldGroup title={groups.more} note={optional}>
+        <Field name="kitSize" hint={kitHint} />
+        <Field name="notes" />
+      </FieldGroup>
     </>
   );
 });

@@ -4,7 +4,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { useSinglePress } from '../../components/buttons/useSinglePress';
 import { useConfirm } from '../../components/sheets/useConfirm';
 import { deleteMaterial, duplicateMaterial, useMaterials } from '../../stores/materials';
-import { loadMaterials } from '../../stores/startup';
+import { openData } from '../../stores/startup';
 import { sortByName } from '../../utils/materials/materialNames';
 import { searchMaterials } from '../../utils/search/search';
 import { strings } from '../../utils/words/strings';
@@ -55,7 +55,7 @@ export function Materials({ navigation }) {
         state={state}
         search={search}
         renderItem={renderItem}
-        onRetry={loadMaterials}
+        onRetry={openData}
         emptyAction={<Button variant="primary" icon="add" label={words.add} onPress={add} />}
       />
       {dialog}

@@ -8,11 +8,12 @@ import { Text } from '../../components/text/Text';
 import { recalculate } from '../../stores/calculator';
 import { deleteRecord, editRecord, useRecords } from '../../stores/records';
 import { shareMix } from '../../stores/sharing';
-import { isEdited, readFields } from '../../utils/fields/readFields';
-import { RECORD_TEXT_FIELDS, recordText } from '../../utils/records/record';
+import { RECORD_FIELDS } from '../../utils/fields/fields';
+import { recordText } from '../../utils/records/record';
 import { describeMoment } from '../../utils/words/describe';
 import { strings } from '../../utils/words/strings';
 import { useLeaveGuard } from '../common/form/useLeaveGuard';
+import { useLocalForm } from '../common/form/useLocalForm';
 import { Page } from '../common/page/Page';
 import { RecordTextFields } from '../common/record/RecordTextFields';
 import { RecordCard } from './RecordCard';
@@ -26,15 +27,20 @@ export function Record({ navigation, route }) {
   const [opened] = useState(stored);
   const record = stored ?? opened;
 
-  // Only what was typed here: the other fields follow the stored record.
-  const [typed, setTyped] = useState({});
-  const form = { ...recordText(record), ...typed };
-  const { values, obstacle } = readFields(form, RECORD_TEXT_FIELDS);
-  const edited = Boolean(obstacle) || isEdited(values, record);
+  const { binding, obstacle, edited, locked } = useLocalForm(() => ({
+    fields: RECORD_FIELDS,
+    idPrefix: 'record',
+    start: recordText(record),
+  }));
   const [dialog, ask] = useConfirm();
-  const leave = useLeaveGuard(edited, ask);
+  const leave = useLeaveGuard(edited, ask, locked);
 
-  const save = () => editRecord(record, values);
+  async function save() {
+    const shown = { ...record, ...binding.store.getState().start };
+    if (await binding.submit((values) => editRecord(shown, values))) {
+      binding.restart(recordText(useRecords.getState().rows.find(({ id }) => id === record.id)));
+    }
+  }
 
   const remove = () =>
     ask(words.confirmDelete(record.projectName), async () => {
@@ -52,10 +58,10 @@ export function Record({ navigation, route }) {
       title={words.title}
       onBack={navigation.goBack}
       action={
-        <IconButton testID="record-delete" icon="delete" label={words.delete} onPress={remove} />
+        <IconButton testID="record-delete" icon="delete" label={words.delete} disabled={locked} onPress={remove} />
       }
       footer={
-        <SaveBar testID="record-save" obstacle={obstacle} disabled={!edited} onSave={save}>
+        <SaveBar testID="record-save" obstacle={obstacle} disabled={!edited} saving={locked} onSave={save}>
           <Button
             testID="record-share"
             icon="share"
@@ -64,7 +70,7 @@ export function Record({ navigation, route }) {
           />
           <Button
             testID="record-recalculate"
-            label={words.recalculate}
+            label={words.recalculate} disabled={locked}
             onPress={
               edited ? () => ask(strings.confirmDiscard, openInCalculator) : openInCalculator
             }
@@ -73,7 +79,7 @@ export function Record({ navigation, route }) {
       }
     >
       <FormScroll before={<RecordCard record={record} />}>
-        <RecordTextFields form={form} setForm={setTyped} />
+        <RecordTextFields binding={binding} />
         {record.updatedAt !== record.createdAt && (
           <Text variant="small">{words.edited(describeMoment(record.updatedAt))}</Text>
         )}

@@ -1,46 +1,47 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
+import { Disclaimer } from '../../components/MixCard/Disclaimer';
+import { MixAmounts } from '../../components/MixCard/MixAmounts';
 import { MixCard } from '../../components/MixCard/MixCard';
-import { RequiredTotal } from '../../components/MixCard/RequiredTotal';
 import { useContentWidth } from '../../components/screen/useContentWidth';
 import { Text } from '../../components/text/Text';
 import { CONTENT_WIDTH, space } from '../../utils/look/theme';
+import { calculateMix } from '../../utils/mix/mix';
+import { sideColumn } from '../../utils/mix/sideColumn';
 import { describeInput, describeMoment, joinPhrases } from '../../utils/words/describe';
-import { strings } from '../../utils/words/strings';
+import { describeKits } from '../../utils/words/describePlan';
+import { isolate } from '../../utils/words/isolate';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 
-/** A record's frozen inputs and results. */
+/** A record's frozen inputs and figures. The side column and the kits follow from those inputs. */
 export const RecordCard = memo(function RecordCard({ record }) {
   const { inputs, figures } = record;
   const materialName = useRecordMaterialName(record);
   const pageWidth = Math.min(CONTENT_WIDTH, useContentWidth());
-  const renderCaption = () => (
-    <View style={styles.caption}>
-      <Text variant="strong">{record.projectName}</Text>
-      <Text variant="label">{joinPhrases(materialName, describeMoment(record.createdAt))}</Text>
-      {describeInput(inputs, decimalMark).map((line) => (
-        <Text key={line} variant="small">
-          {line}
-        </Text>
-      ))}
-      {inputs.mode === 'area' && (
-        <Text variant="small">
-          {`${strings.record.required} `}
-          <RequiredTotal figure={figures.grandTotal} unit={record.unit} mark={decimalMark} />
-        </Text>
-      )}
-    </View>
-  );
+  const mix = calculateMix(inputs);
+  const lines = [...describeInput(inputs, decimalMark), describeKits(mix, inputs, decimalMark)];
   return (
-    <MixCard
-      input={inputs}
-      figures={figures}
-      mark={decimalMark}
-      pageWidth={pageWidth}
-      density="roomy"
-      renderCaption={renderCaption}
-    />
+    <MixCard>
+      <View style={styles.caption}>
+        <Text variant="strong">{isolate(record.projectName)}</Text>
+        <Text variant="label">{joinPhrases(isolate(materialName), describeMoment(record.createdAt))}</Text>
+        {lines.filter(Boolean).map((line) => (
+          <Text key={line} variant="small">
+            {line}
+          </Text>
+        ))}
+      </View>
+      <MixAmounts
+        input={inputs}
+        figures={figures}
+        side={sideColumn(mix, inputs, decimalMark)}
+        mark={decimalMark}
+        pageWidth={pageWidth}
+        density="roomy"
+      />
+      <Disclaimer />
+    </MixCard>
   );
 });
 

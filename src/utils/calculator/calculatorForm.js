@@ -1,77 +1,45 @@
-import { AMOUNT_FIELD } from '../fields/limits';
-import { readFields, readNumber } from '../fields/readFields';
-import { CUSTOM, RATIO_FIELDS, choicesOf, fieldText, recipeForm } from '../fields/recipeForm';
-import { sameCoverage } from '../mix/coverage';
-import { toFigures } from '../mix/figures';
-import { calculateMix } from '../mix/mix';
-import { sideColumn } from '../mix/sideColumn';
+import { AMOUNT_FIELDS, INPUT_FIELDS } from '../fields/fields';
+import { defaultsOf, pickFields } from '../fields/kinds';
+import { readField, toForm } from '../forms/form';
+import { CUSTOM, clearOtherUnits, recipeForm } from '../forms/recipeForm';
+import { isByArea } from '../mix/modes';
 
-export const NO_AMOUNTS = { totalAmount: null, baseAmount: null, areaM2: null };
+export const NO_AMOUNTS = defaultsOf(AMOUNT_FIELDS);
 
-const MODE_FIELDS = {
-  total: ['totalAmount', ...RATIO_FIELDS],
-  base: ['baseAmount', ...RATIO_FIELDS],
-  area: ['areaM2', 'coats', 'wastePct', 'coveragePerCoat', ...RATIO_FIELDS],
-};
+/** Whether a material can be calculated in a mode. Custom's coverage is typed in the calculator. */
+export const offersMode = (material, mode) =>
+  !isByArea({ mode }) || material === CUSTOM || material.coveragePerCoat !== null;
 
-export const offersArea = (material) => material === CUSTOM || material.coveragePerCoat !== null;
+export const modeFor = (material, mode) => (offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default);
 
-export const blankForm = (material, mode, mark) => ({
-  ...recipeForm(material, mark),
-  ...NO_AMOUNTS,
-  materialId: material.id,
-  mode: mode === 'area' && !offersArea(material) ? 'total' : mode,
-});
-
-/** `next` with the amounts of `previous`, except that 500 g never becomes 500 kg. */
-export function carryAmounts(previous, next) {
-  const sameUnit = previous.unit === next.unit;
+/** A material's own values, with no amount. */
+export function blankForm(material, mode, mark) {
+  const { defaultCoats: coats, defaultWastePct: wastePct } = material;
   return {
+    ...toForm(INPUT_FIELDS, { ...defaultsOf(INPUT_FIELDS), coats, wastePct }, mark),
+    ...recipeForm(material, mark),
+    mode: modeFor(material, mode),
+  };
+}
+
+/** `next` with those amounts of `form` that mean the same in it. It starts from base again. */
+export const carryAmounts = (form, next) =>
+  clearOtherUnits(form, {
     ...next,
-    totalAmount: sameUnit ? previous.totalAmount : null,
-    baseAmount: sameUnit ? previous.baseAmount : null,
-    areaM2: previous.areaM2,
-  };
-}
+    ...pickFields(AMOUNT_FIELDS, form),
+    given: 'base',
+    hardenerAmount: null,
+  });
 
-/** Whether a preset can still show a record's calculation: the calculator cannot change these. */
-export const fitsInput = (material, input) =>
-  material.unit === input.unit &&
-  material.decimals === input.decimals &&
-  sameCoverage(material, input);
+/** Whether Base mode can start from the hardener: not while the ratio has none. */
+export const hasHardener = (form, mark) =>
+  readField(INPUT_FIELDS.hardenerParts, 'hardenerParts', form.hardenerParts, mark).value !== 0;
 
-export function formFromInput(input, material, mark) {
-  const recipe = {
-    ...input,
-    defaultCoats: input.coats ?? material.defaultCoats,
-    defaultWastePct: input.wastePct ?? material.defaultWastePct,
-  };
-  const amountField = AMOUNT_FIELD[input.mode];
-  return {
-    ...blankForm(material, input.mode, mark),
-    ...recipeForm(recipe, mark),
-    [amountField]: fieldText(input[amountField], mark),
-  };
-}
-
-/**
- * Everything that follows from the calculator's text. `input` has null for whatever cannot be
- * read; while it does, `obstacle` says why and there are no `figures` or `side`.
- */
-export function evaluateForm(form, mark) {
-  const { values, obstacle } = readFields(form, MODE_FIELDS[form.mode], mark);
-  const input = {
-    materialId: form.materialId,
-    mode: form.mode,
-    ...NO_AMOUNTS,
-    coats: null,
-    wastePct: null,
-    coveragePerCoat: readNumber('coveragePerCoat', form.coveragePerCoat, mark).value,
-    ...values,
-    additiveName: form.additiveName,
-    ...choicesOf(form),
-  };
-  if (obstacle) return { input, obstacle };
-  const mix = calculateMix(input);
-  return { input, figures: toFigures(mix, input.decimals), side: sideColumn(mix, input, mark) };
+/** What else a user's changes bring about: an amount of base is never taken for one of hardener. */
+export function followGiven(form, changes) {
+  if ('given' in changes && changes.given !== form.given) {
+    return { baseAmount: null, hardenerAmount: null };
+  }
+  const leavesMode = 'mode' in changes && changes.mode !== form.mode;
+  return leavesMode || 'baseAmount' in changes ? { given: 'base', hardenerAmount: null } : {};
 }

@@ -1,8 +1,8 @@
-import { COVERAGE_BASES, coverageUnitsFor } from '../mix/coverage';
 import { AMOUNTS } from '../mix/mix';
-import { UNIT_NAMES } from '../mix/units';
-import { AMOUNT_FIELD, DECIMALS, MODES, withinLimits } from './limits';
-import { RATIO_FIELDS } from './recipeForm';
+import { isByArea } from '../mix/modes';
+import { lacksBasis } from '../mix/recipe';
+import { INPUT_FIELDS, MATERIAL_FIELDS, RECORD_FIELDS } from './fields';
+import { applies, isValid } from './kinds';
 
 // Whether a stored row is whole enough to show and to calculate from.
 
@@ -17,42 +17,53 @@ const isFigure = (figure) =>
 
 const hasDates = (row) => isMoment(row.createdAt) && isMoment(row.updatedAt);
 
-const isRecipe = (row) =>
-  RATIO_FIELDS.every((field) => withinLimits(field, row[field])) &&
-  (row.additiveName === null || isText(row.additiveName)) &&
-  UNIT_NAMES.includes(row.unit) &&
-  DECIMALS.includes(row.decimals) &&
-  (row.coveragePerCoat === null || withinLimits('coveragePerCoat', row.coveragePerCoat)) &&
-  coverageUnitsFor(row.unit).includes(row.coverageUnit) &&
-  COVERAGE_BASES.includes(row.coverageBasis);
+/** Makes a reader that gives a row its newer fields' defaults, or null if a field is not valid. */
+function readerOf(fields) {
+  const entries = Object.entries(fields);
+  return (stored) => {
+    if (typeof stored !== 'object' || stored === null) return null;
+    let row = stored;
+    for (const [name, field] of entries) {
+      if (field.since && row[name] === undefined) {
+        if (row === stored) row = { ...stored };
+        row[name] = field.default ?? null;
+      }
+      if (applies(field, row) ? !isValid(field, row[name], row) : row[name] !== null) return null;
+    }
+    return row;
+  };
+}
 
-const isInput = (input) =>
-  MODES.includes(input?.mode) &&
-  isRecipe(input) &&
-  withinLimits(AMOUNT_FIELD[input.mode], input[AMOUNT_FIELD[input.mode]]) &&
-  (input.mode === 'area'
-    ? ['coats', 'wastePct', 'coveragePerCoat'].every((field) => withinLimits(field, input[field]))
-    : input.coats === null && input.wastePct === null);
+const readMaterial = readerOf(MATERIAL_FIELDS);
+const readInput = readerOf(INPUT_FIELDS);
+const readRecord = readerOf(RECORD_FIELDS);
 
-export const isMaterial = (row) =>
-  isText(row.name) &&
-  isText(row.notes) &&
-  isRecipe(row) &&
-  withinLimits('coats', row.defaultCoats) &&
-  withinLimits('wastePct', row.defaultWastePct) &&
-  hasDates(row);
+const canBeCalculated = (input) =>
+  (input.given === 'base' || input.hardenerParts > 0) &&
+  (!isByArea(input) || (input.coveragePerCoat !== null && !lacksBasis(input)));
 
-export const isRecord = (row) =>
-  isText(row.projectName) &&
-  isText(row.colorCode) &&
-  isText(row.notes) &&
-  isText(row.materialName) &&
-  (row.materialId === null || isText(row.materialId)) &&
-  isInput(row.inputs) &&
-  row.mode === row.inputs.mode &&
-  row.unit === row.inputs.unit &&
-  AMOUNTS.every((name) => typeof row[name] === 'number' && isFigure(row.figures?.[name])) &&
-  hasDates(row);
+/** A stored row as a material, or null if it is unreadable. */
+export function asMaterial(stored) {
+  const row = readMaterial(stored);
+  return row && hasDates(row) ? row : null;
+}
+
+/** A stored row as a record, or null if it is unreadable. */
+export function asRecord(stored) {
+  const row = readRecord(stored);
+  const inputs = row && readInput(row.inputs);
+  const isWhole =
+    inputs &&
+    canBeCalculated(inputs) &&
+    row.mode === inputs.mode &&
+    row.unit === inputs.unit &&
+    isText(row.materialName) &&
+    (row.materialId === null || isText(row.materialId)) &&
+    AMOUNTS.every((name) => typeof row[name] === 'number' && isFigure(row.figures?.[name])) &&
+    hasDates(row);
+  if (!isWhole) return null;
+  return inputs === row.inputs ? row : { ...row, inputs };
+}
 
 /** Only the version is demanded, so that a newer app's settings are still recognised as newer. */
 export const isSettings = (row) => Number.isInteger(row.schemaVersion);
@@ -60,6 +71,3 @@ export const isSettings = (row) => Number.isInteger(row.schemaVersion);
 /** The settings' list of the newest records. It is only a hint, so damage to it is ignored. */
 export const newestRecordIds = ({ newestRecordIds: ids }) =>
   Array.isArray(ids) ? ids.filter(isText) : [];
-
-export const asMaterial = (row) => (isMaterial(row) ? row : null);
-export const asRecord = (row) => (isRecord(row) ? row : null);

@@ -15,6 +15,7 @@ export const colors = {
   disabled: '#e0e6eb',
   outline: '#66757f',
   divider: '#d5dde3',
+  shadow: 'rgba(16, 28, 38, 0.3)',
   scrim: 'rgba(16, 28, 38, 0.6)',
 };
 
@@ -34,9 +35,6 @@ export const TAB_BAR_HEIGHT = 57;
 
 /** A screen under this height is a phone on its side, or a small window. */
 export const LOW_SCREEN = 500;
-
-/** The width of a Roboto digit, as a share of the text size. All ten are equal. */
-export const DIGIT_WIDTH = 0.575;
 
 export const textSizes = { small: 14, body: 16, strong: 18, input: 20 };
 

@@ -1,10 +1,18 @@
-import { TEXT_LIMITS } from '../fields/limits';
-import { lengthOf } from '../fields/readFields';
+import { MATERIAL_FIELDS } from '../fields/fields';
+import { lengthOf } from '../forms/readValue';
+import { visibleText } from '../words/invisible';
 import { strings } from '../words/strings';
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+/** On Android `normalize` is a call into Java, and does nothing for ASCII. */
+const normalized = (name) => (PRINTABLE_ASCII.test(name) ? name : name.normalize('NFKC'));
+
 // Through upper case first, so that "ß" equals "SS".
-const nameKey = (name) =>
-  name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+const nameKey = (name) => visibleText(normalized(visibleText(name))).toUpperCase().toLowerCase();
+
+/** The picker and the records use this name for a mix without a material. */
+export const isReservedName = (name) => nameKey(name) === nameKey(strings.custom);
 
 /** Returns a test for whether a name is used by any material but the one with `ownId`. */
 export function nameIsTaken(materials, ownId) {
@@ -12,17 +20,30 @@ export function nameIsTaken(materials, ownId) {
   return (name) => keys.has(nameKey(name));
 }
 
-/** The first free one of "Primer (copy)", "Primer (copy 2)" and so on, shortened to fit. */
-export function copyName(name, materials) {
+/** Cuts from the middle, as names of one product line differ at the end: "… RAL 7035". */
+function shorten(name, room) {
+  const letters = Array.from(name);
+  if (letters.length <= room) return name;
+  const kept = room - 1;
+  const start = letters.slice(0, Math.ceil(kept / 2)).join('');
+  return `${start.trimEnd()}…${letters.slice(-Math.floor(kept / 2)).join('').trimStart()}`;
+}
+
+/** The first free one of `name` with `suffixFor(1)`, `suffixFor(2)` and so on, shortened to fit. */
+export function freeName(name, materials, suffixFor) {
   const isTaken = nameIsTaken(materials);
-  const stem = Array.from(name.replace(strings.materials.copySuffixPattern, ''));
   for (let number = 1; ; number += 1) {
-    const suffix = strings.materials.copySuffix(number);
-    const room = TEXT_LIMITS.name.max - lengthOf(suffix);
-    const candidate = stem.slice(0, room).join('').trimEnd() + suffix;
+    const suffix = suffixFor(number);
+    const candidate = shorten(name, MATERIAL_FIELDS.name.max - lengthOf(suffix)) + suffix;
     if (!isTaken(candidate)) return candidate;
   }
 }
+
+const { copySuffix, copySuffixPattern } = strings.materials;
+
+/** "Primer (copy)", then "Primer (copy 2)". */
+export const copyName = (name, materials) =>
+  freeName(name.replace(copySuffixPattern, ''), materials, copySuffix);
 
 // Built on first use: it is slow to make, and a fresh install has nothing to sort.
 let collator;

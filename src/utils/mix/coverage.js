@@ -1,20 +1,23 @@
 import { exact } from '../numbers/decimal';
-import { familyOf, sizeOf } from './units';
+import { AREA_UNITS, UNITS, convert, familyOf } from './units';
 
 /** A `spreads` unit is area per amount; the others are amount per area. */
 const COVERAGE_UNITS = {
-  'kg/m²': { unit: 'kg' },
-  'g/m²': { unit: 'g' },
-  'm²/kg': { unit: 'kg', spreads: true },
-  'L/m²': { unit: 'L' },
-  'ml/m²': { unit: 'ml' },
-  'm²/L': { unit: 'L', spreads: true },
+  'kg/m²': { unit: 'kg', area: 'm²' },
+  'g/m²': { unit: 'g', area: 'm²' },
+  'm²/kg': { unit: 'kg', area: 'm²', spreads: true },
+  'ft²/lb': { unit: 'lb', area: 'ft²', spreads: true },
+  'L/m²': { unit: 'L', area: 'm²' },
+  'ml/m²': { unit: 'ml', area: 'm²' },
+  'm²/L': { unit: 'L', area: 'm²', spreads: true },
+  'ft²/gal': { unit: 'gal', area: 'ft²', spreads: true },
 };
 
-/** What a coverage is quoted for: the ready mix, or base + hardener before thinning. */
-export const COVERAGE_BASES = ['ready', 'unthinned'];
+/** What one coat usually takes, in grams or millilitres per m². */
+const USUAL = { weight: { least: 20, most: 3000 }, volume: { least: 20, most: 1000 } };
 
-export const perSquareMetre = (unit) => `${unit}/m²`;
+/** What a coverage counts: base + hardener only, or the whole mix. */
+export const COVERAGE_BASES = ['unthinned', 'ready'];
 
 const UNITS_BY_FAMILY = { weight: [], volume: [] };
 for (const [name, { unit }] of Object.entries(COVERAGE_UNITS)) {
@@ -23,25 +26,38 @@ for (const [name, { unit }] of Object.entries(COVERAGE_UNITS)) {
 
 export const coverageUnitsFor = (unit) => UNITS_BY_FAMILY[familyOf(unit)];
 
-/** The exact amount, in `unit`, that one coat of one square metre takes. */
-export function amountPerSquareMetre({ coveragePerCoat, coverageUnit, unit }) {
+/** An area is typed in the coverage's own m² or ft². */
+export const areaUnitOf = ({ coverageUnit }) => COVERAGE_UNITS[coverageUnit].area;
+
+/** The exact amount, in `unit`, that one coat of one such m² or ft² takes. */
+export function amountPerArea({ coveragePerCoat, coverageUnit, unit }) {
   const quoted = COVERAGE_UNITS[coverageUnit];
   const value = exact(coveragePerCoat);
-  return (quoted.spreads ? value.inverse() : value).mul(sizeOf(quoted.unit), sizeOf(unit));
+  return convert(quoted.spreads ? value.inverse() : value, quoted.unit, unit);
 }
 
-/** The same coverage another way: in the material's unit per m², or as a spreading rate. */
-export function convertCoverage(coverage) {
-  const { unit, coverageUnit } = coverage;
-  if (coverageUnit !== perSquareMetre(unit)) {
-    return { value: amountPerSquareMetre(coverage), unit: perSquareMetre(unit) };
-  }
+const perSquareMetre = (recipe) => amountPerArea(recipe).div(AREA_UNITS[areaUnitOf(recipe)].size);
+
+/** False for 10.2 L/m², which is a coat 10 mm thick, and far more likely to be 10.2 m²/L. */
+export function isUsualCoverage(recipe) {
+  const { family, size } = UNITS[recipe.unit];
+  const amount = perSquareMetre(recipe).mul(size);
+  return amount.gte(USUAL[family].least) && amount.lte(USUAL[family].most);
+}
+
+/** The same coverage another way: in the material's unit per area, or as a spreading rate. */
+export function convertCoverage(recipe) {
+  const { unit, coverageUnit } = recipe;
+  const perArea = `${unit}/${areaUnitOf(recipe)}`;
+  if (coverageUnit !== perArea) return { value: amountPerArea(recipe), unit: perArea };
   const spreading = coverageUnitsFor(unit).find((name) => COVERAGE_UNITS[name].spreads);
-  const amount = amountPerSquareMetre({ ...coverage, unit: COVERAGE_UNITS[spreading].unit });
+  const amount = amountPerArea({ ...recipe, unit: COVERAGE_UNITS[spreading].unit });
   return { value: amount.inverse(), unit: spreading };
 }
 
+/** Whether the same typed area takes the same amount: 250 g/m² and 4 m²/kg do. */
 export const sameCoverage = (a, b) =>
-  a.coveragePerCoat === b.coveragePerCoat &&
-  (a.coveragePerCoat === null ||
-    (a.coverageUnit === b.coverageUnit && a.coverageBasis === b.coverageBasis));
+  a.coveragePerCoat !== null &&
+  b.coveragePerCoat !== null &&
+  areaUnitOf(a) === areaUnitOf(b) &&
+  amountPerArea(a).equals(amountPerArea(b));

@@ -1,26 +1,7 @@
 import { exact } from '../numbers/decimal';
-import { amountPerSquareMetre } from './coverage';
-
-/**
- * @typedef {object} CalculationInput Valid values. Those that the mode does not use are null.
- * @property {?string} materialId
- * @property {'total'|'base'|'area'} mode
- * @property {?number} totalAmount
- * @property {?number} baseAmount
- * @property {?number} areaM2
- * @property {?number} coats
- * @property {?number} wastePct
- * @property {number} baseParts
- * @property {number} hardenerParts
- * @property {number} thinnerPct
- * @property {number} additivePct
- * @property {?string} additiveName
- * @property {?number} coveragePerCoat As typed, in `coverageUnit`. Kept in every mode.
- * @property {string} coverageUnit
- * @property {'ready'|'unthinned'} coverageBasis
- * @property {'g'|'kg'|'ml'|'L'} unit
- * @property {number} decimals
- */
+import { amountPerArea } from './coverage';
+import { MODES, amountFieldOf, coveringShare } from './modes';
+import { lacksBasis, sharesOf } from './recipe';
 
 /** In the order they go into the pail. */
 export const COMPONENTS = ['base', 'hardener', 'thinner', 'additive'];
@@ -30,29 +11,21 @@ export const AMOUNTS = [...COMPONENTS, 'grandTotal'];
 export const byAmount = (valueFor) =>
   Object.fromEntries(AMOUNTS.map((name) => [name, valueFor(name)]));
 
-const share = (percent) => exact(percent).div(100);
+export const scaleMix = (mix, factor) => byAmount((name) => mix[name].mul(factor));
 
-function findMixedAB(input, baseShare, thinningFactor) {
-  if (input.mode === 'total') return exact(input.totalAmount).div(thinningFactor);
-  if (input.mode === 'base') return exact(input.baseAmount).div(baseShare);
-  const covering = exact(input.areaM2)
-    .mul(amountPerSquareMetre(input))
-    .mul(input.coats)
-    .mul(share(input.wastePct).add(1));
-  return input.coverageBasis === 'unthinned' ? covering : covering.div(thinningFactor);
-}
-
-/** The five amounts as exact fractions. In Area mode `grandTotal` is the required total. */
+/**
+ * The five amounts, as exact fractions, for valid values of INPUT_FIELDS. In Area mode
+ * `grandTotal` is the required total.
+ */
 export function calculateMix(input) {
-  const baseParts = exact(input.baseParts);
-  const baseShare = baseParts.div(baseParts.add(exact(input.hardenerParts)));
-  const thinnerShare = share(input.thinnerPct);
-  const additiveShare = share(input.additivePct);
-  const mixedAB = findMixedAB(input, baseShare, thinnerShare.add(additiveShare).add(1));
-
-  const base = mixedAB.mul(baseShare);
-  const hardener = mixedAB.sub(base);
-  const thinner = mixedAB.mul(thinnerShare);
-  const additive = mixedAB.mul(additiveShare);
-  return { base, hardener, thinner, additive, grandTotal: mixedAB.add(thinner).add(additive) };
+  const shares = sharesOf(input);
+  const amount = exact(input[amountFieldOf(input)]);
+  return scaleMix(shares, MODES[input.mode].findMix(amount, input, shares));
 }
+
+/** Whether the recipe says enough to tell what area a mix covers. */
+export const tellsArea = (recipe) => recipe.coveragePerCoat !== null && !lacksBasis(recipe);
+
+/** The exact area that a mix covers in one coat, before waste, in the coverage's m² or ft². */
+export const areaCovered = (mix, input) =>
+  mix.base.add(mix.hardener).mul(coveringShare(input, sharesOf(input))).div(amountPerArea(input));

@@ -1,17 +1,36 @@
-/** `size` is in the family's small unit: grams or millilitres. */
-const UNITS = {
-  g: { family: 'weight', size: 1 },
-  kg: { family: 'weight', size: 1000, smaller: 'g' },
-  ml: { family: 'volume', size: 1 },
-  L: { family: 'volume', size: 1000, smaller: 'ml' },
+import Fraction from 'fraction.js';
+
+const POUND = new Fraction('453.59237');
+const GALLON = new Fraction('3785.411784');
+
+/**
+ * The units that an amount can be in.
+ *
+ * - `size` is exact, in grams or millilitres.
+ * - `smaller` is the unit of a finer figure under 1.
+ * - `decimals` and `coverageUnit` are what a form starts with.
+ */
+export const UNITS = {
+  g: { family: 'weight', size: 1, decimals: 1, coverageUnit: 'g/m²' },
+  kg: { family: 'weight', size: 1000, smaller: 'g', decimals: 2, coverageUnit: 'kg/m²' },
+  ml: { family: 'volume', size: 1, decimals: 1, coverageUnit: 'ml/m²' },
+  L: { family: 'volume', size: 1000, smaller: 'ml', decimals: 2, coverageUnit: 'L/m²' },
+  oz: { family: 'weight', size: POUND.div(16), decimals: 1, coverageUnit: 'ft²/lb' },
+  lb: { family: 'weight', size: POUND, smaller: 'oz', decimals: 2, coverageUnit: 'ft²/lb' },
+  'fl oz': { family: 'volume', size: GALLON.div(128), decimals: 1, coverageUnit: 'ft²/gal' },
+  gal: { family: 'volume', size: GALLON, smaller: 'fl oz', decimals: 2, coverageUnit: 'ft²/gal' },
+};
+
+/** `size` is exact, in m². `field` holds an area that is typed in this unit. */
+export const AREA_UNITS = {
+  'm²': { size: 1, field: 'areaM2' },
+  'ft²': { size: new Fraction('0.09290304'), field: 'areaFt2' },
 };
 
 export const UNIT_NAMES = Object.keys(UNITS);
 
-/** How many places the decimal mark moves between a unit and its smaller one. */
-export const PLACES_TO_SMALLER = 3;
-
 export const familyOf = (unit) => UNITS[unit].family;
-export const sizeOf = (unit) => UNITS[unit].size;
-export const smallerUnit = (unit) => UNITS[unit].smaller;
 export const sameFamily = (a, b) => familyOf(a) === familyOf(b);
+
+/** An exact amount in another unit of its family. */
+export const convert = (amount, from, to) => amount.mul(UNITS[from].size).div(UNITS[to].size);

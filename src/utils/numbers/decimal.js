@@ -4,11 +4,20 @@ import { MAX_TYPED_DECIMALS } from '../fields/limits';
 // "Digits" here are a decimal string with "." as its mark, and no grouping or exponent.
 
 const trimZeros = (digits) => (digits.includes('.') ? digits.replace(/\.?0*$/, '') : digits);
-const powerOfTen = (places) => BigInt(`1${'0'.repeat(places)}`);
 const digitsOf = (typedNumber) => trimZeros(typedNumber.toFixed(MAX_TYPED_DECIMALS));
 
+export const powerOfTen = (places) => BigInt(`1${'0'.repeat(places)}`);
+
+const TYPED_SCALE = 10 ** MAX_TYPED_DECIMALS;
+
+/** Whether a number has few enough decimals to have been typed. 1e-9 would be read as 0. */
+export const isTypable = (number) => Math.round(number * TYPED_SCALE) / TYPED_SCALE === number;
+
 /** A typed number as an exact fraction. fraction.js would approximate it if given the number. */
-export const exact = (typedNumber) => new Fraction(digitsOf(typedNumber));
+export const exact = (typedNumber) =>
+  new Fraction(Math.round(typedNumber * TYPED_SCALE), TYPED_SCALE);
+
+export const fromDigits = (digits) => new Fraction(digits);
 
 export const withMark = (digits, mark) => digits.replace('.', mark);
 
@@ -25,6 +34,10 @@ export function countToDigits(count, places) {
   return places === 0 ? text : `${text.slice(0, -places)}.${text.slice(-places)}`;
 }
 
+/** A value rounded half up, with no zeros after its last decimal. */
+export const shortDigits = (value, places) =>
+  trimZeros(countToDigits(countOf(value, places), places));
+
 export function isWithinOnePercent(count, places, value) {
   const target = value.n * powerOfTen(places);
   const miss = count * value.d - target;
@@ -35,12 +48,5 @@ export function isWithinOnePercent(count, places, value) {
 export function threeDigits(value) {
   let places = 0;
   while (value.n * powerOfTen(places) < 100n * value.d) places += 1;
-  return trimZeros(countToDigits(countOf(value, places), places));
-}
-
-/** Moves the mark to the right: "0.0136" by 3 places is "13.6". */
-export function shiftDigits(digits, places) {
-  const [whole, decimals = ''] = digits.split('.');
-  const count = BigInt(whole + decimals.padEnd(places, '0'));
-  return countToDigits(count, Math.max(0, decimals.length - places));
+  return shortDigits(value, places);
 }

@@ -1,4 +1,5 @@
 import { MAX_TYPED_DECIMALS } from '../fields/limits';
+import { isTypable } from './decimal';
 
 // Listed one by one because Unicode normalisation would also turn "5²" into 52.
 const FOREIGN_DIGIT = /[０-９٠-٩۰-۹]/g;
@@ -7,12 +8,15 @@ const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const THOUSANDS = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const LAKHS = /^([1-9]\d?(,)(?:\d\d,)+\d{3})(?:\.(\d*))?$/;
-const AMBIGUOUS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+const THREE_PLACES = /^([1-9]\d{0,2})([.,])(\d{3})((?!\2)[.,])?$/;
+const LEADING_ZERO = /^0(0*[1-9]\d*)[.,]?$/;
+const ONLY_DIGITS_AND_MARKS = /^[\d.,]*$/;
 
 /** No number within the limits is this long, however it is grouped. */
 const MAX_LENGTH = 40;
 
 function toAscii(text, mark) {
+  if (ONLY_DIGITS_AND_MARKS.test(text)) return text;
   return (
     text
       .replace(INVISIBLE, '')
@@ -35,10 +39,20 @@ function splitAtMark(text) {
   return grouped && [grouped[1].replace(/\D/g, ''), grouped[3]];
 }
 
+/** The two numbers that a text may stand for, if it is in doubt. */
+function readingsOf(text, mark) {
+  // With a decimal comma, "2.500" may be grouped, and "2,500." may be 2,5 and a stray key.
+  const [, whole, typedMark, places, stray] = THREE_PLACES.exec(text) ?? [];
+  if (whole && (typedMark !== mark || stray)) return [`${whole}.${places}`, whole + places];
+  // "025" may be 0.25 with its mark missed.
+  const [, digits] = LEADING_ZERO.exec(text) ?? [];
+  return digits && [`0.${digits}`, digits];
+}
+
 /**
  * Reads a number as people type it. `mark` is the device's decimal mark, "." or ",".
  *
- * Returns one of `{ value }`, `{ readings: [asDecimal, asThousands] }` or
+ * Returns one of `{ value }`, `{ readings: [smaller, larger] }` or
  * `{ fault: 'empty' | 'negative' | 'decimals' | 'format' }`.
  */
 export function parseNumber(typed, mark) {
@@ -47,10 +61,8 @@ export function parseNumber(typed, mark) {
   if (text.length > MAX_LENGTH) return { fault: 'format' };
   if (text.startsWith('-')) return { fault: 'negative' };
 
-  const unsure = AMBIGUOUS.exec(text);
-  if (unsure && unsure[2] !== mark) {
-    return { readings: [Number(`${unsure[1]}.${unsure[3]}`), Number(unsure[1] + unsure[3])] };
-  }
+  const readings = readingsOf(text, mark)?.map(Number);
+  if (readings) return isTypable(readings[0]) ? { readings } : { fault: 'decimals' };
 
   const digits = splitAtMark(text);
   if (!digits) return { fault: 'format' };

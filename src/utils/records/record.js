@@ -1,3 +1,5 @@
+import { RECORD_FIELDS } from '../fields/fields';
+import { pickFields } from '../fields/kinds';
 import { toFigures } from '../mix/figures';
 import { byAmount, calculateMix } from '../mix/mix';
 
@@ -10,20 +12,14 @@ import { byAmount, calculateMix } from '../mix/mix';
  * @property {?string} materialId
  * @property {string} materialName
  * @property {'total'|'base'|'area'} mode
- * @property {CalculationInput} inputs
+ * @property {object} inputs The values of INPUT_FIELDS.
  * @property {Object<string, Figure>} figures The digits the calculator showed. Never recomputed.
  * @property {string} unit
  * @property {string} createdAt
  * @property {string} updatedAt
  */
 
-export const RECORD_TEXT_FIELDS = ['projectName', 'colorCode', 'notes'];
-
-export const recordText = ({ projectName, colorCode, notes }) => ({
-  projectName,
-  colorCode,
-  notes,
-});
+export const recordText = (record) => pickFields(RECORD_FIELDS, record);
 
 export function createRecord({ id, now, text, materialName, inputs }) {
   const mix = calculateMix(inputs);
@@ -35,7 +31,7 @@ export function createRecord({ id, now, text, materialName, inputs }) {
     mode: inputs.mode,
     inputs,
     ...byAmount((name) => mix[name].valueOf()),
-    figures: toFigures(mix, inputs.decimals),
+    figures: toFigures(mix, inputs),
     unit: inputs.unit,
     createdAt: now,
     updatedAt: now,

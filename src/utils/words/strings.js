@@ -1,11 +1,13 @@
 import { about } from './english/about';
 import { calculator } from './english/calculator';
 import { data } from './english/data';
+import { form } from './english/form';
 import { general } from './english/general';
 import { materials } from './english/materials';
+import { mix } from './english/mix';
 import { records } from './english/records';
 
-const subjects = [general, calculator, materials, records, data, about];
+const subjects = [general, form, mix, calculator, materials, records, data, about];
 const gather = (pick) => Object.assign({}, ...subjects.map(pick));
 
 /** Every word the user reads. */

@@ -1,31 +1,57 @@
-import { finerText, leadingText, roundedText } from '../mix/figures';
-import { AMOUNTS } from '../mix/mix';
-import { amountLabel, describeInput, joinPhrases } from './describe';
+import { finerText, leadingText, roundedText, toFigures } from '../mix/figures';
+import { AMOUNTS, calculateMix } from '../mix/mix';
+import { oneCoat } from '../mix/sideColumn';
+import { amountLabel, describeInput, describeMoment, joinPhrases } from './describe';
+import { describeKits } from './describePlan';
+import { isolate } from './isolate';
 import { strings } from './strings';
 
-/** The text for the share sheet, from a record or from the like parts of a calculation. */
-export function summaryText({ projectName, colorCode, materialName, inputs, figures }, mark) {
-  const amountLine = (name) => {
-    const finer = finerText(figures[name], inputs.unit, mark);
-    const rounded = roundedText(figures[name], inputs.unit, mark);
-    const amount = finer ? strings.share.finer(finer, rounded) : rounded;
-    return `${strings.share.label(name, inputs.additiveName)}: ${amount}`;
-  };
-  const heading = [joinPhrases(projectName, colorCode), materialName].filter(Boolean);
+/** The figures to tell, each set with its `heading`: with several coats, all of them and one. */
+function figureSets(input, figures, mix) {
+  if (!(input.coats > 1)) return [{ figures }];
   return [
-    [...heading, ...describeInput(inputs, mark)],
+    { heading: strings.card.allCoats(input.coats), figures },
+    { heading: strings.card.perCoat, figures: toFigures(oneCoat(mix, input), input) },
+  ];
+}
+
+function amountLine(name, figure, { unit, additiveName }, mark) {
+  const finer = finerText(figure, unit, mark);
+  const rounded = roundedText(figure, unit, mark);
+  const label = strings.share.label(name, additiveName && isolate(additiveName));
+  return `${label}: ${finer ? strings.share.finer(finer, rounded) : rounded}`;
+}
+
+/** The text for the share sheet, from a record or from the like parts of a calculation. */
+export function summaryText(record, mark) {
+  const { projectName = '', colorCode = '', createdAt, materialName, inputs } = record;
+  const mix = calculateMix(inputs);
+  return [
     [
-      ...(inputs.coats > 1 ? [strings.card.allCoats(inputs.coats)] : []),
-      ...AMOUNTS.map(amountLine),
+      joinPhrases(isolate(projectName), isolate(colorCode)),
+      createdAt && describeMoment(createdAt),
+      isolate(materialName),
+      ...describeInput(inputs, mark),
     ],
+    ...figureSets(inputs, record.figures, mix).map(({ heading, figures }) => [
+      heading,
+      ...AMOUNTS.map((name) => amountLine(name, figures[name], inputs, mark)),
+    ]),
+    [describeKits(mix, inputs, mark)],
     [strings.disclaimer],
   ]
-    .map((lines) => lines.join('\n'))
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
     .join('\n\n');
 }
 
 /** What a screen reader says of a result. */
-export const spokenSummary = (input, figures, mark) =>
-  AMOUNTS.map(
-    (name) => `${amountLabel(name, input)} ${leadingText(figures[name], input.unit, mark)}`,
-  ).join('; ');
+export function spokenSummary({ input, figures, mix }, mark) {
+  const sets = figureSets(input, figures, mix).map((set) => {
+    const amounts = AMOUNTS.map(
+      (name) => `${amountLabel(name, input)} ${leadingText(set.figures[name], input.unit, mark)}`,
+    ).join('; ');
+    return set.heading ? `${set.heading}: ${amounts}` : amounts;
+  });
+  return [...sets, describeKits(mix, input, mark)].filter(Boolean).join('. ');
+}

@@ -1,28 +1,44 @@
-import { useStore } from 'zustand';
-import { decimalMark } from '../../../api/locale';
-import { FieldRow } from '../../../components/fields/FieldRow';
-import { readNumber } from '../../../utils/fields/readFields';
+import { UnitFace } from '../../../components/Select/faces';
+import { EXTRAS, EXTRA_NAMES, measureOf, shareField } from '../../../utils/mix/recipe';
 import { describeMeasure } from '../../../utils/words/describe';
 import { strings } from '../../../utils/words/strings';
-import { NumberField } from './NumberField';
-import { useFormValue, useRecipe } from './RecipeContext';
+import { Choice } from './Choice';
+import { FieldInput, Fields } from './Field';
+import { useFormState, useFormValue } from './FormContext';
 
-const isSingleComponent = ({ form }) =>
-  readNumber('hardenerParts', form.hardenerParts, decimalMark).value === 0;
+const words = strings.form;
+const RATIO = ['baseParts', 'hardenerParts'];
+const END_WIDTH = { '%': 48, parts: 70 };
 
-export function RatioFields({ additiveLabel }) {
+/** The names of the fields that hold thinner and additive, in their present measures. */
+export const useExtraFields = () =>
+  useFormState(({ form }) => EXTRA_NAMES.map((name) => shareField(name, form)).join()).split(',');
+
+export function RatioFields() {
   const measure = describeMeasure(useFormValue('unit'));
-  const single = useStore(useRecipe().store, isSingleComponent);
+  const single = useFormState(({ readings }) => readings.hardenerParts.value === 0);
+  return <Fields names={RATIO} hint={(single ? words.singleComponent : words.ratioHint)(measure)} />;
+}
+
+function ExtraInput({ extra }) {
+  const measure = useFormState(({ form }) => measureOf(extra, form));
   return (
-    <>
-      <FieldRow hint={(single ? strings.form.singleComponent : strings.form.ratioHint)(measure)}>
-        <NumberField field="baseParts" id="base-parts" />
-        <NumberField field="hardenerParts" id="hardener-parts" />
-      </FieldRow>
-      <FieldRow hint={strings.form.extrasHint}>
-        <NumberField field="thinnerPct" id="thinner" suffix="%" />
-        <NumberField field="additivePct" id="additive" suffix="%" label={additiveLabel} />
-      </FieldRow>
-    </>
+    <FieldInput
+      name={EXTRAS[extra][measure]}
+      suffix={measure}
+      endWidth={END_WIDTH[measure]}
+      end={<Choice name={EXTRAS[extra].measure} face={UnitFace} />}
+    />
+  );
+}
+
+/** Thinner and additive, each in % or in parts. */
+export function ExtraFields() {
+  return (
+    <Fields names={useExtraFields()} hint={words.extrasHint}>
+      {EXTRA_NAMES.map((extra) => (
+        <ExtraInput key={extra} extra={extra} />
+      ))}
+    </Fields>
   );
 }

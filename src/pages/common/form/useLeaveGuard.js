@@ -8,22 +8,23 @@ export function useCloseWarning(edited) {
 }
 
 /**
- * While `edited`, asks before the page is left by any route, hardware back included.
+ * While `edited`, asks before the page is left by any route, hardware back included. While
+ * `saving` it stays, as there is then nothing to discard and the outcome is still to be told.
  * Returns `leave(navigate)`, for leaving without the question.
  */
-export function useLeaveGuard(edited, ask) {
+export function useLeaveGuard(edited, ask, saving) {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   useCloseWarning(edited);
-  usePreventRemove(edited, ({ data }) => {
+  usePreventRemove(edited || saving, ({ data }) => {
     const proceed = () => navigation.dispatch(data.action);
     if (allowed.current) proceed();
-    else ask(strings.confirmDiscard, proceed);
+    else if (!saving) ask(strings.confirmDiscard, proceed);
   });
 
   return (navigate) => {
-    // The user may have gone back while a save was under way.
+    // The user may have gone back while a deletion was under way.
     if (allowed.current || !navigation.isFocused()) return;
     allowed.current = true;
     navigate();

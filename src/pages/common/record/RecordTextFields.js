@@ -1,20 +1,13 @@
-import { TextField } from '../../../components/fields/TextField';
-import { readText } from '../../../utils/fields/readFields';
-import { strings } from '../../../utils/words/strings';
+import { Field } from '../form/Field';
+import { FormContext } from '../form/FormContext';
 
-/** A record's three text fields. `setForm` is the form's state setter. */
-export function RecordTextFields({ form, setForm, firstInput }) {
-  const bind = (field) => ({
-    label: strings.fields[field],
-    value: form[field],
-    error: readText(field, form[field]).error,
-    onChangeText: (text) => setForm((current) => ({ ...current, [field]: text })),
-  });
+/** A record's three text fields, for the `binding` of a form of RECORD_FIELDS. */
+export function RecordTextFields({ binding, firstInput }) {
   return (
-    <>
-      <TextField testID="record-project" ref={firstInput} {...bind('projectName')} />
-      <TextField testID="record-colour" autoCorrect={false} {...bind('colorCode')} />
-      <TextField testID="record-notes" multiline {...bind('notes')} />
-    </>
+    <FormContext value={binding}>
+      <Field name="projectName" ref={firstInput} />
+      <Field name="colorCode" autoCorrect={false} />
+      <Field name="notes" />
+    </FormContext>
   );
 }

@@ -1,10 +1,8 @@
-import { useMaterials } from '../../../stores/materials';
+import { isDeleted, useMaterials } from '../../../stores/materials';
 import { strings } from '../../../utils/words/strings';
 
 /** The name a record froze, marked "(deleted)" once its preset is known to be gone. */
 export function useRecordMaterialName({ materialId, materialName }) {
-  const deleted = useMaterials(
-    ({ status, byId }) => status === 'ready' && materialId !== null && !byId.has(materialId),
-  );
+  const deleted = useMaterials((state) => isDeleted(state, materialId));
   return deleted ? strings.records.deletedMaterial(materialName) : materialName;
 }

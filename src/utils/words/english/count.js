@@ -1,2 +1,5 @@
 /** "1 coat", "2 coats". */
-export const count = (number, noun) => `${number} ${noun}${number === 1 ? '' : 's'}`;
+export const count = (number, noun) => `${number} ${noun}${String(number) === '1' ? '' : 's'}`;
+
+/** "thinner and Sand". */
+export const list = (items) => items.join(' and ');

@@ -1,0 +1,96 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitCard, shapeCard } from '../../utils/look/cardLayout';
+import { colors, space } from '../../utils/look/theme';
+import { finerText } from '../../utils/mix/figures';
+import { AMOUNTS, COMPONENTS, byAmount } from '../../utils/mix/mix';
+import { isByArea } from '../../utils/mix/modes';
+import { numberOf } from '../../utils/mix/recipe';
+import { withMark } from '../../utils/numbers/decimal';
+import { amountLabel } from '../../utils/words/describe';
+import { strings } from '../../utils/words/strings';
+import { useFontScale } from '../screen/useFontScale';
+import { AmountRow } from './AmountRow';
+import { CardContext } from './CardContext';
+import { Headings } from './Headings';
+import { CARD_FRAME } from './MixCard';
+
+const words = strings.card;
+
+/** A longer additive name takes lines of its own, which a quiet or compact row cannot spare. */
+const SHORT_NAME = 9;
+
+function useShape(input, width, density) {
+  const fontScale = useFontScale();
+  const { unit, additiveName } = input;
+  const required = isByArea(input);
+  const lacking = COMPONENTS.filter((name) => numberOf(name, input) === 0).join();
+  return useMemo(() => {
+    const rows = AMOUNTS.map((name) => {
+      if (name === 'grandTotal') return { label: required ? words.required : strings.amounts[name], total: true };
+      const quiet = lacking.includes(name);
+      const label = amountLabel(name, { additiveName });
+      const fits = label.length <= SHORT_NAME || !(quiet || density === 'compact');
+      return { label: fits ? label : strings.amounts[name], quiet };
+    });
+    return shapeCard({ rows, unit, width, density, fontScale });
+  }, [unit, additiveName, required, lacking, width, density, fontScale]);
+}
+
+/**
+ * The five amounts with their `side` column. Without `figures` each shows a dash, under the
+ * `status`. `pageWidth` is the room with the card's margins.
+ */
+export function MixAmounts({ input, figures, side, status, mark, pageWidth, density }) {
+  const { unit } = input;
+  const shape = useShape(input, pageWidth - CARD_FRAME.width - 2 * space.m, density);
+  const texts = byAmount((name) => {
+    const rounded = figures ? withMark(figures[name].rounded, mark) : strings.noAmount;
+    const finer = figures ? finerText(figures[name], unit, mark) : null;
+    const typed = name === 'hardener' && input.given === name;
+    const aside = `${typed ? `${words.typed} ` : ''}${finer ? `≈ ${rounded} ${unit}` : ''}`;
+    return { rounded, finer, typed, aside, side: side?.texts[name] ?? '' };
+  });
+  const fit = fitCard(shape, Object.values(texts));
+
+  const rows = AMOUNTS.map((name, i) => {
+    const row = shape.rows[i];
+    const hasSide = !row.quiet && (name !== 'grandTotal' || input.coats > 1);
+    return (
+      <AmountRow
+        key={name}
+        {...fit}
+        name={name}
+        row={row}
+        shape={shape}
+        unit={unit}
+        required={name === 'grandTotal' && isByArea(input)}
+        typed={texts[name].typed}
+        finer={texts[name].finer !== null}
+        blank={!figures}
+        sideHeading={shape.sidePlace === 'below' && hasSide ? (side?.heading ?? '') : null}
+      />
+    );
+  });
+
+  return (
+    <CardContext value={texts}>
+      <Headings
+        status={status}
+        amounts={input.coats > 1 ? words.allCoats(input.coats) : ''}
+        side={side?.heading}
+        sideWidth={fit.sideWidth}
+        fontScale={shape.fontScale}
+      />
+      {rows.slice(0, -1)}
+      {RULE}
+      {rows[rows.length - 1]}
+    </CardContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { height: 1, marginTop: 2, backgroundColor: colors.divider },
+});
+
+const RULE = <View style={styles.rule} />;

@@ -1,0 +1,60 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { LiveText } from '../../../components/feedback/LiveText';
+import { controlStyles } from '../../../components/fields/controlStyles';
+import { useKeptInView } from '../../../components/fields/FormScroll';
+import { Question } from '../../../components/fields/Question';
+import { Text } from '../../../components/text/Text';
+import { strings } from '../../../utils/words/strings';
+import { useForm, useTestID } from './FormContext';
+import { useMessage } from './typing';
+
+function Fault({ label, text, id, children }) {
+  const view = useRef(null);
+  useKeptInView(view, true, false);
+  return (
+    <View ref={view} collapsable={false} style={controlStyles.field}>
+      <Text variant="label" tone="error">
+        {label && `${label}: `}
+        <LiveText id={id} testID={id} variant="label" tone="error">
+          {text}
+        </LiveText>
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** A field's error or question, with its answers. Under a row of fields, an error is `named`. */
+export function FieldMessage({ name, named }) {
+  const { change } = useForm();
+  const testID = useTestID(name);
+  const message = useMessage(name);
+  if (!message) return null;
+
+  const id = `${testID}-error`;
+  const answers = message.answers && (
+    <ButtonRow>
+      {message.answers.map((answer) => (
+        <Button
+          key={answer.label}
+          testID={`${testID}-${answer.id ?? 'reading'}`}
+          label={answer.label}
+          spokenLabel={answer.spokenLabel}
+          onPress={() => change(answer.changes)}
+        />
+      ))}
+    </ButtonRow>
+  );
+  return message.asks ? (
+    <Question id={id} testID={id} text={message.error}>
+      {answers}
+    </Question>
+  ) : (
+    <Fault id={id} label={named && strings.fields[name]} text={message.error}>
+      {answers}
+    </Fault>
+  );
+}

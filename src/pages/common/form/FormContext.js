@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+/**
+ * The one way to bind a field: by its name, inside a form. The value is
+ * `{ fields, store, change, idPrefix }`, where `fields` is the form's table, `change(changes)`
+ * edits it, and the store holds its `form`, their `readings`, and whether it is `locked`.
+ */
+export const FormContext = createContext(null);
+
+export const useForm = () => useContext(FormContext);
+
+/** Each part subscribes to just what it shows, so that a keystroke renders no other. */
+export const useFormState = (select) => useStore(useForm().store, select);
+
+export const useFormValue = (name) => useFormState(({ form }) => form[name]);
+
+const kebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+
+export function useTestID(name) {
+  const { fields, idPrefix } = useForm();
+  return `${idPrefix}-${fields[name].id ?? kebabCase(name)}`;
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { decimalMark } from '../../../api/locale';
+import { isEdited, readForm } from '../../../utils/forms/form';
+
+function createForm({ fields, start, idPrefix, read, apply }) {
+  const stateFor = (form) => ({ form, ...(read ? read(form) : readForm(fields, form, decimalMark)) });
+  const store = createStore(() => ({ ...stateFor(start), start, locked: false }));
+  return {
+    fields,
+    idPrefix,
+    store,
+
+    change(changes) {
+      const { form, locked } = store.getState();
+      if (!locked) store.setState(stateFor(apply ? apply(form, changes) : { ...form, ...changes }));
+    },
+
+    /** Starts afresh from `form`, as after a save. */
+    restart: (form) => store.setState({ ...stateFor(form), start: form }),
+
+    /** Locks the form while `save(values)` runs, as nothing typed meanwhile would be in it. */
+    async submit(save) {
+      if (store.getState().locked) return false;
+      store.setState({ locked: true });
+      try {
+        return await save(store.getState().values);
+      } finally {
+        store.setState({ locked: false });
+      }
+    },
+  };
+}
+
+/**
+ * A form that lives as long as its page. `setUp()` gives its table of `fields`, the form to `start`
+ * with and an `idPrefix`; and, if it has rules of its own, how to `read` it and `apply` changes.
+ * Returns the `binding` for FormContext, and what a Save button needs to know.
+ */
+export function useLocalForm(setUp) {
+  const [binding] = useState(() => createForm(setUp()));
+  const { fields, store } = binding;
+  return {
+    binding,
+    obstacle: useStore(store, (state) => state.obstacle),
+    edited: useStore(store, ({ form, start }) => isEdited(fields, form, start)),
+    locked: useStore(store, (state) => state.locked),
+  };
+}

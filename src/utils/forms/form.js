@@ -1,0 +1,52 @@
+import { applies, mapFields } from '../fields/kinds';
+import { formatNumber } from '../numbers/decimal';
+import { strings } from '../words/strings';
+import { readNumber, readText } from './readValue';
+
+/** The form that shows a row's values. */
+export const toForm = (fields, row, mark) =>
+  mapFields(fields, ({ kind }, name) =>
+    kind === 'number' && row[name] !== null ? formatNumber(row[name], mark) : row[name],
+  );
+
+export function readField(field, name, typed, mark) {
+  if (field.kind === 'number') return readNumber(field, name, typed, mark);
+  return field.kind === 'text' ? readText(field, typed) : { value: typed };
+}
+
+function obstacleIn(field, name, { value, error, asks, waits }) {
+  if (asks) return strings.obstacle.answer;
+  if (waits) return strings.obstacle.enter(strings.fields[name]);
+  if (error) return strings.obstacle.fix(strings.fields[name]);
+  if (value === null && !field.optional) return strings.obstacle.enter(strings.fields[name]);
+  return undefined;
+}
+
+/**
+ * Reads a form into `{ values, readings, blocked, obstacle }`. `values` has null for a field that is not
+ * used or cannot be; `blocked` names those that cannot be, and `obstacle` says what the first needs,
+ * such as "Fix thinner". `checks` may replace a field's Reading; see recipeChecks.js.
+ */
+export function readForm(fields, form, mark, checks = {}) {
+  const values = {};
+  const readings = {};
+  const blocked = [];
+  let obstacle;
+  for (const name in fields) {
+    const field = fields[name];
+    values[name] = null;
+    if (!applies(field, form)) continue;
+    const own = readField(field, name, form[name], mark);
+    const reading = checks[name]?.(own, { form, values, mark }) || own;
+    readings[name] = reading;
+    values[name] = reading.value;
+    const need = obstacleIn(field, name, reading);
+    if (need) blocked.push(name);
+    obstacle ??= need;
+  }
+  return { values, readings, blocked, obstacle };
+}
+
+/** Whether any field differs from how the form started. */
+export const isEdited = (fields, form, start) =>
+  Object.keys(fields).some((name) => (form[name] ?? '') !== (start[name] ?? ''));

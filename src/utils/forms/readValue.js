@@ -1,0 +1,62 @@
+import { isValid } from '../fields/kinds';
+import { MAX_TYPED_DECIMALS } from '../fields/limits';
+import { formatNumber } from '../numbers/decimal';
+import { parseNumber } from '../numbers/parseNumber';
+import { visibleText } from '../words/invisible';
+import { strings } from '../words/strings';
+
+// A form holds each field's text as typed, or null if the field has not been filled.
+
+/**
+ * @typedef {object} Reading What a field of a form comes to.
+ * @property {*} value Null if there is none to use.
+ * @property {string} [error] Why not.
+ * @property {boolean} [asks] Whether that is a question.
+ * @property {boolean} [waits] Whether the next key may settle it, so that it shows after a pause.
+ * @property {{label, spokenLabel, id, changes}[]} [answers] Changes to the form, a tap each.
+ */
+
+const { errors } = strings;
+
+/** On the way to "0.05", or between deleting one number and typing the next. */
+const UNFINISHED = /^0*[.,]?0*$/;
+
+export const refuse = (error) => ({ value: null, error });
+export const ask = (error, answers) => ({ value: null, error, answers, asks: true, waits: true });
+
+export const lengthOf = (text) => Array.from(text).length;
+
+function askWhich(name, readings, mark) {
+  const texts = readings.map((reading) => formatNumber(reading, mark));
+  const answers = texts.map((text) => ({
+    label: text,
+    spokenLabel: strings.form.use(text),
+    changes: { [name]: text },
+  }));
+  return ask(errors.ambiguous(texts), answers);
+}
+
+function explain(field, name, fault, mark) {
+  if (fault === 'empty' && name in errors.missing) return errors.missing[name];
+  if (fault === 'format' && !field.whole) return errors.format(mark);
+  if (fault === 'decimals' && !field.whole) return errors.decimals(MAX_TYPED_DECIMALS);
+  return errors.range(field);
+}
+
+export function readNumber(field, name, text, mark) {
+  if (text === null) return { value: null };
+  const { readings, fault, value = readings?.[1] } = parseNumber(text, mark);
+  // There is no doubt in a whole-number field: "02" coats cannot be 0.2.
+  if (readings && !field.whole) return askWhich(name, readings, mark);
+  if (fault === 'empty' && 'whenEmpty' in field) return { value: field.whenEmpty };
+  if (!fault && isValid(field, value)) return { value };
+  return { ...refuse(explain(field, name, fault, mark)), waits: UNFINISHED.test(text) };
+}
+
+export function readText({ max, required, optional, multiline }, text) {
+  const value = multiline ? (text ?? '') : (text ?? '').trim();
+  const length = lengthOf(value);
+  if (length > max) return refuse(errors.tooLong(max, length));
+  if (!(required || optional) || visibleText(value) !== '') return { value };
+  return required && text !== null ? refuse(errors.empty) : { value: null };
+}

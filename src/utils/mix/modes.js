@@ -1,0 +1,42 @@
+import { exact } from '../numbers/decimal';
+import { amountPerArea, areaUnitOf } from './coverage';
+import { AREA_UNITS } from './units';
+
+/** The share that a coverage counts. With no thinner or additive, both bases give 1. */
+export const coveringShare = (input, shares) =>
+  input.coverageBasis === 'unthinned' ? 1 : shares.grandTotal;
+
+/**
+ * The starting points.
+ *
+ * - `amountField(input)` is the one number that the user types.
+ * - `findMix(amount, input, shares)` turns it into base + hardener.
+ * - `byComponent` says that the amount is of the `given` one of base and hardener.
+ * - `byArea` says that the mode takes coats and waste, and needs a coverage.
+ */
+export const MODES = {
+  total: {
+    amountField: () => 'totalAmount',
+    findMix: (total, input, shares) => total.div(shares.grandTotal),
+  },
+  base: {
+    byComponent: true,
+    amountField: ({ given }) => (given === 'hardener' ? 'hardenerAmount' : 'baseAmount'),
+    findMix: (amount, { given }, shares) => amount.div(shares[given]),
+  },
+  area: {
+    byArea: true,
+    amountField: (input) => AREA_UNITS[areaUnitOf(input)].field,
+    findMix: (area, input, shares) =>
+      area
+        .mul(amountPerArea(input))
+        .mul(input.coats)
+        .mul(exact(input.wastePct).div(100).add(1))
+        .div(coveringShare(input, shares)),
+  },
+};
+
+export const MODE_NAMES = Object.keys(MODES);
+
+export const amountFieldOf = (input) => MODES[input.mode].amountField(input);
+export const isByArea = ({ mode }) => MODES[mode]?.byArea === true;
