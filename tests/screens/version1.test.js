@@ -27,7 +27,11 @@ test.each(['materials', 'records'])('every field of its %s is still there', asyn
     .flatMap(([, value]) => JSON.parse(value));
   const opened = await stored(name);
   expect(opened).toHaveLength({ materials: 2, records: 5 }[name]);
-  for (const row of saved) expect(opened.find(({ id }) => id === row.id)).toMatchObject(row);
+  for (const row of saved) {
+    // With no coverage, nobody chose what it counts.
+    const expected = row.coveragePerCoat === null ? { ...row, coverageBasis: null } : row;
+    expect(opened.find(({ id }) => id === row.id)).toMatchObject(expected);
+  }
 });
 
 test('its remembered material calculates as it did', () => {

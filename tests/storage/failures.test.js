@@ -1,3 +1,4 @@
+import { storage } from '../../src/api/storage';
 import { createStorage } from '../../src/api/storage/createStorage';
 import { migrations } from '../../src/api/storage/migrations';
 import { deleteMaterial, duplicateMaterial, saveMaterial } from '../../src/stores/materials';
@@ -24,6 +25,13 @@ const ACTIONS = {
   'saving a record': () => addRecord(idOf(9), roof, roof),
   'editing a record': () => editRecord(roof, { ...roof, notes: 'Second coat' }),
   'deleting a record': () => deleteRecord(roof.id),
+  'deleting many records': () =>
+    storage
+      .transaction(({ removeMany }) => removeMany('records', [roof.id, idOf(3)]))
+      .then(
+        () => true,
+        () => false,
+      ),
   'a migration': () =>
     createStorage(engine, later)
       .getAll('records')
@@ -33,8 +41,8 @@ const ACTIONS = {
 /** What a fresh start of the app finds. */
 async function reopened(values) {
   const version = JSON.parse(values['settings:'])[0].schemaVersion;
-  const storage = createStorage(createMemoryEngine(values), later.slice(0, version - 1));
-  return [await storage.getAll('materials'), await storage.getAll('records')];
+  const fresh = createStorage(createMemoryEngine(values), later.slice(0, version - 1));
+  return [await fresh.getAll('materials'), await fresh.getAll('records')];
 }
 
 describe.each([

@@ -1,4 +1,5 @@
 import { bucketKey } from '../../src/api/storage/collections';
+import { migrations } from '../../src/api/storage/migrations';
 import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
 import { INPUT_FIELDS, RECIPE_FIELDS } from '../../src/utils/fields/fields';
 import { defaultsOf, pickFields } from '../../src/utils/fields/kinds';
@@ -108,7 +109,7 @@ export function storedValues({ materials = [], records = [], settings }) {
     'settings:': [
       {
         id: 'app',
-        schemaVersion: 1,
+        schemaVersion: migrations.length + 1,
         lastMaterialId: null,
         lastMode: 'total',
         newestRecordIds: records

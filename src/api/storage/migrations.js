@@ -1,11 +1,18 @@
+/** Version 1 stored "ready" without asking, wherever the answer made no difference yet. */
+function forgetUnaskedBasis(row) {
+  const madeNoDifference =
+    row.coveragePerCoat === null || (row.thinnerPct === 0 && row.additivePct === 0);
+  return row.coverageBasis === 'ready' && madeNoDifference ? { ...row, coverageBasis: null } : row;
+}
+
 /**
  * The first entry takes version 1 to 2, the second 2 to 3, and so on. Adding one is what raises the
  * version. An entry has a step for each collection that changes, from a row to its new form.
  *
- * A step is given unchecked rows, and returns the same object where it has nothing to change. It
- * must do no harm to a newer row, as data that has lost its version goes through every step.
+ * A step is given unchecked rows. It must do no harm to a newer row, as data that has lost its
+ * version goes through every step.
  */
-export const migrations = [];
+export const migrations = [{ materials: forgetUnaskedBasis }];
 
 export const isVersion = (value) => Number.isSafeInteger(value) && value >= 1;
 

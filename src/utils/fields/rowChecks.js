@@ -65,9 +65,6 @@ export function asRecord(stored) {
   return inputs === row.inputs ? row : { ...row, inputs };
 }
 
-/** Only the version is demanded, so that a newer app's settings are still recognised as newer. */
-export const isSettings = (row) => Number.isInteger(row.schemaVersion);
-
 /** The settings' list of the newest records. It is only a hint, so damage to it is ignored. */
 export const newestRecordIds = ({ newestRecordIds: ids }) =>
   Array.isArray(ids) ? ids.filter(isText) : [];
