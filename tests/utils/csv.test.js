@@ -117,3 +117,13 @@ test('a long file has each record once, in order, with the offset of its own dat
   expect(rows.map((row) => row.projectName)).toEqual(times(250, (i) => `Project ${i * 20}`));
   expect([rows[0], rows[249]].map((row) => row.createdAt.slice(-6))).toEqual(['+10:30', '+09:30']);
 });
+
+test.each([
+  [210, '2024-03-04T04:30:00-03:30'],
+  [0, '2024-03-04T08:00:00+00:00'],
+  [-840, '2024-03-04T22:00:00+14:00'],
+])('%i minutes behind UTC, a date is %s', async (minutes, expected) => {
+  const zone = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(minutes);
+  const [{ createdAt }] = await readBack([record(0)]).finally(() => zone.mockRestore());
+  expect(createdAt).toBe(expected);
+});

@@ -26,8 +26,16 @@ export const csvDigits = ({ figures }, name) => figures[name].finer ?? figures[n
 const amountCell = (digits, mark) =>
   withMark(digits[digits.length - 4] === '.' ? `${digits}0` : digits, mark);
 
+/** As dayjs's `format()`, with which a large export takes a third longer: docs/speed-phone.md. */
+function withLocalOffset(iso) {
+  const moment = new Date(iso);
+  const offset = -moment.getTimezoneOffset() * 60000;
+  const zone = (offset < 0 ? '-' : '+') + new Date(Math.abs(offset)).toISOString().slice(11, 16);
+  return new Date(moment.getTime() + offset).toISOString().slice(0, 19) + zone;
+}
+
 const toCells = (record, mark) => [
-  dayjs(record.createdAt).format(),
+  withLocalOffset(record.createdAt),
   guardFormulas(record.projectName),
   guardFormulas(record.colorCode),
   guardFormulas(record.materialName),
