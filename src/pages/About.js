@@ -4,6 +4,7 @@ import { version } from '../../package.json';
 import { Text } from '../components/text/Text';
 import { colors, radius, space } from '../utils/look/theme';
 import { strings } from '../utils/words/strings';
+import { BackupButtons } from './common/backup/BackupButtons';
 import { Page } from './common/page/Page';
 
 const words = strings.about;
@@ -20,6 +21,7 @@ export function About({ navigation }) {
             {words.disclaimerInFull}
           </Text>
         </View>
+        <BackupButtons />
         {words.sections.map(({ heading, paragraphs }) => (
           <Fragment key={heading}>
             <Text role="heading" aria-level={2} variant="strong" style={styles.heading}>

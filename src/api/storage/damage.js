@@ -1,3 +1,4 @@
+import { inGroups } from '../../utils/work/inTurns';
 import { parseJson } from '../../utils/work/parseJson';
 
 /**
@@ -12,7 +13,7 @@ export const asidePrefix = (name) => `damaged:${name}:`;
 const LIST = 'list';
 
 /** JSON takes at most six bytes for a character, so a piece fits a list, and a list a value. */
-const PIECE = /[^]{1,100000}/gu;
+const PIECE_LENGTH = 100000;
 const LIST_LENGTH = 650000;
 
 export const isDamage = (item) =>
@@ -31,8 +32,10 @@ export function parseAside(name, key, text) {
 }
 
 /** The same damage, in pieces that can always be stored. The first one keeps the count. */
-export const inPieces = ({ text, count }) =>
-  (text.match(PIECE) ?? ['']).map((piece, index) => ({ text: piece, count: index ? 0 : count }));
+export function inPieces({ text, count }) {
+  const [first = '', ...others] = inGroups(text, PIECE_LENGTH);
+  return [{ text: first, count }, ...others.map((piece) => ({ text: piece, count: 0 }))];
+}
 
 async function writeUnderFreeKey(draft, prefix, text) {
   const taken = new Set(await draft.keys());

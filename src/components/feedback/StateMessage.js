@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     padding: space.l,
   },
   text: { maxWidth: '100%', textAlign: 'center' },
-  action: { minWidth: 200, maxWidth: '100%', marginTop: space.s },
+  action: { gap: space.s, minWidth: 200, maxWidth: '100%', marginTop: space.s },
 });

@@ -4,7 +4,7 @@ import { Button } from '../buttons/Button';
 export function ConfirmButtons({ question, safe, onYes, onNo }) {
   return (
     <ActionBar>
-      <Button testID="confirm-no" label={question.no} onPress={onNo} />
+      {question.no && <Button testID="confirm-no" label={question.no} onPress={onNo} />}
       <Button
         testID="confirm-yes"
         label={question.yes}

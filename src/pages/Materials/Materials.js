@@ -8,6 +8,7 @@ import { openData } from '../../stores/startup';
 import { sortByName } from '../../utils/materials/materialNames';
 import { searchMaterials } from '../../utils/search/search';
 import { strings } from '../../utils/words/strings';
+import { RestoreButton } from '../common/backup/RestoreButton';
 import { StoredList } from '../common/list/StoredList';
 import { useListSearch } from '../common/list/useListSearch';
 import { Page } from '../common/page/Page';
@@ -56,7 +57,12 @@ export function Materials({ navigation }) {
         search={search}
         renderItem={renderItem}
         onRetry={openData}
-        emptyAction={<Button variant="primary" icon="add" label={words.add} onPress={add} />}
+        emptyAction={
+          <>
+            <Button variant="primary" icon="add" label={words.add} onPress={add} />
+            <RestoreButton />
+          </>
+        }
       />
       {dialog}
     </Page>

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { useSinglePress } from '../../../components/buttons/useSinglePress';
+import { Text } from '../../../components/text/Text';
+import { backUp } from '../../../stores/backup';
+import { space } from '../../../utils/look/theme';
+import { strings } from '../../../utils/words/strings';
+import { RestoreButton } from './RestoreButton';
+import { useProgressLabel } from './useProgressLabel';
+
+const words = strings.backup;
+
+/** Back up and Restore, under their heading. */
+export function BackupButtons() {
+  const [press, busy] = useSinglePress(backUp);
+  const label = useProgressLabel('backUp') ?? words.backUp;
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="strong" style={styles.heading}>
+        {words.title}
+      </Text>
+      <Text variant="paragraph">{words.advice}</Text>
+      <View style={styles.buttons}>
+        <Button testID="backup" icon="backup" label={label} disabled={busy} onPress={press} />
+        <RestoreButton />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.s },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});

@@ -1,0 +1,46 @@
+import { fileStamp } from '../records/csv';
+
+// A backup is one JSON object. It is written with a row to a line, so that it can be read in pieces
+// too, and its last bracket is the proof that it is whole. docs/files.md describes it.
+
+export const FORMAT = 'paint-mix-backup';
+export const BACKED_UP = ['materials', 'records'];
+
+/** Storage holds rows in 272 values of up to 2 MB, so they never come to more than 544 MB. */
+export const MAX_BACKUP_MB = 600;
+
+export const backupFileName = (now) => `mix-backup-${fileStamp(now)}.json`;
+
+/**
+ * Gives the file's text to `append`, piece by piece. `scan(collection, visit)` goes through what is
+ * stored, as the storage's own does.
+ */
+export async function writeBackup({ version, now, scan }, append) {
+  let separator;
+  async function addItems(items) {
+    if (items.length === 0) return;
+    await append(separator + items.map((item) => JSON.stringify(item)).join(',\n'));
+    separator = ',\n';
+  }
+  async function addList(name, fill) {
+    await append(`,\n"${name}":[`);
+    separator = '\n';
+    await fill();
+    await append('\n]');
+  }
+
+  const damaged = [];
+  await append(`{"format":"${FORMAT}","version":${version},"createdAt":"${now.toISOString()}"`);
+  for (const collection of BACKED_UP) {
+    await addList(collection, () =>
+      scan(collection, ({ rows, damage }) => {
+        damaged.push(damage.map((item) => ({ collection, ...item })));
+        return addItems(rows);
+      }),
+    );
+  }
+  await addList('damaged', async () => {
+    for (const items of damaged) await addItems(items);
+  });
+  await append('}\n');
+}
