@@ -18,7 +18,7 @@ async function choose(app, contents) {
   await chooser.setFiles({ name: 'renamed.txt', mimeType: '', buffer: Buffer.from(contents) });
 }
 
-const lines = (file) => file.replaceAll(',\n', '\n').split('\n').slice(1).sort();
+const contentsOf = (file) => ({ ...JSON.parse(file), createdAt: undefined });
 
 test('a backup that went through mail restores the same into an empty app, once', async ({
   app,
@@ -42,7 +42,7 @@ test('a backup that went through mail restores the same into an empty app, once'
   await choose(fresh, file);
   await expect(fresh.page.getByText('Nothing to restore')).toBeVisible();
   await fresh.tap('confirm-yes');
-  expect(lines(await download(fresh, 'backup'))).toEqual(lines(file));
+  expect(contentsOf(await download(fresh, 'backup'))).toEqual(contentsOf(file));
 });
 
 test('a wrong file is refused with its cause, and changes nothing', async ({ app }) => {
@@ -66,7 +66,7 @@ test('a wrong file is refused with its cause, and changes nothing', async ({ app
     await choose(app, contents);
     await expect(app.get('toast')).toContainText(cause);
   }
-  expect(lines(await download(app, 'backup'))).toEqual(lines(file));
+  expect(contentsOf(await download(app, 'backup'))).toEqual(contentsOf(file));
 });
 
 test('a write that the browser refuses halfway stores none of a restore', async ({ app }) => {
@@ -98,8 +98,8 @@ test('Retry works after the database was closed under the app', async ({ app }) 
       window.closeNext = false;
       try {
         return transaction.apply(this, args);
-      } catch (cause) {
-        throw new Error('Closed on purpose', { cause });
+      } catch {
+        throw new Error('Closed on purpose');
       }
     };
   });

@@ -5,6 +5,7 @@ import { BACKED_UP, FORMAT } from './backupFormat';
 
 const NAMES_THE_FORMAT = new RegExp(`^\\s*\\{[^]*"format"\\s*:\\s*"${FORMAT}"`);
 const VERSION = /"version"\s*:\s*(\d+)/;
+const LAST_LINE = /\n\]?\}$/;
 const CSV_HEADER = /^\s*"?createdAt\b/;
 
 /** Refuses what its first piece shows to be no backup for this app, without reading the rest. */
@@ -43,7 +44,7 @@ export async function parseBackup(readText, appVersion) {
   // Trimming also takes off a byte-order mark.
   const text = `${outline.join('\n')}\n${rest}`.trim();
   const file = parseJson(text);
-  if (!file) throw new Refusal(/\n\]\}$/.test(text) ? 'backupDamaged' : 'backupCutOff');
+  if (!file) throw new Refusal(LAST_LINE.test(text) ? 'backupDamaged' : 'backupCutOff');
   const list = (name) => {
     if (!Array.isArray(file[name])) throw new Refusal('backupDamaged');
     return file[name].map((item) => (Array.isArray(item) ? objects[item[0]] : item));

@@ -53,10 +53,9 @@ export const data = {
   refusals: {
     fileEmpty: 'The file is empty.',
     fileTooLarge: `The file is too large: a backup is at most ${MAX_BACKUP_MB} MB.`,
-    fileNotText:
-      'The file is not a backup: it is not plain UTF-8 text. Choose the file that Back up made.',
-    fileIsCsv: 'The file is a CSV export, not a backup. Choose the file that Back up made.',
-    notABackup: 'The file is not a backup from this app. Choose the file that Back up made.',
+    fileNotText: 'The file is not a backup: it is not plain UTF-8 text.',
+    fileIsCsv: 'The file is a CSV export, not a backup.',
+    notABackup: 'The file is not a backup from this app.',
     backupCutOff: 'The backup is incomplete: its end is cut off. Copy or send it again.',
     backupDamaged: 'The backup is damaged, or has been edited. Use another copy.',
     newerBackup: 'The backup is from a newer version of this app. Update the app to restore it.',
