@@ -50,7 +50,7 @@ describe.each([
     ['Step repair', '0.14 0.01 0.00 0.00 0.15', '13.6 g', ''],
   ])('shows the same digits for “%s”', async (project, shown, finerHardener, notes) => {
     await openTab('Records');
-    await tap(new RegExp(`${project}.*\\d`));
+    await tap(new RegExp(project));
     expect([amounts(), text('result-hardener-fine')]).toEqual([shown, finerHardener]);
     expect(field('Notes').props.value).toBe(notes);
   });
