@@ -19,11 +19,12 @@ const hasDates = (row) => isMoment(row.createdAt) && isMoment(row.updatedAt);
 
 /** Makes a reader that gives a row its newer fields' defaults, or null if a field is not valid. */
 function readerOf(fields) {
-  const entries = Object.entries(fields);
+  // Not pairs: on a phone, taking one apart costs a helper call for each field of each row.
+  const entries = Object.entries(fields).map(([name, field]) => ({ name, field }));
   return (stored) => {
     if (typeof stored !== 'object' || stored === null) return null;
     let row = stored;
-    for (const [name, field] of entries) {
+    for (const { name, field } of entries) {
       if (field.since && row[name] === undefined) {
         if (row === stored) row = { ...stored };
         row[name] = field.default ?? null;
