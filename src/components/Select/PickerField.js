@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chosenLabel, pickerItems } from './pickerItems';
+import { pickerStyles } from './pickerStyles';
 
 /**
  * The platform's picker behind a face of ours, `face({ text, highlighted })`. `options` are
@@ -29,7 +30,7 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
   }
 
   return (
-    <View style={style}>
+    <View style={[pickerStyles.picker, style]}>
       {face({ text, highlighted: open })}
       <Picker
         testID={testID}

@@ -20,8 +20,10 @@ const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize 
   };
 
 const styles = StyleSheet.create({
+  // Only in a parent of a set width: Yoga grows a view to all the room that its parent could take.
+  wide: { flexGrow: 1 },
   face: {
-    flexGrow: 1,
+    flexShrink: 1,
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
@@ -50,7 +52,7 @@ const styles = StyleSheet.create({
 
 /** Like a text field. */
 export const BoxFace = faceOf({
-  box: controlStyles.box,
+  box: [controlStyles.box, styles.wide],
   variant: 'input',
   tone: 'ink',
   iconSize: 24,
@@ -64,4 +66,4 @@ export const PillFace = faceOf({ box: [styles.tinted, styles.pill] });
 /** The end of a text field, inside its border. */
 export const UnitFace = faceOf({ box: [styles.tinted, styles.unit] });
 
-export const TintFace = faceOf({ box: styles.tinted, textStyle: fonts.bold });
+export const TintFace = faceOf({ box: [styles.tinted, styles.wide], textStyle: fonts.bold });
