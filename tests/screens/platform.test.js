@@ -1,6 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform, TextInput } from 'react-native';
-import { field, launch, openTab, pick, picked, stored, tap, type, wait } from '../support/app';
+import {
+  field,
+  launch,
+  openTab,
+  pause,
+  pick,
+  picked,
+  stored,
+  tap,
+  type,
+  wait,
+} from '../support/app';
 import { PHONES, hideKeyboard, hold, showKeyboard, tellAppState } from '../support/device';
 import { material } from '../support/sampleData';
 
@@ -53,6 +64,20 @@ test('the save sheet focuses its field once its window can take the keyboard', a
     tellAppState('blur');
   }
   expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Project name']);
+});
+
+test('focusing a number selects it, and nothing selects it again under the next key', () => {
+  type({ 'Target total': '12.5' });
+  fireEvent(field('Target total'), 'focus');
+  type({ 'Target total': '3' });
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([[0, 4]]);
+  expect(field('Target total')).not.toHaveProp('selectTextOnFocus');
+});
+
+test('a field’s error is its hint, which is all that a phone’s screen reader gets of it', async () => {
+  type({ Thinner: '150' });
+  await pause();
+  expect(field('Thinner')).toHaveProp('accessibilityHint', 'Enter 0 to 100.');
 });
 
 test('an edited form outlasts turning the phone and a change of text size', async () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { NativeModules } from 'react-native';
+import { NativeModules, TextInput } from 'react-native';
 import { PHONES, hold } from './device';
 import { DeviceFault, loggedFaults } from './deviceFault';
 import { engine } from './memoryEngine';
@@ -23,6 +23,9 @@ jest.mock('react-native-safe-area-context', () => require('./safeArea').safeArea
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((id, node, config, end) =>
   setTimeout(() => end({ finished: true, value: config.toValue }), 16),
 );
+
+// The preset's TextInput lacks this method of the real one.
+TextInput.prototype.setSelection = jest.fn();
 
 // The stack navigator touches a deprecated API as it loads, which is nothing we can act on.
 const { warn } = console;

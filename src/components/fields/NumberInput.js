@@ -1,6 +1,26 @@
+import { useImperativeHandle, useRef } from 'react';
 import { TextInput } from 'react-native';
 
-/** A TextInput for a number. Focusing it selects its text, so that typing replaces. */
-export function NumberInput(props) {
-  return <TextInput keyboardType="decimal-pad" autoCorrect={false} selectTextOnFocus {...props} />;
+/**
+ * A TextInput for a number. Focusing it selects its text, so that typing replaces.
+ *
+ * Not `selectTextOnFocus`. iOS heeds that only when JavaScript gives the focus. Android selects
+ * once more when the focused input is next laid out, so a second digit could replace the first.
+ * Both drop a `setSelection` that a key has overtaken.
+ */
+export function NumberInput({ ref, onFocus, ...props }) {
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+  return (
+    <TextInput
+      ref={input}
+      keyboardType="decimal-pad"
+      autoCorrect={false}
+      onFocus={() => {
+        input.current.setSelection(0, props.value.length);
+        onFocus();
+      }}
+      {...props}
+    />
+  );
 }
