@@ -52,7 +52,8 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
           selectedValue={picked}
           onValueChange={(next) => setPicked(next)}
           numberOfLines={2}
-          itemStyle={styles.item}
+          style={styles.wheel}
+          itemStyle={[styles.wheel, styles.item]}
         >
           {pickerItems(options)}
         </Picker>
@@ -65,4 +66,8 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
   );
 }
 
-const styles = StyleSheet.create({ item: { color: colors.ink } });
+const styles = StyleSheet.create({
+  // At its own height it would push Done off a phone on its side.
+  wheel: { flexShrink: 1 },
+  item: { color: colors.ink },
+});
