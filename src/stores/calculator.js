@@ -18,7 +18,9 @@ function stateFor(calculation) {
   return { ...calculation, ...NO_RESULT, ...outcome, wasAway: outcome.asksToKeep };
 }
 
-export const useCalculator = create(() => stateFor(steps.newCalculation(CUSTOM, 'total', decimalMark)));
+export const useCalculator = create(() =>
+  stateFor(steps.newCalculation(CUSTOM, 'total', decimalMark)),
+);
 
 const { getState, setState } = useCalculator;
 
@@ -43,7 +45,8 @@ const lookUp = (id) => ({
 export const changeForm = (changes) => update(steps.edit(getState(), changes));
 
 /** Loads a material's values, or Custom's own for null. */
-export const pickMaterial = (id) => update(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
+export const pickMaterial = (id) =>
+  update(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
 
 export const returnToOwnCustom = () => update(steps.ownCustom(getState()));
 

@@ -18,7 +18,10 @@ export const useMaterials = create(() => ({
 
 /** Whether a material is known to be gone, as opposed to unreadable or not loaded. */
 export const isDeleted = ({ status, byId, unreadableIds }, id) =>
-  status === 'ready' && id !== null && !byId.has(id) && !unreadableIds.some((start) => id.startsWith(start));
+  status === 'ready' &&
+  id !== null &&
+  !byId.has(id) &&
+  !unreadableIds.some((start) => id.startsWith(start));
 
 export function showMaterials(stored, lastSavedId = null) {
   const byId = new Map(stored.rows.map((material) => [material.id, material]));
@@ -46,9 +49,9 @@ export const saveMaterial = (id, values, { opened, onGone } = {}) =>
   change('saveMaterial', id, ({ put }, materials) => {
     const stored = withId(materials, id);
     if (opened && !stored) {
-onGone();
-throw new Refusal('materialGone');
-}
+      onGone();
+      throw new Refusal('materialGone');
+    }
     const row = opened ? mergeEdit(opened, values, stored) : { ...stored, ...values };
     if (nameIsTaken(materials, id)(row.name)) throw new Refusal('nameTaken');
     const now = new Date().toISOString();

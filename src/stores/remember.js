@@ -32,7 +32,8 @@ export function keepRemembering() {
   const stopFollowing = useCalculator.subscribe((state, previous) => {
     clearTimeout(timer);
     timer = setTimeout(store, PAUSE_MS);
-    if (state.material.id !== previous.material.id || state.form.mode !== previous.form.mode) store();
+    if (state.material.id !== previous.material.id || state.form.mode !== previous.form.mode)
+      store();
   });
 
   const stopWatching = watchAppState({

@@ -40,7 +40,8 @@ export async function openData() {
 
 // A save or a restore can bring the materials back after a failed start. The settings must follow.
 useMaterials.subscribe(({ status }, previous) => {
-  if (previous.status === 'failed' && status === 'ready' && !useStartup.getState().resumed) openData();
+  if (previous.status === 'failed' && status === 'ready' && !useStartup.getState().resumed)
+    openData();
 });
 
 /** After a crash, drops whatever in memory may have caused it. What is stored stays. */

@@ -31,18 +31,36 @@ export const AmountRow = memo(function AmountRow(props) {
     </Text>
   );
 
+  const aside = (finer || typed) && (
+    <>
+      {typed && `${strings.card.typed} `}
+      {finer && (
+        <>
+          ≈ {digits('rounded')} {unit}
+        </>
+      )}
+    </>
+  );
+  const below = shape.asidePlace === 'below';
+
   return (
     <View accessible style={styles.row}>
       <View style={[styles.name, row.stacked && styles.whole]}>
-        {!isTotal && <View style={[styles.swatch, swatches[name], row.quiet && styles.quietSwatch]} />}
-        <View style={[styles.labels, (shape.asideInline || row.stacked) && styles.inline]}>
-          <Sized size={row.labelSize} style={[styles.label, isTotal && fonts.bold, row.quiet && styles.quiet]}>
+        {!isTotal && (
+          <View style={[styles.swatch, swatches[name], row.quiet && styles.quietSwatch]} />
+        )}
+        <View
+          style={[styles.labels, (shape.asidePlace === 'inline' || row.stacked) && styles.inline]}
+        >
+          <Sized
+            size={row.labelSize}
+            style={[styles.label, isTotal && fonts.bold, row.quiet && styles.quiet]}
+          >
             {row.label}
           </Sized>
-          {(finer || typed) && (
+          {aside && !below && (
             <Sized size={asideSize} style={styles.aside}>
-              {typed && `${strings.card.typed} `}
-              {finer && <>≈ {digits('rounded')} {unit}</>}
+              {aside}
             </Sized>
           )}
         </View>
@@ -58,22 +76,36 @@ export const AmountRow = memo(function AmountRow(props) {
             style={[styles.amount, (row.quiet || blank) && styles.quiet]}
           >
             {digits('rounded')}
-            <Sized size={shape.unitSize} style={row.quiet ? styles.quiet : styles.unit}>{`\u00a0${unit}`}</Sized>
+            <Sized
+              size={shape.unitSize}
+              style={row.quiet ? styles.quiet : styles.unit}
+            >{` ${unit}`}</Sized>
           </Sized>
         )}
       </View>
       {sideWidth > 0 && (
-        <Sized testID={`${testID}-side`} size={sideSize} style={[styles.side, { width: sideWidth }]}>
+        <Sized
+          testID={`${testID}-side`}
+          size={sideSize}
+          style={[styles.side, { width: sideWidth }]}
+        >
           <RowText name={name} part="side" />
         </Sized>
       )}
-      {sideHeading !== null && (
-        <Sized size={asideSize} style={[styles.side, styles.whole, { minHeight: 1.3 * Math.max(asideSize, shape.legible) }]}>
-          {`${sideHeading} `}
-          <Sized testID={`${testID}-side`} size={sideSize}>
-            <RowText name={name} part="side" />
+      {below && !row.quiet && (
+        <View style={[styles.below, { minHeight: 1.2 * asideSize }]}>
+          <Sized size={asideSize} style={styles.aside}>
+            {aside}
           </Sized>
-        </Sized>
+          {sideHeading && (
+            <Sized size={asideSize} style={[styles.side, styles.last]}>
+              {`${sideHeading} `}
+              <Text testID={`${testID}-side`}>
+                <RowText name={name} part="side" />
+              </Text>
+            </Sized>
+          )}
+        </View>
       )}
     </View>
   );
@@ -89,6 +121,8 @@ const text = { color: colors.ink, includeFontPadding: false };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.m },
+  below: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  last: { marginLeft: 'auto' },
   whole: { width: '100%' },
   name: { flexDirection: 'row', alignItems: 'center' },
   swatch: { width: SWATCH_WIDTH, height: 20, marginRight: space.s, borderRadius: 3 },

@@ -19,11 +19,7 @@ export function disclaimerHeight(width, fontScale) {
 /** Where room runs out it is `short`: its first sentence. */
 export const Disclaimer = memo(function Disclaimer({ short }) {
   return (
-    <Text
-      testID="disclaimer"
-      tone="notice"
-      style={[styles.disclaimer, short && styles.short]}
-    >
+    <Text testID="disclaimer" tone="notice" style={[styles.disclaimer, short && styles.short]}>
       {short ? strings.shortDisclaimer : strings.disclaimer}
     </Text>
   );

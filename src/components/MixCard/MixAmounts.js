@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitCard, shapeCard } from '../../utils/look/cardLayout';
+import { SHORT_LABEL, fitCard, shapeCard } from '../../utils/look/cardLayout';
 import { colors, space } from '../../utils/look/theme';
 import { finerText } from '../../utils/mix/figures';
 import { AMOUNTS, COMPONENTS, byAmount } from '../../utils/mix/mix';
@@ -17,23 +17,23 @@ import { CARD_FRAME } from './MixCard';
 
 const words = strings.card;
 
-/** A longer additive name takes lines of its own, which a quiet or compact row cannot spare. */
-const SHORT_NAME = 9;
-
 function useShape(input, width, density) {
   const fontScale = useFontScale();
   const { unit, additiveName } = input;
   const required = isByArea(input);
   const lacking = COMPONENTS.filter((name) => numberOf(name, input) === 0).join();
   return useMemo(() => {
-    const rows = AMOUNTS.map((name) => {
-      if (name === 'grandTotal') return { label: required ? words.required : strings.amounts[name], total: true };
+    const components = COMPONENTS.map((name) => {
       const quiet = lacking.includes(name);
       const label = amountLabel(name, { additiveName });
-      const fits = label.length <= SHORT_NAME || !(quiet || density === 'compact');
+      // A long name takes lines of its own, which a quiet or compact row cannot spare.
+      const fits = label.length <= SHORT_LABEL || !(quiet || density === 'compact');
       return { label: fits ? label : strings.amounts[name], quiet };
     });
-    return shapeCard({ rows, unit, width, density, fontScale });
+    const shapeWith = (label) =>
+      shapeCard({ rows: [...components, { label, total: true }], unit, width, density, fontScale });
+    const shape = shapeWith(required ? words.required : strings.amounts.grandTotal);
+    return required && shape.sidePlace !== 'beside' ? shapeWith(words.shortRequired) : shape;
   }, [unit, additiveName, required, lacking, width, density, fontScale]);
 }
 
@@ -55,7 +55,6 @@ export function MixAmounts({ input, figures, side, status, mark, pageWidth, dens
 
   const rows = AMOUNTS.map((name, i) => {
     const row = shape.rows[i];
-    const hasSide = !row.quiet && (name !== 'grandTotal' || input.coats > 1);
     return (
       <AmountRow
         key={name}
@@ -68,7 +67,7 @@ export function MixAmounts({ input, figures, side, status, mark, pageWidth, dens
         typed={texts[name].typed}
         finer={texts[name].finer !== null}
         blank={!figures}
-        sideHeading={shape.sidePlace === 'below' && hasSide ? (side?.heading ?? '') : null}
+        sideHeading={shape.sidePlace === 'below' && texts[name].side ? side.heading : null}
       />
     );
   });
@@ -80,7 +79,7 @@ export function MixAmounts({ input, figures, side, status, mark, pageWidth, dens
         amounts={input.coats > 1 ? words.allCoats(input.coats) : ''}
         side={side?.heading}
         sideWidth={fit.sideWidth}
-        fontScale={shape.fontScale}
+        shape={shape}
       />
       {rows.slice(0, -1)}
       {RULE}

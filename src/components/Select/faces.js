@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { fonts } from '../../utils/look/fonts';
-import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
+import { SLIM_REACH, TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { controlStyles } from '../fields/controlStyles';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -37,8 +37,9 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1 },
   title: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: 0 },
+  slim: { justifyContent: 'flex-start', paddingTop: 0, paddingBottom: SLIM_REACH },
   tinted: { backgroundColor: colors.tint },
-  pill: { justifyContent: 'center', paddingLeft: space.l, borderRadius: TOUCH_SIZE / 2 },
+  pill: { justifyContent: 'center', borderRadius: TOUCH_SIZE / 2 },
   unit: {
     justifyContent: 'center',
     gap: 0,
@@ -60,6 +61,15 @@ export const BoxFace = faceOf({
 
 /** A page's title. */
 export const TitleFace = faceOf({ box: styles.title, variant: 'title', tone: 'ink', iconSize: 26 });
+
+/** One small line, for when the keyboard leaves no room for a title. */
+export const SlimFace = faceOf({
+  box: styles.slim,
+  variant: 'label',
+  tone: 'ink',
+  textStyle: fonts.bold,
+  iconSize: 18,
+});
 
 export const PillFace = faceOf({ box: [styles.tinted, styles.pill] });
 

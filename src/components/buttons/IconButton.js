@@ -3,15 +3,15 @@ import { TOUCH_SIZE } from '../../utils/look/theme';
 import { Icon } from '../text/Icon';
 import { Tappable } from './Tappable';
 
-export function IconButton({ icon, label, tone, ...props }) {
+export function IconButton({ icon, label, tone, slim, ...props }) {
   return (
     <Tappable
       role="button"
       aria-label={label}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.button, slim && styles.slim, pressed && styles.pressed]}
       {...props}
     >
-      <Icon name={icon} tone={tone} size={26} />
+      <Icon name={icon} tone={tone} size={slim ? 18 : 26} />
     </Tappable>
   );
 }
@@ -24,5 +24,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  slim: { justifyContent: 'flex-start' },
   pressed: { opacity: 0.5 },
 });

@@ -19,9 +19,18 @@ export function Answers({ label, options, value, onChange }) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.option, chosen && styles.chosen, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.option,
+              chosen && styles.chosen,
+              pressed && styles.pressed,
+            ]}
           >
-            <SplitLine variant="button" tone={chosen ? 'surface' : 'action'} start={option.label} end={option.outcome} />
+            <SplitLine
+              variant="label"
+              tone={chosen ? 'surface' : 'action'}
+              start={option.label}
+              end={option.outcome}
+            />
           </Tappable>
         );
       })}

@@ -18,7 +18,13 @@ export function FieldGroup({ title, note, children }) {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.s, marginTop: space.s, paddingTop: space.m, borderTopWidth: 1, borderTopColor: colors.divider },
+  group: {
+    gap: space.m,
+    marginTop: space.xs,
+    paddingTop: space.m,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
   title: { flexGrow: 1, flexShrink: 1 },
 });

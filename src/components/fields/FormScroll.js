@@ -24,7 +24,11 @@ export function FormScroll({ before, after, children }) {
 
   return (
     <View style={styles.frame}>
-      <ScrollView {...keeper.scrollProps} keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+      <ScrollView
+        {...keeper.scrollProps}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
         <View {...keeper.contentProps} collapsable={false}>
           {before}
           <View style={styles.fields}>
@@ -40,7 +44,7 @@ export function FormScroll({ before, after, children }) {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1, overflow: 'hidden' },
-  fields: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.xs },
+  fields: { gap: space.m, paddingHorizontal: space.m, paddingVertical: space.xs },
   edge: {
     position: 'absolute',
     left: 0,

@@ -38,9 +38,18 @@ export function Segmented({ label, options, value, onChange }) {
 const INSET = 3;
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: radius.control + INSET, backgroundColor: colors.disabled },
+  group: {
+    flexDirection: 'row',
+    borderRadius: radius.control + INSET,
+    backgroundColor: colors.disabled,
+  },
   option: { flex: 1, minHeight: TOUCH_SIZE, padding: INSET, borderRadius: radius.control + INSET },
-  face: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs, borderRadius: radius.control },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
   label: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
   pressed: { opacity: 0.6 },

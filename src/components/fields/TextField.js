@@ -11,7 +11,8 @@ import { useKeeper } from './FormScroll';
 /**
  * A labelled box around an `Input`, which is a TextInput that finds its own text. `suffix` is its
  * unit, `clear` a button inside it and `end` a picker at its end. `marked` highlights it, and
- * `error` is shown by the element `errorId`. In a FieldRow it takes `width` and a share of `grow`.
+ * `error`, which `asks` if it is a question, is shown by the element `errorId`.
+ * In a FieldRow it takes `width` and a share of `grow`.
  */
 export function TextField({
   Input,
@@ -19,6 +20,7 @@ export function TextField({
   spokenLabel = label,
   error,
   errorId,
+  asks,
   suffix,
   clear,
   end,
@@ -37,6 +39,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
   const cell = useRowCell(width, grow);
+  const invalid = error && !asks;
   const right = FIELD_PADDING + (clear ? CLEAR_WIDTH : 0);
 
   useLayoutEffect(
@@ -51,7 +54,7 @@ export function TextField({
         ref={box}
         collapsable={false}
         onLayout={onBoxLayout}
-        style={[controlStyles.box, styles.box, marked && styles.marked, error && styles.invalid]}
+        style={[controlStyles.box, styles.box, marked && styles.marked, invalid && styles.invalid]}
       >
         <Input
           aria-label={suffix ? `${spokenLabel}, ${suffix}` : spokenLabel}
@@ -84,7 +87,7 @@ export function TextField({
         {clear && <View style={[styles.over, styles.clear]}>{clear}</View>}
         {end}
         {/* On a view of its own: on Android a shadow on the input would cost it its padding. */}
-        {focused && <View style={[styles.ring, error && styles.invalid]} />}
+        {focused && <View style={[styles.ring, invalid && styles.invalid]} />}
       </View>
     </View>
   );

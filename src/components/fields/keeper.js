@@ -1,7 +1,7 @@
 import { space } from '../../utils/look/theme';
 
 /** Less than this below the edge is only padding. */
-const MORE_TO_SEE = space.s;
+const MORE_TO_SEE = space.xs + 1;
 
 /**
  * Scrolls a form to what matters now: the focused field, and the latest message. Tells

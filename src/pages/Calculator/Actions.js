@@ -11,7 +11,12 @@ export const Actions = memo(function Actions({ onSave }) {
   const invalid = useCalculator(selectInvalid);
   return (
     <ActionBar>
-      <Button testID="reset" variant="plain" label={strings.calculator.reset} onPress={resetCalculator} />
+      <Button
+        testID="reset"
+        variant="plain"
+        label={strings.calculator.reset}
+        onPress={resetCalculator}
+      />
       <Button
         testID="share"
         icon="share"

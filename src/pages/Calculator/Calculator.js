@@ -3,16 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { Disclaimer } from '../../components/MixCard/Disclaimer';
 import { MixCard } from '../../components/MixCard/MixCard';
-import { Text } from '../../components/text/Text';
-import { useCalculator } from '../../stores/calculator';
-import { fonts } from '../../utils/look/fonts';
-import { space } from '../../utils/look/theme';
-import { isolate } from '../../utils/words/isolate';
 import { FormContext } from '../common/form/FormContext';
 import { PageToast } from '../common/page/Toasts';
 import { Actions } from './Actions';
 import { BINDING } from './binding';
-import { CalculatorHeader } from './CalculatorHeader';
+import { CalculatorHeader, MaterialsLink } from './CalculatorHeader';
 import { CalculatorForm } from './form/CalculatorForm';
 import { ResultCard } from './ResultCard';
 import { SaveRecordSheet } from './SaveRecordSheet';
@@ -20,31 +15,16 @@ import { SpokenResult } from './SpokenResult';
 import { useCalculatorLayout } from './useCalculatorLayout';
 import { useStayAwake } from './useStayAwake';
 
-/** Stands in for the header, so that the amounts are never without their product's name. */
-function MaterialName({ onLayout }) {
-  const name = useCalculator(({ material }) => material.name);
-  return (
-    <Text
-      testID="result-material"
-      variant="label"
-      tone="ink"
-      onLayout={onLayout}
-      style={styles.name}
-    >
-      {isolate(name)}
-    </Text>
-  );
-}
-
 export function Calculator() {
-  const { paneWidth, density, cardPlace, pinsHeader, pinsActions, shortDisclaimer, on } =
+  const { paneWidth, density, cardPlace, slimHeader, pinsActions, shortDisclaimer, on } =
     useCalculatorLayout();
   const [saving, setSaving] = useState(false);
   const openSheet = useCallback(() => setSaving(true), []);
   useStayAwake();
 
-  const header = <CalculatorHeader onLayout={on.header} />;
-  const name = <MaterialName onLayout={on.name} />;
+  // Slim, and not moved into the form: a picker that opens sends the keyboard away, and would close
+  // again if that moved it.
+  const header = <CalculatorHeader slim={slimHeader} onLayout={slimHeader ? on.slim : on.header} />;
   const amounts = <ResultCard pageWidth={paneWidth} density={density} onLayout={on.amounts} />;
   const disclaimer = <Disclaimer short={shortDisclaimer} />;
   const actions = <Actions onSave={openSheet} />;
@@ -56,7 +36,7 @@ export function Calculator() {
       <View style={styles.page} onLayout={on.page}>
         {beside && (
           <View style={{ width: paneWidth }}>
-            {name}
+            {header}
             <MixCard style={styles.shrinks}>
               <ScrollView tabIndex={0}>{amounts}</ScrollView>
               {disclaimer}
@@ -64,7 +44,7 @@ export function Calculator() {
           </View>
         )}
         <View style={{ width: paneWidth }}>
-          {pinsHeader ? header : cardPlace === 'above' && name}
+          {cardPlace === 'above' && header}
           {!beside && (
             <MixCard>
               {!inForm && amounts}
@@ -74,13 +54,14 @@ export function Calculator() {
           <FormScroll
             before={
               <>
-                {!pinsHeader && header}
+                {inForm && header}
                 {inForm && <MixCard>{amounts}</MixCard>}
               </>
             }
             after={!pinsActions && actions}
           >
             <CalculatorForm density={density} />
+            {slimHeader && <MaterialsLink />}
           </FormScroll>
           <PageToast />
           {pinsActions && actions}
@@ -95,5 +76,4 @@ export function Calculator() {
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   shrinks: { flexShrink: 1 },
-  name: { ...fonts.bold, paddingHorizontal: space.l, paddingVertical: 1 },
 });

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { useFontScale } from '../../components/screen/useFontScale';
-import { PillFace, TitleFace } from '../../components/Select/faces';
+import { PillFace, SlimFace, TitleFace } from '../../components/Select/faces';
 import { PickerField } from '../../components/Select/PickerField';
 import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { useMaterials } from '../../stores/materials';
 import { CUSTOM } from '../../utils/forms/recipeForm';
-import { space } from '../../utils/look/theme';
+import { SLIM_REACH, space } from '../../utils/look/theme';
 import { sortByName } from '../../utils/materials/materialNames';
 import { strings } from '../../utils/words/strings';
 import { UnitChoice } from '../common/form/UnitChoice';
@@ -17,39 +17,61 @@ import { UnitChoice } from '../common/form/UnitChoice';
 const words = strings.calculator;
 const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });
 
-/** The material picker as the page's title, with Custom's unit and the way to About. */
-export const CalculatorHeader = memo(function CalculatorHeader({ onLayout }) {
+/** The way to Materials, while there are none. */
+export function MaterialsLink({ style }) {
   const navigation = useNavigation();
-  const { status, rows } = useMaterials();
+  const isEmpty = useMaterials(({ status, rows }) => status === 'ready' && rows.length === 0);
+  return (
+    isEmpty && (
+      <View style={style}>
+        <Button
+          testID="materials-link"
+          variant="link"
+          label={words.addMaterial}
+          onPress={() => navigation.navigate('Materials')}
+        />
+      </View>
+    )
+  );
+}
+
+/**
+ * The material picker as the page's title, with Custom's unit and the way to About. When `slim` it
+ * shows one small line, and its targets reach down over the card's caption.
+ */
+export const CalculatorHeader = memo(function CalculatorHeader({ slim, onLayout }) {
+  const navigation = useNavigation();
+  const rows = useMaterials((state) => state.rows);
   const material = useCalculator((state) => state.material);
   const options = useMemo(() => [CUSTOM, ...sortByName(rows)].map(optionFor), [rows]);
   const fontScale = useFontScale();
-  const isEmpty = status === 'ready' && rows.length === 0;
 
   return (
-    <View onLayout={onLayout} style={styles.header}>
-      <View role="heading" style={[styles.title, { flexBasis: 110 * fontScale }]}>
+    <View onLayout={onLayout} style={[styles.header, slim && styles.slim]}>
+      <View role="heading" style={[styles.title, { flexBasis: (slim ? 0 : 120) * fontScale }]}>
         <PickerField
           testID="material-picker"
           label={words.material}
-          face={TitleFace}
+          face={slim ? SlimFace : TitleFace}
           options={options}
           value={optionFor(material).value}
           onChange={pickMaterial}
+          style={styles.picker}
         />
       </View>
-      {isEmpty && (
-        <View style={[styles.link, { flexBasis: 88 * fontScale, maxWidth: 124 * fontScale }]}>
-          <Button
-            testID="materials-link"
-            variant="link"
-            label={words.addMaterial}
-            onPress={() => navigation.navigate('Materials')}
-          />
-        </View>
+      {!slim && (
+        <MaterialsLink
+          style={{ flexGrow: 10, flexBasis: 80 * fontScale, maxWidth: 124 * fontScale }}
+        />
       )}
-      {material === CUSTOM && <UnitChoice blank={CUSTOM} face={PillFace} />}
-      <IconButton testID="about" icon="about" label={strings.about.title} onPress={() => navigation.navigate('About')} />
+      {material === CUSTOM && <UnitChoice blank={CUSTOM} face={slim ? SlimFace : PillFace} />}
+      <IconButton
+        testID="about"
+        icon="about"
+        slim={slim}
+        label={strings.about.title}
+        onPress={() => navigation.navigate('About')}
+      />
     </View>
   );
 });
@@ -63,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: 2,
   },
+  slim: { zIndex: 1, alignItems: 'flex-start', paddingVertical: 0, marginBottom: -SLIM_REACH },
   title: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
-  link: { flexGrow: 10 },
+  picker: { maxWidth: '100%' },
 });

@@ -4,13 +4,14 @@ import { decimalMark } from '../../api/locale';
 import { MixAmounts } from '../../components/MixCard/MixAmounts';
 import { Text } from '../../components/text/Text';
 import { useCalculator } from '../../stores/calculator';
-import { fonts } from '../../utils/look/fonts';
+import { fonts, textSize } from '../../utils/look/fonts';
 import { colors, space } from '../../utils/look/theme';
 import { recipePhrases } from '../../utils/words/describe';
 import { strings } from '../../utils/words/strings';
 
 /** As text, so that only a different recipe renders the caption again. */
-const selectPhrases = ({ input, changed }) => JSON.stringify(recipePhrases(input, decimalMark, changed));
+const selectPhrases = ({ input, changed }) =>
+  JSON.stringify(recipePhrases(input, decimalMark, changed));
 
 function Caption({ density }) {
   const phrases = JSON.parse(useCalculator(selectPhrases));
@@ -27,7 +28,13 @@ function Caption({ density }) {
       {phrases.map(({ text, changed }, i) => (
         <Span key={i}>
           {i > 0 && ' · '}
-          {changed ? <Span testID="result-changed" style={styles.changed}>{text}</Span> : text}
+          {changed ? (
+            <Span testID="result-changed" style={styles.changed}>
+              {text}
+            </Span>
+          ) : (
+            text
+          )}
         </Span>
       ))}
     </Text>
@@ -36,7 +43,16 @@ function Caption({ density }) {
 
 function Amounts(props) {
   const { input, figures, side, obstacle } = useCalculator();
-  return <MixAmounts input={input} figures={figures} side={side} status={obstacle} mark={decimalMark} {...props} />;
+  return (
+    <MixAmounts
+      input={input}
+      figures={figures}
+      side={side}
+      status={obstacle}
+      mark={decimalMark}
+      {...props}
+    />
+  );
 }
 
 /** The recipe and its five amounts, for a MixCard. */
@@ -51,6 +67,11 @@ export const ResultCard = memo(function ResultCard({ pageWidth, density, onLayou
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: space.m, paddingTop: space.s },
-  compact: { paddingTop: 2 },
-  changed: { ...fonts.bold, color: colors.notice, backgroundColor: colors.noticeGround, textDecorationLine: 'underline' },
+  compact: { paddingTop: 2, fontSize: textSize(12) },
+  changed: {
+    ...fonts.bold,
+    color: colors.notice,
+    backgroundColor: colors.noticeGround,
+    textDecorationLine: 'underline',
+  },
 });

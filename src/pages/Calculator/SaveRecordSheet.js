@@ -18,7 +18,11 @@ import { useLocalForm } from '../common/form/useLocalForm';
 import { SheetToast } from '../common/page/Toasts';
 import { RecordTextFields } from '../common/record/RecordTextFields';
 
-const setUpForm = () => ({ fields: RECORD_FIELDS, idPrefix: 'record', start: defaultsOf(RECORD_FIELDS) });
+const setUpForm = () => ({
+  fields: RECORD_FIELDS,
+  idPrefix: 'record',
+  start: defaultsOf(RECORD_FIELDS),
+});
 
 export function SaveRecordSheet({ onClose }) {
   const [id] = useState(newId);
@@ -33,11 +37,11 @@ export function SaveRecordSheet({ onClose }) {
   }
 
   function close() {
-// A save that is under way cannot be taken back.
-if (locked) return;
-if (edited) setAsking(true);
-else onClose();
-}
+    // A save that is under way cannot be taken back.
+    if (locked) return;
+    if (edited) setAsking(true);
+    else onClose();
+  }
 
   const title = strings.calculator.saveAsRecord;
 
@@ -61,7 +65,13 @@ else onClose();
         </>
       ) : (
         <SaveBar testID="record-save" obstacle={obstacle} saving={locked} onSave={save}>
-          <Button testID="record-cancel" variant="plain" label={strings.actions.cancel} disabled={locked} onPress={close} />
+          <Button
+            testID="record-cancel"
+            variant="plain"
+            label={strings.actions.cancel}
+            disabled={locked}
+            onPress={close}
+          />
         </SaveBar>
       )}
     </Sheet>

@@ -6,11 +6,11 @@ function stayAwake() {
   let release = keepAwake();
   // The system may drop the request while the app is in the background.
   const stopWatching = watchAppState({
-onReturn() {
-release();
-release = keepAwake();
-},
-});
+    onReturn() {
+      release();
+      release = keepAwake();
+    },
+  });
   return () => {
     stopWatching();
     release();

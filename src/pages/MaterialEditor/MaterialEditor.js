@@ -8,7 +8,11 @@ import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { saveMaterial, useMaterials } from '../../stores/materials';
 import { MATERIAL_FIELDS } from '../../utils/fields/fields';
 import { NEW_MATERIAL, withChanges } from '../../utils/forms/recipeForm';
-import { materialForm, materialFormFrom, readMaterialForm } from '../../utils/materials/materialForm';
+import {
+  materialForm,
+  materialFormFrom,
+  readMaterialForm,
+} from '../../utils/materials/materialForm';
 import { nameIsTaken } from '../../utils/materials/materialNames';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
@@ -46,7 +50,9 @@ export function MaterialEditor({ navigation, route }) {
   /** Without the `base` that it is an edit of, the whole form is stored. */
   async function save(base) {
     const onGone = () => ask(words.confirmRevive(isolate(base.name)), save, { safe: true });
-    const saved = await binding.submit((values) => saveMaterial(id, values, { opened: base, onGone }));
+    const saved = await binding.submit((values) =>
+      saveMaterial(id, values, { opened: base, onGone }),
+    );
     if (!saved) return;
     if (fromCustom) pickMaterial(id);
     leave(navigation.goBack);
@@ -56,7 +62,14 @@ export function MaterialEditor({ navigation, route }) {
     <Page
       title={opened ? words.editTitle : words.newTitle}
       onBack={navigation.goBack}
-      footer={<SaveBar testID="material-save" obstacle={obstacle} saving={locked} onSave={() => save(opened)} />}
+      footer={
+        <SaveBar
+          testID="material-save"
+          obstacle={obstacle}
+          saving={locked}
+          onSave={() => save(opened)}
+        />
+      }
     >
       <FormScroll>
         <FormContext value={binding}>

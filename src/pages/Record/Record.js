@@ -58,10 +58,22 @@ export function Record({ navigation, route }) {
       title={words.title}
       onBack={navigation.goBack}
       action={
-        <IconButton testID="record-delete" icon="delete" label={words.delete} disabled={locked} onPress={remove} />
+        <IconButton
+          testID="record-delete"
+          icon="delete"
+          label={words.delete}
+          disabled={locked}
+          onPress={remove}
+        />
       }
       footer={
-        <SaveBar testID="record-save" obstacle={obstacle} disabled={!edited} saving={locked} onSave={save}>
+        <SaveBar
+          testID="record-save"
+          obstacle={obstacle}
+          disabled={!edited}
+          saving={locked}
+          onSave={save}
+        >
           <Button
             testID="record-share"
             icon="share"
@@ -70,7 +82,8 @@ export function Record({ navigation, route }) {
           />
           <Button
             testID="record-recalculate"
-            label={words.recalculate} disabled={locked}
+            label={words.recalculate}
+            disabled={locked}
             onPress={
               edited ? () => ask(strings.confirmDiscard, openInCalculator) : openInCalculator
             }

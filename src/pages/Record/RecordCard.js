@@ -25,7 +25,9 @@ export const RecordCard = memo(function RecordCard({ record }) {
     <MixCard>
       <View style={styles.caption}>
         <Text variant="strong">{isolate(record.projectName)}</Text>
-        <Text variant="label">{joinPhrases(isolate(materialName), describeMoment(record.createdAt))}</Text>
+        <Text variant="label">
+          {joinPhrases(isolate(materialName), describeMoment(record.createdAt))}
+        </Text>
         {lines.filter(Boolean).map((line) => (
           <Text key={line} variant="small">
             {line}

@@ -81,13 +81,21 @@ export const materialShares = (material, mark, components = COMPONENTS) =>
   );
 
 /** What the calculator's form calls a material's fields. */
-const FORM_NAMES = { defaultCoats: ['coats'], defaultWastePct: ['wastePct'], coverageUnit: ['coverageUnit', 'confirmedCoverage'] };
+const FORM_NAMES = {
+  defaultCoats: ['coats'],
+  defaultWastePct: ['wastePct'],
+  coverageUnit: ['coverageUnit', 'confirmedCoverage'],
+};
 
 /** Follows the chosen material, which is now `stored`, `deleted` or unreadable, and no further. */
 export function follow(calculation, { stored, deleted }, mark) {
   const { material, form } = calculation;
   const name = isolate((stored ?? material).name);
-  if (!stored) return { ...ownCustom(calculation), notice: notices.custom(notices[deleted ? 'deleted' : 'unreadable'](name)) };
+  if (!stored)
+    return {
+      ...ownCustom(calculation),
+      notice: notices.custom(notices[deleted ? 'deleted' : 'unreadable'](name)),
+    };
 
   const own = blankForm(stored, form.mode, mark);
   if (!sameFamily(material.unit, stored.unit)) {

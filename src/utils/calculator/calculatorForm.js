@@ -10,7 +10,8 @@ export const NO_AMOUNTS = defaultsOf(AMOUNT_FIELDS);
 export const offersMode = (material, mode) =>
   !isByArea({ mode }) || material === CUSTOM || material.coveragePerCoat !== null;
 
-export const modeFor = (material, mode) => (offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default);
+export const modeFor = (material, mode) =>
+  offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default;
 
 /** A material's own values, with no amount. */
 export function blankForm(material, mode, mark) {

@@ -42,7 +42,10 @@ function changedComponents(values, material) {
 
 /** A kit is sold at the material's own ratio, so it counts only at that. */
 const kitSizeFor = (values, material) =>
-  material.kitSize !== null && values.baseParts !== null && values.hardenerParts !== null && sameRatio(values, material)
+  material.kitSize !== null &&
+  values.baseParts !== null &&
+  values.hardenerParts !== null &&
+  sameRatio(values, material)
     ? material.kitSize
     : null;
 
@@ -55,7 +58,12 @@ export function evaluate({ form, material, wasAway }, mark) {
   const { fields, checks } = isByArea(form) ? BY_AREA : BY_AMOUNT;
   const fromHardener = form.given === 'hardener' && hasHardener(form, mark);
   const given = fromHardener ? 'hardener' : 'base';
-  const { values, readings, blocked, obstacle } = readForm(fields, { ...form, given }, mark, checks);
+  const { values, readings, blocked, obstacle } = readForm(
+    fields,
+    { ...form, given },
+    mark,
+    checks,
+  );
   const input = { ...values, materialId: material.id, kitSize: kitSizeFor(values, material) };
   const changed = changedComponents(values, material);
   const asksToKeep = wasAway && changed.length > 0;

@@ -36,7 +36,10 @@ const onMaterial = (inputs, material) => ({
 function formFor(values, material, mark) {
   const coats = values.coats ?? material.defaultCoats;
   const wastePct = values.wastePct ?? material.defaultWastePct;
-  return { ...toForm(INPUT_FIELDS, { ...values, coats, wastePct }, mark), ...recipeForm(values, mark) };
+  return {
+    ...toForm(INPUT_FIELDS, { ...values, coats, wastePct }, mark),
+    ...recipeForm(values, mark),
+  };
 }
 
 /** Shows a record's recipe in Custom, whose own recipe is put aside unless it is the same. */
@@ -52,9 +55,18 @@ function open(calculation, { materialId, materialName, inputs }, found, mark) {
   if (materialId === null) return inCustom(calculation, inputs, null, mark);
   const obstacle = obstacleIn(found, inputs);
   if (obstacle) {
-    return inCustom(calculation, inputs, notices.custom(notices[obstacle](isolate(materialName))), mark);
+    return inCustom(
+      calculation,
+      inputs,
+      notices.custom(notices[obstacle](isolate(materialName))),
+      mark,
+    );
   }
-  return visit(calculation, found.stored, formFor(onMaterial(inputs, found.stored), found.stored, mark));
+  return visit(
+    calculation,
+    found.stored,
+    formFor(onMaterial(inputs, found.stored), found.stored, mark),
+  );
 }
 
 /** Opens a record's calculation, on its material if that was `found` and can give its amounts. */

@@ -8,8 +8,10 @@ import { choice, number, text } from './kinds';
 // entry's properties. A field comes after those that its functions read.
 
 const amount = (field) => number({ positive: true, max: 1000000, whenEmpty: null, ...field });
-const percent = (field) => number({ max: 100, whenEmpty: 0, default: 0, unit: () => '%', ...field });
-const coats = (field) => number({ min: 1, max: 20, whole: true, default: 1, id: 'coats', ...field });
+const percent = (field) =>
+  number({ max: 100, whenEmpty: 0, default: 0, unit: () => '%', ...field });
+const coats = (field) =>
+  number({ min: 1, max: 20, whole: true, default: 1, id: 'coats', ...field });
 const ownUnit = ({ unit }) => unit;
 
 const extra = (name, measure) => ({ id: name, usedIf: (row) => measureOf(name, row) === measure });

@@ -19,7 +19,8 @@ function coveragePerCoat({ value }, { form, values, mark }) {
   if (isUsualCoverage({ ...values, coveragePerCoat: value })) return;
   const figure = formatNumber(value, mark);
   const answers = coverageUnitsFor(form.unit).map((coverageUnit) => ({
-    label: `${figure} ${coverageUnit}`,
+    label: coverageUnit,
+    spokenLabel: `${figure} ${coverageUnit}`,
     id: 'choice',
     changes: { coverageUnit, confirmedCoverage: coverageKey(value, coverageUnit) },
   }));
@@ -34,7 +35,9 @@ function inParts(name, percent, values) {
   if (!(percent > 100) || values.baseParts === null || values.hardenerParts === null) return null;
   const parts = allParts(values).mul(exact(percent)).div(100);
   const typed = Number(shortDigits(parts, MAX_TYPED_DECIMALS));
-  return isValid(RECIPE_FIELDS[EXTRAS[name].parts], typed) && parts.equals(exact(typed)) ? typed : null;
+  return isValid(RECIPE_FIELDS[EXTRAS[name].parts], typed) && parts.equals(exact(typed))
+    ? typed
+    : null;
 }
 
 function extraChecks(name) {
@@ -44,7 +47,8 @@ function extraChecks(name) {
     form[fields[measure]] === null && refuse(strings.errors.retype(measure));
 
   function offerParts(reading, { form, values, mark }) {
-    const parts = reading.error && inParts(name, parseNumber(form[fields['%']], mark).value, values);
+    const parts =
+      reading.error && inParts(name, parseNumber(form[fields['%']], mark).value, values);
     if (!parts) return null;
     const text = formatNumber(parts, mark);
     const label = strings.form.use(strings.describe.quantity(text, 'parts'));

@@ -44,7 +44,10 @@ function followUnit(form, unit) {
 function followMeasure(form, name, measure) {
   const typed = numberOf(name, form);
   const isZero = typed !== null && (typed.trim() === '' || parseNumber(typed, '.').value === 0);
-  return { [EXTRAS[name][measureOf(name, form)]]: null, [EXTRAS[name][measure]]: isZero ? '0' : null };
+  return {
+    [EXTRAS[name][measureOf(name, form)]]: null,
+    [EXTRAS[name][measure]]: isZero ? '0' : null,
+  };
 }
 
 const MEASURED = Object.entries({ ...MATERIAL_FIELDS, ...AMOUNT_FIELDS }).filter(

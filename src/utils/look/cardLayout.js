@@ -1,4 +1,4 @@
-import { textWidth } from './textWidth';
+import { DIGIT_WIDTH, textWidth } from './textWidth';
 import { space } from './theme';
 
 // Sizes the result card by arithmetic. Its heights follow from the recipe and the screen alone, so
@@ -7,14 +7,17 @@ import { space } from './theme';
 const SIZES = {
   roomy: { amount: 32, label: 18, row: 40, quietRow: 24 },
   tight: { amount: 26, label: 16, row: 33, quietRow: 20 },
-  compact: { amount: 18, label: 14, row: 22, quietRow: 17 },
+  compact: { amount: 18, label: 14, quietRow: 17 },
 };
 
 export const SWATCH_WIDTH = 6;
 export const PILL_PADDING = 6;
 export const ASIDE_SIZE = 12;
-export const QUIET_SIZE = 14;
+/** A longer label is set smaller. */
+export const SHORT_LABEL = 9;
 
+const LONG_LABEL = 16;
+const QUIET_SIZE = 14;
 const SMALLEST = 14;
 const LINE = 1.2;
 /** What the card is laid out for. */
@@ -24,9 +27,21 @@ const LONGEST_HEADING = textWidth('Scale reads') * ASIDE_SIZE;
 
 const sideSizeFor = (amountSize) => Math.round(amountSize * (amountSize < 24 ? 0.78 : 0.65));
 
+/** Any larger and the longest status would take a second line. */
+const headingScaleFor = (fontScale) => Math.min(fontScale, 1.5);
+
+const sideWidthFor = (longest, size, fontScale) =>
+  space.s + Math.ceil(Math.max(longest * size, LONGEST_HEADING * headingScaleFor(fontScale)));
+
+function labelSizeFor({ label, quiet }, usual) {
+  if (quiet) return QUIET_SIZE;
+  return label.length > SHORT_LABEL ? Math.max(QUIET_SIZE, usual - 2) : usual;
+}
+
 /**
- * What does not depend on the amounts. `rows` hold each one's `label`, and whether it is `quiet`
- * or the `total`. A row is `stacked`, with its amount under its label, if the two cannot share a line.
+ * What does not depend on the amounts. `rows` hold each one's `label`, and whether it is `quiet` or
+ * the `total`. A row is `stacked`, with its amount under its label, if the two cannot share a line.
+ * The side column is 'beside', 'below' or 'hidden', and a row's aside 'under', 'inline' or 'below'.
  */
 export function shapeCard({ rows, unit, width, density, fontScale }) {
   const sizes = SIZES[density];
@@ -37,26 +52,32 @@ export function shapeCard({ rows, unit, width, density, fontScale }) {
   // The amounts start large, so they grow half as fast as other text.
   const largest = Math.floor(Math.max((sizes.amount * (fontScale + 1)) / 2, 1.25 * legible - 1));
 
-  const shaped = rows.map(({ label, quiet, total }) => {
-    const size = quiet || label.length > 9 ? Math.max(QUIET_SIZE, sizes.label - (quiet ? 4 : 2)) : sizes.label;
-    const labelSize = size * fontScale;
-    const indent = space.xs + (total ? 0 : SWATCH_WIDTH + space.s);
-    const labelWidth = textWidth(label) * labelSize;
-    const room = width - indent - labelWidth - unitWidth;
-    const stacked = !quiet && (room < USUAL_AMOUNT * legible || label.length > 16);
-    const height = stacked ? LINE * largest : sizes[quiet ? 'quietRow' : 'row'] * fontScale;
-    return { label, labelSize, labelWidth, indent, room, stacked, quiet, height: Math.ceil(height) };
+  const measured = rows.map((row) => {
+    const labelSize = labelSizeFor(row, sizes.label) * fontScale;
+    const labelWidth = textWidth(row.label) * labelSize;
+    const indent = space.xs + (row.total ? 0 : SWATCH_WIDTH + space.s);
+    const spare = width - indent - labelWidth - unitWidth - USUAL_AMOUNT * legible;
+    const stacked = !row.quiet && (spare < -DIGIT_WIDTH * legible || row.label.length > LONG_LABEL);
+    return { ...row, labelSize, labelWidth, indent, spare, stacked };
   });
 
-  const sideRoom = Math.max(USUAL_SIDE * sideSizeFor(legible), LONGEST_HEADING * fontScale);
-  const fitsSide = shaped.every(
-    ({ room, stacked, quiet }) => stacked || quiet || room - sideRoom - space.s >= USUAL_AMOUNT * legible,
+  const sideWidth = sideWidthFor(USUAL_SIDE, sideSizeFor(legible), fontScale);
+  const beside = measured.every(
+    ({ spare, stacked, quiet }) => stacked || quiet || spare >= sideWidth,
   );
-  const besideOrBelow = fitsSide ? 'beside' : density === 'compact' ? 'hidden' : 'below';
+  const compact = density === 'compact';
+  const asidePlace = compact ? 'inline' : beside ? 'under' : 'below';
+  const heightOf = ({ quiet, stacked }) => {
+    if (quiet) return sizes.quietRow * fontScale;
+    return asidePlace === 'under' && !stacked ? sizes.row * fontScale : LINE * largest;
+  };
+
   return {
-    rows: shaped,
-    sidePlace: besideOrBelow,
-    asideInline: density === 'compact',
+    rows: measured.map((row) => ({ ...row, height: Math.ceil(heightOf(row)) })),
+    sidePlace: beside ? 'beside' : compact ? 'hidden' : 'below',
+    asidePlace,
+    headingScale: headingScaleFor(fontScale),
+    statusSize: compact ? ASIDE_SIZE : QUIET_SIZE,
     width,
     fontScale,
     unitSize,
@@ -78,9 +99,15 @@ export function fitCard(shape, texts) {
       if (quiet) return largest;
       const { rounded, finer, aside } = texts[i];
       const asideWidth = aside ? textWidth(` ${aside}`) * ASIDE_SIZE * fontScale : 0;
-      const words = shape.asideInline ? labelWidth + asideWidth : Math.max(labelWidth, asideWidth);
+      const words = {
+        inline: labelWidth + asideWidth,
+        under: Math.max(labelWidth, asideWidth),
+        below: labelWidth,
+      }[shape.asidePlace];
       const room = width - sideWidth - (stacked ? 0 : indent + words);
-      return finer ? (room - 2 * PILL_PADDING) / textWidth(finer) : (room - unitWidth) / textWidth(rounded);
+      return finer
+        ? (room - 2 * PILL_PADDING) / textWidth(finer)
+        : (room - unitWidth) / textWidth(rounded);
     });
     return Math.floor(Math.min(...sizes));
   }
@@ -88,9 +115,9 @@ export function fitCard(shape, texts) {
   const longestSide = Math.max(USUAL_SIDE, ...texts.map(({ side }) => textWidth(side)));
   for (let size = largest; shape.sidePlace === 'beside' && size >= legible; size -= 1) {
     const sideSize = sideSizeFor(size);
-    const sideWidth = space.s + Math.ceil(Math.max(longestSide * sideSize, LONGEST_HEADING * fontScale));
+    const sideWidth = sideWidthFor(longestSide, sideSize, fontScale);
     if (sizeWithin(sideWidth) >= size) return { amountSize: size, sideSize, sideWidth };
   }
   const amountSize = Math.max(SMALLEST, Math.min(largest, sizeWithin(0)));
-  return { amountSize, sideSize: Math.min(sideSizeFor(largest), amountSize), sideWidth: 0 };
+  return { amountSize, sideSize: 0, sideWidth: 0 };
 }

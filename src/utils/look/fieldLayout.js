@@ -13,7 +13,10 @@ export const suffixWidth = (suffix) =>
 
 /** The width that a field needs for its text, at the standard text size. */
 export const widthToShow = (text, suffix) =>
-  Math.ceil(text.length * DIGIT_WIDTH * textSizes.input) + suffixWidth(suffix) + 2 * FIELD_PADDING + 2;
+  Math.ceil(text.length * DIGIT_WIDTH * textSizes.input) +
+  suffixWidth(suffix) +
+  2 * FIELD_PADDING +
+  2;
 
 /** The text size, up to `largest`, at which a field of a set width shows all its text. */
 export const sizeToShow = (text, room, largest) =>

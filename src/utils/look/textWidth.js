@@ -4,7 +4,13 @@
 export const DIGIT_WIDTH = 0.575;
 
 const WIDTHS = {};
-for (const [letters, width] of Object.entries({ ' .,il': 0.28, ftr: 0.37, mwMW: 0.89, '%': 0.75, '—': 0.8 })) {
+for (const [letters, width] of Object.entries({
+  ' .,il': 0.28,
+  ftr: 0.37,
+  mwMW: 0.89,
+  '%': 0.75,
+  '—': 0.8,
+})) {
   for (const letter of letters) WIDTHS[letter] = width;
 }
 

@@ -30,6 +30,8 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = { control: 10, card: 14 };
 
 export const TOUCH_SIZE = 48;
+/** How far a slim control's target reaches below what it shows, to be a full TOUCH_SIZE. */
+export const SLIM_REACH = 30;
 export const CONTENT_WIDTH = 640;
 export const TAB_BAR_HEIGHT = 57;
 

@@ -7,7 +7,9 @@ const RATIO = ['baseParts', 'hardenerParts'];
 const COVERAGE = ['coveragePerCoat', 'coverageUnit'];
 const fieldsOf = (extra) => Object.values(EXTRAS[extra]);
 const inParts = (...recipes) =>
-  EXTRA_NAMES.filter((name) => recipes.some((each) => measureOf(name, each) === 'parts')).flatMap(fieldsOf);
+  EXTRA_NAMES.filter((name) => recipes.some((each) => measureOf(name, each) === 'parts')).flatMap(
+    fieldsOf,
+  );
 
 /**
  * The names of the fields that an edit from `before` to `after` sets in `target`, which is a
@@ -31,7 +33,11 @@ export function editedFields(before, after, target) {
 /** What to store for an edit, when another browser tab may have changed the `stored` material. */
 export function mergeEdit(before, after, stored) {
   const names = editedFields(before, after, stored);
-  if (stored.unit !== before.unit && stored.unit !== after.unit && names.some((name) => name in RECIPE_FIELDS)) {
+  if (
+    stored.unit !== before.unit &&
+    stored.unit !== after.unit &&
+    names.some((name) => name in RECIPE_FIELDS)
+  ) {
     throw new Refusal('unitChanged');
   }
   return { ...stored, ...Object.fromEntries(names.map((name) => [name, after[name]])) };

@@ -9,7 +9,10 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 const normalized = (name) => (PRINTABLE_ASCII.test(name) ? name : name.normalize('NFKC'));
 
 // Through upper case first, so that "ß" equals "SS".
-const nameKey = (name) => visibleText(normalized(visibleText(name))).toUpperCase().toLowerCase();
+const nameKey = (name) =>
+  visibleText(normalized(visibleText(name)))
+    .toUpperCase()
+    .toLowerCase();
 
 /** The picker and the records use this name for a mix without a material. */
 export const isReservedName = (name) => nameKey(name) === nameKey(strings.custom);
@@ -26,7 +29,10 @@ function shorten(name, room) {
   if (letters.length <= room) return name;
   const kept = room - 1;
   const start = letters.slice(0, Math.ceil(kept / 2)).join('');
-  return `${start.trimEnd()}…${letters.slice(-Math.floor(kept / 2)).join('').trimStart()}`;
+  return `${start.trimEnd()}…${letters
+    .slice(-Math.floor(kept / 2))
+    .join('')
+    .trimStart()}`;
 }
 
 /** The first free one of `name` with `suffixFor(1)`, `suffixFor(2)` and so on, shortened to fit. */

@@ -14,7 +14,8 @@ import { oneCoat } from './sideColumn';
  */
 export function planBatches(mix, input) {
   const coat = oneCoat(mix, input);
-  if (input.kitSize === null) return { kits: null, batches: input.coats > 1 ? [{ mix: coat }] : [] };
+  if (input.kitSize === null)
+    return { kits: null, batches: input.coats > 1 ? [{ mix: coat }] : [] };
 
   const kitsPerCoat = coat.base.add(coat.hardener).div(exact(input.kitSize));
   const kit = scaleMix(coat, kitsPerCoat.inverse());

@@ -28,4 +28,7 @@ export const tellsArea = (recipe) => recipe.coveragePerCoat !== null && !lacksBa
 
 /** The exact area that a mix covers in one coat, before waste, in the coverage's m² or ft². */
 export const areaCovered = (mix, input) =>
-  mix.base.add(mix.hardener).mul(coveringShare(input, sharesOf(input))).div(amountPerArea(input));
+  mix.base
+    .add(mix.hardener)
+    .mul(coveringShare(input, sharesOf(input)))
+    .div(amountPerArea(input));

@@ -37,7 +37,9 @@ export function sharesOf(recipe) {
 
 /** 2 : 1 and 100 : 50 are the same ratio. */
 export const sameRatio = (a, b) =>
-  exact(a.baseParts).mul(exact(b.hardenerParts)).equals(exact(b.baseParts).mul(exact(a.hardenerParts)));
+  exact(a.baseParts)
+    .mul(exact(b.hardenerParts))
+    .equals(exact(b.baseParts).mul(exact(a.hardenerParts)));
 
 /** Whether it matters what the coverage counts, and nobody has said. */
 export const lacksBasis = (recipe) =>

@@ -33,4 +33,7 @@ function perCoatTexts(mix, input, mark) {
 export const sideColumn = (mix, input, mark) =>
   input.coats > 1
     ? { heading: strings.card.perCoat, texts: perCoatTexts(mix, input, mark) }
-    : { heading: strings.card.running[familyOf(input.unit)], texts: runningTexts(mix, input, mark) };
+    : {
+        heading: strings.card.running[familyOf(input.unit)],
+        texts: runningTexts(mix, input, mark),
+      };

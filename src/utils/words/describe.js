@@ -18,7 +18,8 @@ export const describeMoment = (iso) => dayjs(iso).format('D MMM YYYY, HH:mm');
 
 export const describeMeasure = (unit) => words.family[familyOf(unit)];
 
-const ownName = (name, { additiveName }) => name === 'additive' && additiveName && isolate(additiveName);
+const ownName = (name, { additiveName }) =>
+  name === 'additive' && additiveName && isolate(additiveName);
 
 export const amountLabel = (name, recipe) => ownName(name, recipe) || strings.amounts[name];
 
@@ -89,9 +90,11 @@ export const withBasis = (phrase, recipe) =>
     ? `${phrase} ${words.basis[recipe.coverageBasis]}`
     : phrase;
 
-export const describeKitSize = ({ kitSize, unit }, mark) => `${formatNumber(kitSize, mark)} ${unit}`;
+export const describeKitSize = ({ kitSize, unit }, mark) =>
+  `${formatNumber(kitSize, mark)} ${unit}`;
 
-export const describeKit = (recipe, mark) => recipe.kitSize && words.kit(describeKitSize(recipe, mark));
+export const describeKit = (recipe, mark) =>
+  recipe.kitSize && words.kit(describeKitSize(recipe, mark));
 
 /** The number that a calculation started from, with its unit. */
 function describeAmount(input, mark) {
@@ -110,7 +113,10 @@ export function describeInput(input, mark) {
   if (!isByArea(input)) {
     return [...recipe, words.start(mode, strings.fields[amountFieldOf(input)], amount)];
   }
-  const coverage = words.coverage(describeCoverageValue(input, mark), describeConvertedCoverage(input, mark));
+  const coverage = words.coverage(
+    describeCoverageValue(input, mark),
+    describeConvertedCoverage(input, mark),
+  );
   return [
     ...recipe,
     words.startByArea(mode, amount, input.coats, formatNumber(input.wastePct, mark)),

@@ -11,19 +11,30 @@ import { Fields } from '../../common/form/Field';
 import { AmountInput } from './AmountInput';
 
 /** A bare string, so that a keystroke renders no view for it. */
-const CoversText = () => useCalculator(({ mix, input }) => tellsArea(input) && describeCovers(mix, input, decimalMark));
+const CoversText = () =>
+  useCalculator(({ mix, input }) => tellsArea(input) && describeCovers(mix, input, decimalMark));
 
 /** Total and Base mode: the amount, what it is of, and the area that the mix covers. */
 export function AmountFields({ density }) {
   const name = useCalculator(({ input }) => amountFieldOf(input));
-  const offersGiven = useCalculator(({ input }) => MODES[input.mode].byComponent === true && input.hardenerParts !== 0);
+  const offersGiven = useCalculator(
+    ({ input }) => MODES[input.mode].byComponent === true && input.hardenerParts !== 0,
+  );
   const covers = useCalculator(({ input }) => tellsArea(input));
   return (
     <Fields
       names={[name]}
-      hint={covers && <Text testID="covers"><CoversText /></Text>}
+      hint={
+        covers && (
+          <Text testID="covers">
+            <CoversText />
+          </Text>
+        )
+      }
     >
-      {offersGiven && <Choice name="given" labelled labels={strings.amounts} face={TintFace} width={116} />}
+      {offersGiven && (
+        <Choice name="given" labelled labels={strings.amounts} face={TintFace} width={116} />
+      )}
       <AmountInput key={name} name={name} density={density} />
     </Fields>
   );

@@ -3,7 +3,12 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { changeForm, useCalculator } from '../../../stores/calculator';
 import { INPUT_FIELDS } from '../../../utils/fields/fields';
-import { CLEAR_WIDTH, FIELD_PADDING, sizeToShow, suffixWidth } from '../../../utils/look/fieldLayout';
+import {
+  CLEAR_WIDTH,
+  FIELD_PADDING,
+  sizeToShow,
+  suffixWidth,
+} from '../../../utils/look/fieldLayout';
 import { fonts } from '../../../utils/look/fonts';
 import { TOUCH_SIZE } from '../../../utils/look/theme';
 import { strings } from '../../../utils/words/strings';
@@ -24,7 +29,13 @@ function ClearButton({ name, input }) {
   }
   return (
     hasText && (
-      <IconButton testID="input-clear" icon="clear" tone="muted" label={strings.form.clear(strings.fields[name])} onPress={clear} />
+      <IconButton
+        testID="input-clear"
+        icon="clear"
+        tone="muted"
+        label={strings.form.clear(strings.fields[name])}
+        onPress={clear}
+      />
     )
   );
 }
@@ -48,7 +59,9 @@ export function AmountInput({ name, density }) {
       width={150}
       grow={4}
       clear={<ClearButton name={name} input={input} />}
-      onBoxLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setBoxWidth(nativeEvent.layout.width)}
+      onBoxLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setBoxWidth(nativeEvent.layout.width)
+      }
       allowFontScaling={false}
       style={[fonts.medium, { fontSize, minHeight: Math.max(height, 1.2 * largest + 8) }]}
     />

@@ -21,7 +21,13 @@ function Plan() {
       {hasBatches && (
         <>
           <Text variant="label" tone="ink">
-            {kits && <><Text testID="plan-kits" variant="label" tone="ink">{kits}</Text> </>}
+            {kits && (
+              <>
+                <Text testID="plan-kits" variant="label" tone="ink">
+                  {kits}
+                </Text>{' '}
+              </>
+            )}
             {words.mix(input.coats)}
           </Text>
           <ButtonRow>
@@ -47,6 +53,7 @@ function Plan() {
 
 /** The kits that the job takes, and one coat as batches that each open in Total. */
 export function Batches() {
-  return useCalculator(({ input, material }) => material.kitSize !== null || input.coats > 1) && <Plan />;
+  return (
+    useCalculator(({ input, material }) => material.kitSize !== null || input.coats > 1) && <Plan />
+  );
 }
-

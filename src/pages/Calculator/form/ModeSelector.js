@@ -17,7 +17,12 @@ export function ModeSelector() {
   }));
   return (
     <View>
-      <Segmented label={strings.calculator.mode} options={options} value={chosen} onChange={(mode) => changeForm({ mode })} />
+      <Segmented
+        label={strings.calculator.mode}
+        options={options}
+        value={chosen}
+        onChange={(mode) => changeForm({ mode })}
+      />
       {options.some(({ disabled }) => disabled) && (
         <Text variant="small" style={styles.hint}>
           {strings.calculator.needsCoverage}

@@ -7,7 +7,13 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { Notice } from '../../../components/feedback/Notice';
 import { useKeptInView } from '../../../components/fields/FormScroll';
 import { Question } from '../../../components/fields/Question';
-import { dismissNotice, keepChanges, restoreShares, returnToOwnCustom, useCalculator } from '../../../stores/calculator';
+import {
+  dismissNotice,
+  keepChanges,
+  restoreShares,
+  returnToOwnCustom,
+  useCalculator,
+} from '../../../stores/calculator';
 import { useMaterials } from '../../../stores/materials';
 import { openData } from '../../../stores/startup';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
@@ -37,13 +43,20 @@ function KeepQuestion() {
 
 function CalculationNotice({ text }) {
   const view = useRef(null);
-  const borrowed = useCalculator(({ material, ownCustom }) => material === CUSTOM && ownCustom !== null);
+  const borrowed = useCalculator(
+    ({ material, ownCustom }) => material === CUSTOM && ownCustom !== null,
+  );
   useKeptInView(view, true, false);
   return (
     <View ref={view} collapsable={false} testID="calculator-notice">
       <Notice text={text}>
         {borrowed ? (
-          <Button testID="own-custom" variant="link" label={words.ownCustom} onPress={returnToOwnCustom} />
+          <Button
+            testID="own-custom"
+            variant="link"
+            label={words.ownCustom}
+            onPress={returnToOwnCustom}
+          />
         ) : (
           <IconButton icon="close" label={strings.actions.dismiss} onPress={dismissNotice} />
         )}

@@ -30,7 +30,16 @@ function ShareInput({ component }) {
   const own = useCalculator(({ input }) => amountLabel(component, input));
   const label = component === 'base' || own.length > SHORT_LABEL ? strings.fields[name] : own;
   const spokenLabel = component === 'additive' ? own : strings.fields[name];
-  return <FieldInput name={name} label={label} spokenLabel={spokenLabel} suffix={suffix} width={WIDTH} marked={marked} />;
+  return (
+    <FieldInput
+      name={name}
+      label={label}
+      spokenLabel={spokenLabel}
+      suffix={suffix}
+      width={WIDTH}
+      marked={marked}
+    />
+  );
 }
 
 function shareText(component, material) {
@@ -58,7 +67,10 @@ export function PresetRecipe() {
           </FieldRow>
         ))}
       </Fields>
-      <RestoreButtons changes={Object.fromEntries(changes)} onRestore={(name) => restoreShares([COMPONENTS[names.indexOf(name)]])} />
+      <RestoreButtons
+        changes={Object.fromEntries(changes)}
+        onRestore={(name) => restoreShares([COMPONENTS[names.indexOf(name)]])}
+      />
       {material.notes.trim() !== '' && (
         <View style={styles.notes}>
           <Icon name="notes" tone="muted" size={20} />

@@ -26,7 +26,9 @@ function useSettled(value) {
 export function BasisQuestion({ selectValues, always, outcomes, isDue = true }) {
   const { change, idPrefix } = useForm();
   const basis = useFormValue('coverageBasis');
-  const hasCoverage = useSettled(useFormState((state) => selectValues(state).coveragePerCoat !== null));
+  const hasCoverage = useSettled(
+    useFormState((state) => selectValues(state).coveragePerCoat !== null),
+  );
   const extras = useSettled(useFormState((state) => extrasIn(selectValues(state)).join()));
   const additiveName = useSettled(useFormState((state) => selectValues(state).additiveName));
   const due = useSettled(isDue);
@@ -38,7 +40,12 @@ export function BasisQuestion({ selectValues, always, outcomes, isDue = true }) 
   const labels = { ...words, ...(extras === 'thinner' && { unthinned: words.unthinnedAsUsual }) };
   const open = basis === null && extras !== '';
   return (
-    <Question testID={`${idPrefix}-coverage-question`} text={question} open={open} blocks={open && due}>
+    <Question
+      testID={`${idPrefix}-coverage-question`}
+      text={question}
+      open={open}
+      blocks={open && due}
+    >
       <Answers
         label={question}
         options={COVERAGE_BASES.map((value) => ({

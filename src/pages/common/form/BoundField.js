@@ -36,6 +36,7 @@ export function BoundField({ name, ...props }) {
       multiline={multiline}
       readOnly={locked}
       error={message?.error}
+      asks={message?.asks}
       errorId={`${testID}-error`}
       onBlur={noteLeaving}
       {...props}

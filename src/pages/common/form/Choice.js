@@ -13,7 +13,8 @@ export function Choice({ name, labels, labelled, onPick, ...props }) {
   const { fields, change } = useForm();
   const values = useFormState(({ form }) => optionsFor(fields[name], form));
   const options = useMemo(
-    () => values.map((value) => ({ value: String(value), label: labels?.[value] ?? String(value) })),
+    () =>
+      values.map((value) => ({ value: String(value), label: labels?.[value] ?? String(value) })),
     [values, labels],
   );
   const Picker = labelled ? Select : PickerField;

@@ -12,7 +12,9 @@ const unitPicker = <Choice name="coverageUnit" face={UnitFace} />;
 function selectHint({ form, readings }) {
   const { value, error } = readings.coveragePerCoat;
   if (value === null) return error ? null : strings.form.coverageHint;
-  return strings.form.converted(describeConvertedCoverage({ ...form, coveragePerCoat: value }, decimalMark));
+  return strings.form.converted(
+    describeConvertedCoverage({ ...form, coveragePerCoat: value }, decimalMark),
+  );
 }
 
 /** Coverage as a data sheet prints it, and what that comes to another way. */

@@ -15,7 +15,9 @@ export function FieldInput({ name, width = 120, endWidth = 0, suffix: ownSuffix,
   const { kind, unit } = useForm().fields[name];
   const suffix = useFormState(({ form }) => ownSuffix ?? unit?.(form));
   const needed = useFormState(({ form }) =>
-    kind === 'number' ? Math.max(width, widthToShow(form[name] ?? '', endWidth ? '' : suffix) + endWidth) : width,
+    kind === 'number'
+      ? Math.max(width, widthToShow(form[name] ?? '', endWidth ? '' : suffix) + endWidth)
+      : width,
   );
   return <BoundField name={name} suffix={suffix} width={needed} {...props} />;
 }

@@ -17,7 +17,9 @@ export const useExtraFields = () =>
 export function RatioFields() {
   const measure = describeMeasure(useFormValue('unit'));
   const single = useFormState(({ readings }) => readings.hardenerParts.value === 0);
-  return <Fields names={RATIO} hint={(single ? words.singleComponent : words.ratioHint)(measure)} />;
+  return (
+    <Fields names={RATIO} hint={(single ? words.singleComponent : words.ratioHint)(measure)} />
+  );
 }
 
 function ExtraInput({ extra }) {

@@ -19,7 +19,12 @@ export function UnitChoice({ blank, ...props }) {
       if (form.kitSize && !store.getState().form.kitSize) reportSuccess('clearKit');
     }
     if (!needsNewRatio(form, unit, blank)) return apply();
-    const question = strings.form.confirmMeasure(describeMeasure(unit), form.unit, unit, Boolean(form.coveragePerCoat));
+    const question = strings.form.confirmMeasure(
+      describeMeasure(unit),
+      form.unit,
+      unit,
+      Boolean(form.coveragePerCoat),
+    );
     ask(question, apply, { safe: true });
   }
 

@@ -4,7 +4,10 @@ import { decimalMark } from '../../../api/locale';
 import { isEdited, readForm } from '../../../utils/forms/form';
 
 function createForm({ fields, start, idPrefix, read, apply }) {
-  const stateFor = (form) => ({ form, ...(read ? read(form) : readForm(fields, form, decimalMark)) });
+  const stateFor = (form) => ({
+    form,
+    ...(read ? read(form) : readForm(fields, form, decimalMark)),
+  });
   const store = createStore(() => ({ ...stateFor(start), start, locked: false }));
   return {
     fields,

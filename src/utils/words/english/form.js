@@ -86,7 +86,12 @@ export const form = {
   editor: {
     newTitle: 'New material',
     editTitle: 'Edit material',
-    groups: { ratio: 'Mixing ratio', extras: 'Thinner and additive', area: 'Coverage', more: 'Kit and notes' },
+    groups: {
+      ratio: 'Mixing ratio',
+      extras: 'Thinner and additive',
+      area: 'Coverage',
+      more: 'Kit and notes',
+    },
     optional: 'Optional',
     wasteHint: 'Waste is added on top.',
     kitHint: 'A kit is base + hardener, as sold.',

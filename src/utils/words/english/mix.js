@@ -50,6 +50,7 @@ export const mix = {
 
   card: {
     required: 'Required total',
+    shortRequired: 'Required',
     perCoat: 'Per coat',
     allCoats: (coats) => `All ${coats} coats`,
     running: { weight: 'Scale reads', volume: 'Fill to' },
