@@ -148,6 +148,11 @@ test('About has the disclaimer, formulas, rounding, privacy and version', async 
   for (const shown of [
     DISCLAIMER,
     /area × coverage × coats/,
+    /area ÷ coverage × coats/,
+    /base = hardener × base parts ÷ hardener parts/,
+    /^“Scale reads” is/,
+    /^“Fill to” is/,
+    /^“Per coat” is/,
     /may not add up/,
     /No data leaves this device/,
     `Paint Mix Calculator ${version}`,

@@ -8,11 +8,22 @@ export const about = {
       {
         heading: 'Formulas',
         paragraphs: [
-          '“Mix” is base + hardener. Thinner and additive are percentages of it.',
-          'In every mode\nbase = mix × base parts ÷ all parts\nhardener = mix × hardener parts ÷ all parts\nthinner = mix × thinner %\nadditive = mix × additive %',
-          'Total mode\nmix = total ÷ (1 + thinner % + additive %)',
-          'Base mode\nhardener = base × hardener parts ÷ base parts',
-          'Area mode\nrequired total = area × coverage × coats × (1 + waste %)\nThe rest follows Total mode. With a coverage “before thinning”, that figure is the mix, and thinner and additive go on top.',
+          '“Mix” is base + hardener, and “all parts” is base parts + hardener parts. The share of thinner or additive is its percentage, or its parts ÷ all parts.',
+          'In every mode\nbase = mix × base parts ÷ all parts\nhardener = mix × hardener parts ÷ all parts\nthinner = mix × thinner share\nadditive = mix × additive share\ntotal = base + hardener + thinner + additive',
+          'Total mode\nmix = total ÷ (1 + thinner share + additive share)',
+          'Base mode\nhardener = base × hardener parts ÷ base parts\nor, from the hardener,\nbase = hardener × base parts ÷ hardener parts\nmix = base + hardener',
+          'Area mode, with a coverage such as kg/m²\namount = area × coverage × coats × (1 + waste %)\nand with one such as m²/L or ft²/gal\namount = area ÷ coverage × coats × (1 + waste %)\nIf the coverage counts the whole mix, that amount is the required total. If it counts base + hardener, it is the mix, and thinner and additive go on top.',
+          'Kits\nkits = mix ÷ kit size, rounded up',
+          'US units\n1 gal = 128 fl oz = 3.785411784 L\n1 lb = 16 oz = 453.59237 g\n1 ft² = 0.09290304 m²',
+        ],
+      },
+      {
+        heading: 'The side column',
+        paragraphs: [
+          '“Scale reads” is what the scale shows after each component, if you zero it once with the empty pail and pour in order.',
+          '“Fill to” is the same by volume: the mark on the cup after each component.',
+          '“Separately” means that the component is too small to pour by that scale or cup. Measure it on its own and add it in its turn.',
+          '“Per coat” is one coat’s share. The large figures beside it are for all the coats together.',
         ],
       },
       {
@@ -25,8 +36,8 @@ export const about = {
       {
         heading: 'Privacy',
         paragraphs: [
-          'The app collects nothing. No data leaves this device except when you share or export it.',
-          'Your data is kept out of cloud backups, so export your records before you remove the app or change phones. On Android, a direct phone-to-phone transfer that you start can carry it over.',
+          'The app collects nothing. No data leaves this device except when you share, export or back it up.',
+          'Your data is kept out of cloud backups, so back up before you remove the app or change phones. On Android, a direct phone-to-phone transfer that you start can carry it over.',
         ],
       },
     ],
