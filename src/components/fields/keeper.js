@@ -33,7 +33,10 @@ export function createKeeper(onContinues) {
   }
 
   function reveal() {
-    const views = (messageFirst ? [...field, message] : [message, ...field]).filter(Boolean);
+    const [labelled, box] = field;
+    const views = (messageFirst ? [labelled, box, message] : [labelled, message, box]).filter(
+      Boolean,
+    );
     if (!dragged && view.height > 0 && views.length > 0) bringIn(views);
   }
 

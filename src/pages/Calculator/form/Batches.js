@@ -20,16 +20,12 @@ function Plan() {
       {material.kitSize !== null && !kits && <Text variant="small">{words.otherRatio}</Text>}
       {hasBatches && (
         <>
-          <Text variant="label" tone="ink">
-            {kits && (
-              <>
-                <Text testID="plan-kits" variant="label" tone="ink">
-                  {kits}
-                </Text>{' '}
-              </>
-            )}
-            {words.mix(input.coats)}
-          </Text>
+          {kits && (
+            <Text testID="plan-kits" variant="button">
+              {kits}
+            </Text>
+          )}
+          <Text variant="label">{words.mix(input.coats)}</Text>
           <ButtonRow>
             {/* Holds the batches' place, so that the first digit of an area moves nothing. */}
             {!mix && <Button label={strings.noAmount} spokenLabel={words.none} disabled />}
