@@ -18,11 +18,12 @@ export function drive(page) {
     async tap(id) {
       const target = get(id).first();
       await target.click({ trial: true });
-      const { x, y, width, height } = await target.boundingBox();
-      const spot = { x: x + width / 2, y: y + height / 2 };
-      if (Math.hypot(spot.x - last.x, spot.y - last.y) < 30) await page.waitForTimeout(450);
+      const box = await target.boundingBox();
+      const nearOn = (start, size) =>
+        box[start] - 24 < last[start] + last[size] && last[start] - 24 < box[start] + box[size];
+      if (nearOn('x', 'width') && nearOn('y', 'height')) await page.waitForTimeout(450);
       await target.click();
-      last = spot;
+      last = box;
     },
 
     /** Opens the app, after storing `{ materials, records, settings }` and any `raw` values. */
@@ -36,6 +37,15 @@ export function drive(page) {
         await writeStored(page, { ...storedValues(data), ...raw });
       }
       await page.goto('/');
+    },
+
+    /** Sets the window's size, and the browser's text size for the next `open`. */
+    async setScreen(width, height, percent) {
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Page.setFontSizes', {
+        fontSizes: { standard: Math.round((16 * percent) / 100) },
+      });
+      await page.setViewportSize({ width, height });
     },
 
     /** Types into fields and picks from pickers, by ID. */

@@ -15,11 +15,8 @@ for (const [width, height] of SCREENS) {
   for (const percent of [100, 200]) {
     test(`every screen holds at ${width} × ${height} with ${percent} % text`, async ({
       app,
-      context,
     }, info) => {
-      const devTools = await context.newCDPSession(app.page);
-      await devTools.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
-      await app.page.setViewportSize({ width, height });
+      await app.setScreen(width, height, percent);
       await tour(app, async (name) => {
         await app.page.evaluate(() => document.fonts.ready);
         await expect.soft

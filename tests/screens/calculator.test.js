@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
+  NO_RESULT,
   amounts,
   button,
   choose,
@@ -16,7 +17,6 @@ import {
 } from '../support/app';
 import { MIX_CASES } from '../support/mixCases';
 
-const NO_RESULT = '— — — — —';
 const DISCLAIMER = /^Reference values only\. Confirm against the manufacturer’s specification/;
 const MODES = {
   total: ['Total', 'Target total'],

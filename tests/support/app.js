@@ -94,6 +94,27 @@ export async function addMaterial(textByLabel) {
   await tap('Save');
 }
 
+/** Opens a material's editor, makes a `change`, saves, and returns to the calculator. */
+export async function editMaterial(name, change) {
+  await openTab('Materials');
+  await tap(`Edit ${name}`);
+  await change();
+  await tap('Save');
+  await openTab('Calculator');
+}
+
+/** Starts the app with `chosen` as the remembered one of `materials`. */
+export const launchOn = (chosen, materials = [chosen], lastMode = 'total') =>
+  launch({ materials, settings: { lastMaterialId: chosen.id, lastMode } });
+
+export async function openNewestRecord() {
+  await openTab('Records');
+  fireEvent.press(screen.getAllByTestId('record-row')[0]);
+  await wait();
+}
+
+export const NO_RESULT = '— — — — —';
+
 export async function saveRecord(textByLabel) {
   await tap('Save as record');
   type(textByLabel);

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { storage } from '../../src/api/storage';
+import {
+  button,
+  field,
+  launch,
+  openTab,
+  pause,
+  stored,
+  tap,
+  text,
+  type,
+  wait,
+} from '../support/app';
+import { material } from '../support/sampleData';
+
+const primer = material(0, { name: 'Primer', kitSize: 30 });
+
+/** Keeps the storage busy until the returned function is called. */
+function holdStorage() {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  storage.transaction(() => held);
+  return () => {
+    release();
+    return wait();
+  };
+}
+
+describe('the material editor', () => {
+  beforeEach(async () => {
+    await launch({ materials: [primer] });
+    await openTab('Materials');
+    await tap('Edit Primer');
+    type({ Notes: 'Stir' });
+  });
+
+  test('keeps what another tab changed meanwhile', async () => {
+    await storage.put('materials', { ...primer, baseParts: 5 });
+    await tap('Save');
+    expect(await stored('materials')).toMatchObject([{ baseParts: 5, notes: 'Stir' }]);
+  });
+
+  test('never stores half of one ratio with half of another', async () => {
+    await storage.put('materials', { ...primer, baseParts: 100, hardenerParts: 50 });
+    type({ 'Base parts': '3' });
+    await tap('Save');
+    expect(await stored('materials')).toMatchObject([{ baseParts: 3, hardenerParts: 1 }]);
+  });
+
+  test('refuses a figure typed for a unit that another tab has changed', async () => {
+    const inGrams = { ...primer, unit: 'g', kitSize: 500 };
+    await storage.put('materials', inGrams);
+    type({ 'Kit size': '25' });
+    await tap('Save');
+    expect(text('toast')).toMatch(/^Could not save material. Its unit was changed elsewhere/);
+    expect(await stored('materials')).toEqual([inGrams]);
+  });
+
+  test('asks before it brings back a deleted material', async () => {
+    await storage.remove('materials', primer.id);
+    await tap('Save');
+    await tap('Not now');
+    expect([await stored('materials'), field('Notes').props.value]).toEqual([[], 'Stir']);
+    await tap('Save');
+    await tap('Save it again');
+    expect(await stored('materials')).toMatchObject([{ id: primer.id, notes: 'Stir' }]);
+  });
+
+  test('shows a slow save, and takes no correction or discard meanwhile', async () => {
+    const release = holdStorage();
+    await tap('Save');
+    expect(button('Saving…')).toBeDisabled();
+    expect(field('Notes').props.readOnly).toBe(true);
+    type({ Notes: 'Shake' });
+    await tap('Back');
+    expect([field('Notes').props.value, screen.queryByText('Discard')]).toEqual(['Stir', null]);
+    await release();
+    expect([text('toast'), await stored('materials')]).toMatchObject([
+      'Material saved',
+      [{ notes: 'Stir' }],
+    ]);
+  });
+});
+
+test('a record cannot be discarded while it is being saved', async () => {
+  await launch();
+  type({ 'Target total': '3' });
+  await pause();
+  await tap('Save as record');
+  type({ 'Project name': 'Hall' });
+  const release = holdStorage();
+  await tap('Save');
+  expect(button('Saving…')).toBeDisabled();
+  expect(button('Cancel')).toBeDisabled();
+  await release();
+  expect([text('toast'), text('record-project')]).toEqual(['Record saved', null]);
+});

@@ -1,0 +1,227 @@
+import { screen } from '@testing-library/react-native';
+import {
+  NO_RESULT,
+  amounts,
+  choose,
+  editMaterial,
+  field,
+  launch,
+  launchOn,
+  openNewestRecord,
+  pause,
+  pick,
+  picked,
+  saveRecord,
+  stored,
+  tap,
+  text,
+  type,
+  wait,
+} from '../support/app';
+import { tellAppState } from '../support/device';
+import { engine } from '../support/memoryEngine';
+import { material, record } from '../support/sampleData';
+
+// Nothing changes a calculation unasked.
+
+const MINUTE = 60000;
+const floor = material(0, {
+  name: 'Floor',
+  thinnerPct: 10,
+  coveragePerCoat: 0.3,
+  coverageBasis: 'ready',
+});
+const clear = material(1, {
+  name: 'Clear',
+  baseParts: 4,
+  thinnerMeasure: 'parts',
+  thinnerPct: null,
+  thinnerParts: 1,
+});
+const startOn = (chosen, mode) => launchOn(chosen, [floor, clear], mode);
+
+describe('saving the chosen material', () => {
+  test('changes only what the edit changed', async () => {
+    await startOn(floor, 'area');
+    type({ Area: '40', Coats: '3', Waste: '10', Thinner: '20' });
+    await editMaterial('Floor', () => type({ Notes: 'Stir' }));
+    await editMaterial('Clear', () => type({ 'Base parts': '9' }));
+    expect([amounts(), text('preset-notes')]).toEqual(['22.00 11.00 6.60 0.00 39.60', 'Stir']);
+    await editMaterial('Floor', () => type({ 'Base parts': '3', 'Default coats': '2' }));
+    expect(amounts()).toBe('16.50 5.50 4.40 0.00 26.40');
+  });
+
+  test('takes the ratio and everything in parts as one value', async () => {
+    await startOn(clear);
+    type({ 'Target total': '6', Thinner: '2' });
+    await editMaterial('Clear', () => type({ 'Base parts': '8', 'Hardener parts': '2' }));
+    expect(text('result-recipe')).toBe('8 : 2 : 1 by weight');
+    type({ 'Base parts': '5' });
+    await editMaterial('Clear', () => type({ Thinner: '2' }));
+    expect(amounts()).toBe('4.00 1.00 1.00 0.00 6.00');
+  });
+
+  test('in another unit clears the amounts, and from weight to volume says what else', async () => {
+    await startOn(floor);
+    type({ 'Target total': '6', Thinner: '20' });
+    await editMaterial('Floor', () => pick('Unit', 'g'));
+    expect([field('Target total').props.value, field('Thinner').props.value]).toEqual(['', '20']);
+    await editMaterial('Floor', async () => {
+      await pick('Unit', 'L');
+      await tap('Change to L');
+    });
+    expect(field('Thinner')).toHaveDisplayValue('10');
+    expect(text('calculator-notice')).toMatch(/^“Floor” is now mixed by volume, so the values/);
+  });
+});
+
+test('a base amount is cleared on a change of unit', async () => {
+  await launch();
+  await choose('Base');
+  type({ 'Base amount': '500' });
+  await pick('Unit', 'g');
+  expect([field('Base amount').props.value, amounts()]).toEqual(['', NO_RESULT]);
+});
+
+describe('Custom', () => {
+  beforeEach(async () => {
+    await launch({ materials: [floor] });
+    await pick('Unit', 'g');
+    type({ 'Base parts': '5', 'Target total': '60' });
+  });
+
+  test('keeps its recipe through a restart and a visit to a material', async () => {
+    await pause();
+    await launch();
+    expect(amounts()).toBe('50.0 10.0 0.0 0.0 60.0');
+    await pick('Material', 'Floor');
+    await launch();
+    await pick('Material', 'Custom');
+    type({ 'Target total': '60' });
+    expect([picked('Unit'), amounts()]).toEqual(['g', '50.0 10.0 0.0 0.0 60.0']);
+  });
+
+  test('Reset keeps its unit and decimals, and can be undone until something else changes', async () => {
+    await pick('Decimals', '3');
+    await tap('Reset');
+    await tap('Reset');
+    expect([picked('Unit'), picked('Decimals'), text('result-recipe')]).toEqual([
+      'g',
+      '3',
+      '2 : 1 by weight',
+    ]);
+    await tap('Undo');
+    expect(amounts()).toBe('50.000 10.000 0.000 0.000 60.000');
+    await tap('Reset');
+    type({ 'Target total': '9' });
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
+
+describe('the calculation', () => {
+  const writes = () => engine.calls.filter(({ method }) => method === 'setMany').length;
+  const leave = async (minutes) => {
+    tellAppState('change', 'background');
+    await wait(minutes * MINUTE);
+  };
+  const comeBack = {
+    'left running': () => tellAppState('change', 'active'),
+    ended: () => launch(),
+  };
+
+  beforeEach(() => startOn(floor));
+
+  test('is stored after a pause and on leaving, never on a key', async () => {
+    const before = writes();
+    for (const typed of ['3', '3.', '3.3']) {
+      type({ 'Target total': typed });
+      await wait(300);
+    }
+    expect(writes()).toBe(before);
+    await pause();
+    expect(writes()).toBe(before + 1);
+    type({ 'Target total': '6.6' });
+    tellAppState('change', 'background');
+    await wait(0);
+    await launch();
+    expect(amounts()).toBe('4.00 2.00 0.60 0.00 6.60');
+  });
+
+  describe.each(Object.keys(comeBack))('with the app %s', (how) => {
+    test.each([
+      ['Keep 15 % thinner', '4.00 2.00 0.90 0.00 6.90'],
+      ['Use the material’s', '4.18 2.09 0.63 0.00 6.90'],
+    ])('asks about a changed recipe after an hour: “%s”', async (answer, shown) => {
+      type({ 'Target total': '6.9', Thinner: '15' });
+      await leave(59);
+      await comeBack[how]();
+      expect(text('result-thinner')).toBe('0.90');
+      await leave(61);
+      await comeBack[how]();
+      expect(amounts()).toBe(NO_RESULT);
+      await leave(1);
+      await launch();
+      await tap(answer);
+      expect(amounts()).toBe(shown);
+    });
+
+    test('asks nothing of the material’s own recipe, then or later', async () => {
+      type({ 'Target total': '3.3' });
+      await leave(600);
+      await comeBack[how]();
+      type({ Thinner: '0' });
+      expect(amounts()).toBe('2.20 1.10 0.00 0.00 3.30');
+    });
+  });
+});
+
+describe('Recalculate', () => {
+  const byArea = { mode: 'area', totalAmount: null, areaM2: 11, coats: 1, wastePct: 0 };
+
+  async function recalculate(now, inputs) {
+    await launch({ materials: [{ ...floor, ...now }], records: [record(5, {}, floor, inputs)] });
+    type({ 'Base parts': '7' });
+    await openNewestRecord();
+    await tap('Recalculate');
+    expect(amounts()).toBe('2.00 1.00 0.30 0.00 3.30');
+  }
+
+  test.each([
+    ['in Total, with another coverage', { coveragePerCoat: 1 }, { totalAmount: 3.3 }],
+    [
+      'in Area, with the same coverage in another unit',
+      { coveragePerCoat: 300, coverageUnit: 'g/m²' },
+      byArea,
+    ],
+    ['in Area, with no answer of its own', { coverageBasis: null }, byArea],
+    [
+      'with its thinner now in parts',
+      { thinnerMeasure: 'parts', thinnerPct: null, thinnerParts: 1 },
+      byArea,
+    ],
+  ])('keeps the material %s', async (_, now, inputs) => {
+    await recalculate(now, inputs);
+    expect(text('calculator-notice')).toBeNull();
+    await saveRecord({ 'Project name': 'Again' });
+    expect((await stored('records')).map(({ materialId }) => materialId)).toEqual([
+      floor.id,
+      floor.id,
+    ]);
+  });
+
+  test.each([
+    [{ coverageBasis: 'unthinned' }, 'now has another coverage'],
+    [{ coveragePerCoat: 0.4 }, 'now has another coverage'],
+    [{ coveragePerCoat: null, coverageBasis: null }, 'now has another coverage'],
+    [{ unit: 'g' }, 'now has another unit'],
+    [{ id: clear.id }, 'has been deleted'],
+    [{ baseParts: 'two' }, 'could not be loaded'],
+  ])('after %j uses Custom, says why, and keeps Custom’s own recipe', async (now, why) => {
+    await recalculate(now, byArea);
+    expect(picked('Material')).toBe('Custom');
+    expect(text('calculator-notice')).toContain(`“Floor” ${why}.`);
+    await launch();
+    await tap('Use mine');
+    expect(text('result-recipe')).toBe('7 : 1 by weight');
+  });
+});
