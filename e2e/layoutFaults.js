@@ -19,14 +19,17 @@ export function findLayoutFaults() {
   /** The part of a word's box that no ancestor hides. Scrolling may hide it; nothing else may. */
   function visibleBox(element, { left, right, top, bottom }, word) {
     let scrolls = false;
+    let scrollsSideways = false;
     for (let parent = element; parent; parent = parent.parentElement) {
-      const { overflowY } = getComputedStyle(parent);
+      const { overflowX, overflowY } = getComputedStyle(parent);
       if (overflowY === 'visible') continue;
       const edge = parent.getBoundingClientRect();
       scrolls ||= overflowY !== 'hidden';
+      scrollsSideways ||= overflowX === 'auto' && overflowY === 'hidden';
       const beyondSides = left < edge.left - 1 || right > edge.right + 1;
       const beyondEnds = top < edge.top - 1 || bottom > edge.bottom + 1;
-      if (beyondSides || (beyondEnds && !scrolls)) faults.push(`cut off: ${word}`);
+      if ((beyondSides && !scrollsSideways) || (beyondEnds && !scrolls))
+        faults.push(`cut off: ${word}`);
       [top, bottom] = [Math.max(top, edge.top), Math.min(bottom, edge.bottom)];
     }
     return { left, right, top, bottom, word };

@@ -10,6 +10,7 @@ import {
 } from '../utils/backup/backupFormat';
 import { planRestore } from '../utils/backup/planRestore';
 import { checkBackup, parseBackup } from '../utils/backup/readBackup';
+import { NO_HINTS } from '../utils/records/hints';
 import { showMaterials } from './materials';
 import { stage, withProgress } from './progress';
 import { loadRecords } from './records';
@@ -69,6 +70,7 @@ async function store(backup, transaction, onProgress) {
     await transaction.putMany(name, rows, ofRecords(name, stage(onProgress, 0.3, 1)));
     await transaction.keepDamage(name, plan[name].damage);
   }
+  if (plan.records.changes.length > 0) await transaction.putSettings(NO_HINTS);
   return transaction.getAll('materials');
 }
 

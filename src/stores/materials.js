@@ -2,11 +2,11 @@ import { create } from 'zustand';
 import { newId } from '../api/ids';
 import { storage } from '../api/storage';
 import { mergeEdit } from '../utils/materials/materialEdit';
-import { copyName, nameIsTaken } from '../utils/materials/materialNames';
+import { copyName, nameIsTaken, sortByName } from '../utils/materials/materialNames';
 import { Refusal } from '../utils/Refusal';
 import { attempt, clearToast } from './toasts';
 
-/** `status` is 'loading', 'ready' or 'failed'. `rows` are in no order. */
+/** `status` is 'loading', 'ready' or 'failed'. `rows` are sorted by name. */
 export const useMaterials = create(() => ({
   status: 'loading',
   rows: [],
@@ -26,7 +26,13 @@ export const isDeleted = ({ status, byId, unreadableIds }, id) =>
 export function showMaterials(stored, lastSavedId = null) {
   const byId = new Map(stored.rows.map((material) => [material.id, material]));
   clearToast('loadMaterials');
-  useMaterials.setState({ ...stored, status: 'ready', byId, lastSavedId });
+  useMaterials.setState({
+    ...stored,
+    rows: sortByName(stored.rows),
+    status: 'ready',
+    byId,
+    lastSavedId,
+  });
 }
 
 /** Makes a change against what is stored, then shows all that is stored. */

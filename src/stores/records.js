@@ -1,70 +1,76 @@
 import { create } from 'zustand';
+import { logError } from '../api/log';
 import { storage } from '../api/storage';
-import { newestRecordIds } from '../utils/fields/rowChecks';
-import { createRecord, recordText, sortNewestFirst } from '../utils/records/record';
-import { attempt } from './toasts';
-
-const SCREENFUL = 7;
+import { entryMaker, newestFirst } from '../utils/records/entries';
+import { newestRecordIds } from '../utils/records/hints';
+import { inGroups, inTurns } from '../utils/work/inTurns';
+import { sortInTurns } from '../utils/work/sortInTurns';
+import { stage, withProgress } from './progress';
+import { clearToast, reportFailure } from './toasts';
 
 /**
- * `status` is 'loading', 'ready' or 'failed'. `rows` are newest first. They are read when the list
- * is first opened, so that starting the app and saving a record cost the same however many exist.
+ * `status` is 'unread', 'loading', 'ready' or 'failed'. `entries` are newest first. They are read
+ * only when needed, so that starting the app and saving a record cost the same however many exist.
+ * `missed` holds the changes made since the read under way began. `saved` is the latest save.
  */
-export const useRecords = create(() => ({ status: 'loading', rows: [], unreadable: 0 }));
+export const useRecords = create(() => ({
+  status: 'unread',
+  entries: [],
+  unreadable: 0,
+  missed: null,
+  saved: null,
+}));
 
-const changeRows = (change) => useRecords.setState(({ rows }) => ({ rows: change(rows) }));
+const { getState, setState } = useRecords;
+
+/** Shows a change that has been stored. Making it twice must do no more than making it once. */
+export function changeEntries(change, saved = getState().saved) {
+  getState().missed?.push(change);
+  setState({ entries: change(getState().entries), saved });
+}
 
 async function readNewest({ get, settings }) {
-  const rows = [];
-  for (const id of newestRecordIds(settings)) rows.push(await get('records', id));
-  return rows.filter(Boolean);
+  const records = [];
+  for (const id of newestRecordIds(settings)) records.push(await get('records', id));
+  return records.filter(Boolean).sort(newestFirst).map(entryMaker());
+}
+
+async function readAll(onProgress) {
+  const { rows, unreadable } = await storage.getAll('records', stage(onProgress, 0, 0.75));
+  const toEntry = entryMaker();
+  const entries = [];
+  const step = (group) => entries.push(...group.map(toEntry));
+  // Made in the order in which a search goes through them, they lie side by side in memory.
+  await inTurns(inGroups(await sortInTurns(rows, newestFirst), 50), step, stage(onProgress, 0.75, 1));
+  return { entries, unreadable };
+}
+
+async function read(onFailure) {
+  const missed = [];
+  // A later read takes over from this one.
+  const isLatest = () => getState().missed === missed;
+  const caughtUp = (entries) => missed.reduce((changed, change) => change(changed), entries);
+  const wasRead = getState().status === 'ready';
+  setState({ status: 'loading', missed });
+  try {
+    if (!wasRead) {
+      const newest = await storage.transaction(readNewest);
+      if (!isLatest()) return;
+      setState({ entries: caughtUp(newest) });
+    }
+    const { entries, unreadable } = await withProgress('loadRecords', readAll);
+    if (!isLatest()) return;
+    setState({ status: 'ready', entries: caughtUp(entries), unreadable, missed: null });
+    clearToast('loadRecords');
+  } catch (error) {
+    if (!isLatest()) return;
+    setState({ status: 'failed', entries: [], missed: null });
+    onFailure('loadRecords', error);
+  }
 }
 
 /** Shows the newest few at once, and the whole list when it has been read. */
-export async function loadRecords() {
-  useRecords.setState({ status: 'loading' });
-  const loaded = await attempt('loadRecords', async () => {
-    useRecords.setState({ rows: sortNewestFirst(await storage.transaction(readNewest)) });
-    const { rows, unreadable } = await storage.getAll('records');
-    useRecords.setState({ status: 'ready', rows: sortNewestFirst(rows), unreadable });
-  });
-  if (!loaded) useRecords.setState({ status: 'failed', rows: [] });
-}
+export const loadRecords = () => read(reportFailure);
 
-/** Saves a calculation. The same `id` twice makes one record. Resolves to whether it was saved. */
-export const addRecord = (id, text, mix) =>
-  attempt('saveRecord', async () => {
-    const record = createRecord({ ...mix, id, text, now: new Date().toISOString() });
-    await storage.transaction(async ({ put, settings, putSettings }) => {
-      await put('records', record);
-      const ids = [...new Set([id, ...newestRecordIds(settings)])];
-      await putSettings({ newestRecordIds: ids.slice(0, SCREENFUL) });
-    });
-    changeRows((rows) => [record, ...rows.filter((row) => row.id !== id)]);
-  });
-
-/** Changes a record's text, and only the fields of it that differ from `record`. */
-export const editRecord = (record, text) =>
-  attempt('saveRecord', async () => {
-    const changes = Object.entries(recordText(text)).filter(
-      ([field, value]) => value !== record[field],
-    );
-    const edited = await storage.transaction(async ({ get, put }) => {
-      // Another browser tab may have edited or deleted it since it was shown.
-      const stored = (await get('records', record.id)) ?? record;
-      const row = {
-        ...stored,
-        ...Object.fromEntries(changes),
-        updatedAt: new Date().toISOString(),
-      };
-      await put('records', row);
-      return row;
-    });
-    changeRows((rows) => rows.map((row) => (row.id === edited.id ? edited : row)));
-  });
-
-export const deleteRecord = (id) =>
-  attempt('deleteRecord', async () => {
-    await storage.remove('records', id);
-    changeRows((rows) => rows.filter((row) => row.id !== id));
-  });
+/** For what can do without the records: reads them once, and tells the user of no failure. */
+export const loadRecordsQuietly = () => getState().status === 'unread' && read(logError);

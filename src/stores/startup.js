@@ -6,6 +6,7 @@ import { reset } from '../utils/calculator/calculation';
 import { Refusal } from '../utils/Refusal';
 import { update, useCalculator } from './calculator';
 import { showMaterials, useMaterials } from './materials';
+import { useRecordList } from './recordList';
 import { useRecords } from './records';
 import { resume } from './remember';
 import { reportFailure } from './toasts';
@@ -47,6 +48,7 @@ useMaterials.subscribe(({ status }, previous) => {
 /** After a crash, drops whatever in memory may have caused it. What is stored stays. */
 export function recover() {
   update(reset(useCalculator.getState(), decimalMark));
+  useRecordList.setState(useRecordList.getInitialState());
   useRecords.setState(useRecords.getInitialState());
 }
 

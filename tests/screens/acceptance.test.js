@@ -13,6 +13,7 @@ import {
   saveRecord,
   stored,
   tap,
+  tapRecord,
   text,
   texts,
   type,
@@ -126,7 +127,7 @@ test('check 8: a saved record is confirmed and listed first', async () => {
   expect(text('toast')).toBe('Record saved');
   await openTab('Records');
   expect(texts('record-row')).toEqual([
-    'North roof3.30 kgCustomRAL 70356 Jan 2027, 09:41',
+    'North roof3.30 kgCustom · RAL 70356 Jan, 09:41',
     expect.stringContaining('Project 0'),
   ]);
 });
@@ -142,7 +143,7 @@ test('check 9: editing a preset leaves its records unchanged', async () => {
   await tap('Save');
   await launch();
   await openTab('Records');
-  await tap(/North roof/);
+  await tapRecord('North roof');
   expect(amounts()).toBe('2.00 1.00 0.30 0.00 3.30');
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
-import { button, choose, launch, openTab, tap, text, type, wait } from '../support/app';
+import { button, choose, launch, openTab, tap, tapRecord, text, type, wait } from '../support/app';
 import { tellAppState } from '../support/device';
 import { phone } from '../support/phone';
 import { material, record } from '../support/sampleData';
@@ -60,7 +60,7 @@ describe('Share', () => {
 
   test('from a record names the job, and keeps its notes back', async () => {
     await openTab('Records');
-    await tap(/Roof/);
+    await tapRecord('Roof');
     await tap('Share');
     const [{ message }] = phone.shares;
     expect(message).toMatch(
@@ -95,7 +95,8 @@ describe('CSV export', () => {
   beforeEach(() => openTab('Records'));
 
   test('takes the listed records, or the chosen ones', async () => {
-    type({ 'Search project or colour': 'project' });
+    type({ 'Search records': 'project' });
+    await wait();
     await tap('Export CSV (2)');
     expect(exported()).toEqual(['Project 3', 'Project 2']);
 

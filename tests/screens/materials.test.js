@@ -110,6 +110,24 @@ test('a double tap duplicates once, and the next copy is numbered', async () => 
   ).toEqual(['Époxy (copy 2)', 'Époxy (copy)']);
 });
 
+test('a tap opens a material in the calculator', async () => {
+  await tap(/^Primer 10/);
+  expect(picked('Material')).toBe('Primer 10');
+});
+
+test('a search is cleared only if it would hide what was just saved', async () => {
+  type({ 'Search materials': 'primer' });
+  for (const [name, query, listed] of [
+    ['Primer 3', 'primer', ['Primer 3', 'Primer 10']],
+    ['Sealer', '', ['Époxy', 'Primer 10', 'Sealer']],
+  ]) {
+    await tap(/^Edit Primer [23]/);
+    type({ Name: name });
+    await tap('Save');
+    expect([field('Search materials').props.value, names()]).toEqual([query, listed]);
+  }
+});
+
 test('Delete asks first', async () => {
   await tap('Delete Époxy');
   await tap('Cancel');

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { migrations } from '../../src/api/storage/migrations';
-import { useRecords } from '../../src/stores/records';
+import { useRecordList } from '../../src/stores/recordList';
 import {
   amounts,
   field,
@@ -16,6 +16,7 @@ import {
   type,
   wait,
 } from '../support/app';
+import { backupOf, restoreFrom } from '../support/backups';
 import { loggedFaults } from '../support/deviceFault';
 import { engine } from '../support/memoryEngine';
 import { material, record, storedValues } from '../support/sampleData';
@@ -90,6 +91,21 @@ test('a failed read of records shows Retry, never an empty list', async () => {
   expect([text('toast'), texts('record-row').length]).toEqual([null, 1]);
 });
 
+test('“Could not load” goes when a restore brings both lists back', async () => {
+  const backup = await backupOf(DATA);
+  engine.reset();
+  engine.failReads();
+  await launch();
+  await openTab('Records');
+  expect(text('toast')).toBe('Could not load records');
+  engine.mend();
+  await act(() => restoreFrom(backup));
+  await wait(5000);
+  expect([text('toast'), texts('record-row').length]).toEqual([null, 1]);
+  await openTab('Materials');
+  expect([text('toast'), texts('material-row').length]).toEqual([null, 1]);
+});
+
 test('when materials fail to load, Custom works, nothing is written, and Retry resumes', async () => {
   engine.reset(storedValues(DATA));
   engine.failReads();
@@ -136,7 +152,11 @@ test('a crash shows a way back, with the data intact', async () => {
   await launch(DATA);
   await openTab('Records');
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  act(() => useRecords.setState({ rows: [{ id: 'not a record' }] }));
+  act(() =>
+    useRecordList.setState(({ listing }) => ({
+      listing: { ...listing, matches: [{ id: 'not a record' }] },
+    })),
+  );
   logged.mockRestore();
   expect(screen.getByText('Something went wrong')).toBeVisible();
   await tap('Back to the calculator');

@@ -7,7 +7,7 @@ import {
   openTab,
   picked,
   stored,
-  tap,
+  tapRecord,
   text,
   texts,
   type,
@@ -54,7 +54,7 @@ test.each([
   ['Test patch', '2.01 1.01 0.00 0.00 3.02', null, '=cured 🎨'],
 ])('its record “%s” shows the same digits', async (project, shown, finerHardener, notes) => {
   await openTab('Records');
-  await tap(new RegExp(project));
+  await tapRecord(project);
   expect([amounts(), text('result-hardener-fine')]).toEqual([shown, finerHardener]);
   expect(field('Notes').props.value).toBe(notes);
 });

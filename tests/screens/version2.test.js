@@ -2,7 +2,17 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import version2 from '../fixtures/version2.json';
-import { amounts, field, launch, openTab, picked, stored, tap, text } from '../support/app';
+import {
+  amounts,
+  field,
+  launch,
+  openTab,
+  picked,
+  stored,
+  tap,
+  tapRecord,
+  text,
+} from '../support/app';
 import { byId } from '../support/backups';
 import { engine } from '../support/memoryEngine';
 import { phone } from '../support/phone';
@@ -50,7 +60,7 @@ describe.each([
     ['Step repair', '0.14 0.01 0.00 0.00 0.15', '13.6 g', ''],
   ])('shows the same digits for “%s”', async (project, shown, finerHardener, notes) => {
     await openTab('Records');
-    await tap(new RegExp(project));
+    await tapRecord(project);
     expect([amounts(), text('result-hardener-fine')]).toEqual([shown, finerHardener]);
     expect(field('Notes').props.value).toBe(notes);
   });

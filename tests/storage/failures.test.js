@@ -1,8 +1,7 @@
-import { storage } from '../../src/api/storage';
 import { createStorage } from '../../src/api/storage/createStorage';
 import { migrations } from '../../src/api/storage/migrations';
 import { deleteMaterial, duplicateMaterial, saveMaterial } from '../../src/stores/materials';
-import { addRecord, deleteRecord, editRecord } from '../../src/stores/records';
+import { addRecord, deleteRecords, editRecord } from '../../src/stores/recordChanges';
 import { createMemoryEngine, engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';
 import { idOf, material, record, storedValues } from '../support/sampleData';
@@ -24,14 +23,8 @@ const ACTIONS = {
   'deleting a material': () => deleteMaterial(primer.id),
   'saving a record': () => addRecord(idOf(9), roof, roof),
   'editing a record': () => editRecord(roof, { ...roof, notes: 'Second coat' }),
-  'deleting a record': () => deleteRecord(roof.id),
-  'deleting many records': () =>
-    storage
-      .transaction(({ removeMany }) => removeMany('records', [roof.id, idOf(3)]))
-      .then(
-        () => true,
-        () => false,
-      ),
+  'deleting a record': () => deleteRecords([roof.id]),
+  'deleting many records': () => deleteRecords([roof.id, idOf(3)]),
   'a migration': () =>
     createStorage(engine, later)
       .getAll('records')

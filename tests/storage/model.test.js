@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 import { deleteMaterial, saveMaterial, useMaterials } from '../../src/stores/materials';
-import {
-  addRecord,
-  deleteRecord,
-  editRecord,
-  loadRecords,
-  useRecords,
-} from '../../src/stores/records';
+import { addRecord, deleteRecords, editRecord } from '../../src/stores/recordChanges';
+import { loadRecords, useRecords } from '../../src/stores/records';
 import { openData } from '../../src/stores/startup';
 import { engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';
@@ -33,6 +28,8 @@ const anyStep = fc.record({
   forGood: fc.boolean(),
 });
 
+const shownRecords = () => useRecords.getState().entries.map((entry) => entry.record);
+
 async function restart() {
   forgetState();
   await openData();
@@ -45,7 +42,7 @@ function plan({ action, id, name }, model) {
     ([other, taken]) => other !== id && taken.toLowerCase() === name.toLowerCase(),
   );
   const text = { projectName: name, colorCode: '', notes: '' };
-  const shown = useRecords.getState().rows.find((row) => row.id === id);
+  const shown = shownRecords().find((row) => row.id === id);
   const add = [() => addRecord(id, text, record(0)), true, () => (model.records[id] = name)];
   return {
     saveMaterial: [
@@ -56,18 +53,16 @@ function plan({ action, id, name }, model) {
     deleteMaterial: [() => deleteMaterial(id), true, () => delete model.materials[id]],
     addRecord: add,
     editRecord: shown ? [() => editRecord(shown, text), true, add[2]] : add,
-    deleteRecord: [() => deleteRecord(id), true, () => delete model.records[id]],
+    deleteRecord: [() => deleteRecords([id]), true, () => delete model.records[id]],
   }[action];
 }
 
 function expectToShow(model) {
-  const pairs = (store, field) =>
-    store
-      .getState()
-      .rows.map((row) => [row.id, row[field]])
-      .sort();
-  expect(pairs(useMaterials, 'name')).toEqual(Object.entries(model.materials).sort());
-  expect(pairs(useRecords, 'projectName')).toEqual(Object.entries(model.records).sort());
+  const pairs = (rows, field) => rows.map((row) => [row.id, row[field]]).sort();
+  expect(pairs(useMaterials.getState().rows, 'name')).toEqual(
+    Object.entries(model.materials).sort(),
+  );
+  expect(pairs(shownRecords(), 'projectName')).toEqual(Object.entries(model.records).sort());
   expect(Number(engine.values['count:records'] ?? 0)).toBe(Object.keys(model.records).length);
 }
 

@@ -1,6 +1,6 @@
 import { storage } from '../../src/api/storage';
 import { duplicateMaterial, saveMaterial } from '../../src/stores/materials';
-import { addRecord } from '../../src/stores/records';
+import { addRecord } from '../../src/stores/recordChanges';
 import { useToasts } from '../../src/stores/toasts';
 import { engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';

@@ -113,6 +113,12 @@ export async function openNewestRecord() {
   await wait();
 }
 
+/** Opens the first listed record that shows `shown`. A project's chip has its name too. */
+export async function tapRecord(shown) {
+  fireEvent.press(screen.getAllByTestId('record-row').find((row) => textOf(row).includes(shown)));
+  await wait();
+}
+
 export const NO_RESULT = '— — — — —';
 
 export async function saveRecord(textByLabel) {

@@ -3,7 +3,7 @@ import { TOUCH_SIZE } from '../../utils/look/theme';
 import { Icon } from '../text/Icon';
 import { Tappable } from './Tappable';
 
-export function IconButton({ icon, label, tone, slim, ...props }) {
+export function IconButton({ icon, label, tone, slim, size = slim ? 18 : 26, ...props }) {
   return (
     <Tappable
       role="button"
@@ -11,7 +11,7 @@ export function IconButton({ icon, label, tone, slim, ...props }) {
       style={({ pressed }) => [styles.button, slim && styles.slim, pressed && styles.pressed]}
       {...props}
     >
-      <Icon name={icon} tone={tone} size={slim ? 18 : 26} />
+      <Icon name={icon} tone={tone} size={size} />
     </Tappable>
   );
 }

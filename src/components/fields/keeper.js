@@ -23,7 +23,9 @@ export function createKeeper(onContinues) {
   /** Brings each view in by the shortest way. Where they cannot all fit, the last one wins. */
   function bringIn([first, ...rest], from) {
     first.measureLayout(view.content, (x, top, width, height) => {
-      const y = Math.min(top, Math.max(from ?? view.offset, top + height + space.xs - view.height));
+      // One that is taller than the form, such as long notes, may stay wherever it fills it.
+      const ends = [top, top + height + space.xs - view.height];
+      const y = Math.min(Math.max(...ends), Math.max(from ?? view.offset, Math.min(...ends)));
       if (rest.length > 0) bringIn(rest, y);
       else if (y !== view.offset) {
         update({ offset: y });

@@ -10,7 +10,6 @@ import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { useMaterials } from '../../stores/materials';
 import { CUSTOM } from '../../utils/forms/recipeForm';
 import { SLIM_REACH, space } from '../../utils/look/theme';
-import { sortByName } from '../../utils/materials/materialNames';
 import { strings } from '../../utils/words/strings';
 import { UnitChoice } from '../common/form/UnitChoice';
 
@@ -43,7 +42,7 @@ export const CalculatorHeader = memo(function CalculatorHeader({ slim, onLayout 
   const navigation = useNavigation();
   const rows = useMaterials((state) => state.rows);
   const material = useCalculator((state) => state.material);
-  const options = useMemo(() => [CUSTOM, ...sortByName(rows)].map(optionFor), [rows]);
+  const options = useMemo(() => [CUSTOM, ...rows].map(optionFor), [rows]);
   const fontScale = useFontScale();
 
   return (

@@ -7,8 +7,8 @@ import { LiveText } from '../../components/feedback/LiveText';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { ConfirmButtons } from '../../components/sheets/ConfirmButtons';
 import { Sheet, SheetTitle } from '../../components/sheets/Sheet';
-import { currentMix } from '../../stores/calculator';
-import { addRecord } from '../../stores/records';
+import { currentMix, forgetJob, useCalculator } from '../../stores/calculator';
+import { addRecord } from '../../stores/recordChanges';
 import { RECORD_FIELDS } from '../../utils/fields/fields';
 import { defaultsOf } from '../../utils/fields/kinds';
 import { space } from '../../utils/look/theme';
@@ -17,11 +17,12 @@ import { useCloseWarning } from '../common/form/useLeaveGuard';
 import { useLocalForm } from '../common/form/useLocalForm';
 import { SheetToast } from '../common/page/Toasts';
 import { RecordTextFields } from '../common/record/RecordTextFields';
+import { JobChips } from './JobChips';
 
 const setUpForm = () => ({
   fields: RECORD_FIELDS,
   idPrefix: 'record',
-  start: defaultsOf(RECORD_FIELDS),
+  start: { ...defaultsOf(RECORD_FIELDS), ...useCalculator.getState().job },
 });
 
 export function SaveRecordSheet({ onClose }) {
@@ -33,7 +34,9 @@ export function SaveRecordSheet({ onClose }) {
   useCloseWarning(edited);
 
   async function save() {
-    if (await binding.submit((values) => addRecord(id, values, mix))) onClose();
+    if (!(await binding.submit((values) => addRecord(id, values, mix)))) return;
+    forgetJob();
+    onClose();
   }
 
   function close() {
@@ -48,7 +51,9 @@ export function SaveRecordSheet({ onClose }) {
   return (
     <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()}>
       <FormScroll before={<SheetTitle>{title}</SheetTitle>}>
-        <RecordTextFields binding={binding} firstInput={firstInput} />
+        <RecordTextFields binding={binding} firstInput={firstInput}>
+          <JobChips />
+        </RecordTextFields>
       </FormScroll>
       <SheetToast />
       {/* The question is asked in place, as iOS cannot close two stacked sheets at once. */}

@@ -1,64 +1,101 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
-import { Button } from '../../components/buttons/Button';
-import { cardStyles } from '../../components/screen/cardStyles';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Tappable } from '../../components/buttons/Tappable';
+import { useFontScale } from '../../components/screen/useFontScale';
+import { Icon } from '../../components/text/Icon';
 import { SplitLine } from '../../components/text/SplitLine';
 import { Text } from '../../components/text/Text';
-import { space } from '../../utils/look/theme';
+import { TOUCH_SIZE, space } from '../../utils/look/theme';
 import {
   describeCoverageValue,
   describeExtras,
+  describeKit,
   describeMeasure,
   describeParts,
   joinPhrases,
 } from '../../utils/words/describe';
+import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
+import { rowStyle } from '../common/list/rowStyle';
 
-export const MaterialRow = memo(function MaterialRow({ material, onEdit, onDuplicate, onDelete }) {
-  const action = (name, label, onPress, variant = 'plain') => (
-    <Button
+const words = strings.materials;
+
+/** Unless a line wraps. */
+export const ROW_HEIGHT = 2 * TOUCH_SIZE + 1;
+
+/** With less room than this for the details, the buttons drop to a line of their own. */
+const DETAILS_WIDTH = 130;
+
+/** `actions` has `use`, `edit`, `duplicate` and `delete`, each taking the material. */
+export const MaterialRow = memo(function MaterialRow({ material, actions, ...place }) {
+  const [pressed, setPressed] = useState(false);
+  const flexBasis = DETAILS_WIDTH * useFontScale();
+  const use = {
+    onPress: () => actions.use(material),
+    onPressIn: () => setPressed(true),
+    onPressOut: () => setPressed(false),
+  };
+  const button = (name, label) => (
+    <IconButton
       testID={`material-${name}`}
-      variant={variant}
       icon={name}
-      label={label}
-      spokenLabel={`${label} ${material.name}`}
-      onPress={() => onPress(material)}
+      tone="muted"
+      size={22}
+      label={`${label} ${material.name}`}
+      onPress={() => actions[name](material)}
     />
   );
 
   return (
-    <View testID="material-row" style={[cardStyles.card, styles.row]}>
-      <View accessible style={styles.summary}>
+    // A thumb may land anywhere on the row. A keyboard or a screen reader has its first line.
+    <Tappable
+      testID="material-row"
+      accessible={false}
+      tabIndex={-1}
+      style={rowStyle(place, pressed)}
+      {...use}
+    >
+      <Tappable testID="material-use" role="button" accessibilityHint={words.use} style={styles.main} {...use}>
         <SplitLine
           variant="strong"
-          start={material.name}
+          start={isolate(material.name)}
           end={describeParts(material, decimalMark)}
+          style={styles.names}
         />
-        <Text variant="small">
+        <Icon name="next" tone="action" />
+      </Tappable>
+      <View style={styles.foot}>
+        <Text variant="small" style={[styles.details, { flexBasis }]}>
           {joinPhrases(
             `${material.unit}, ${describeMeasure(material.unit)}`,
             describeExtras(material, decimalMark),
             describeCoverageValue(material, decimalMark),
+            describeKit(material, decimalMark),
           )}
         </Text>
+        <View style={styles.buttons}>
+          {button('edit', words.edit)}
+          {button('duplicate', words.duplicate)}
+          {button('delete', strings.actions.delete)}
+        </View>
       </View>
-      <View style={styles.actions}>
-        {action('edit', strings.materials.edit, onEdit)}
-        {action('duplicate', strings.materials.duplicate, onDuplicate)}
-        {action('delete', strings.actions.delete, onDelete, 'plainDanger')}
-      </View>
-    </View>
+    </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { marginVertical: space.xs },
-  summary: { gap: 2, paddingHorizontal: space.m, paddingTop: space.m },
-  actions: {
+  main: {
+    minHeight: TOUCH_SIZE,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    padding: 2,
+    alignItems: 'center',
+    paddingTop: space.m,
+    paddingLeft: space.m,
+    paddingRight: space.s,
   },
+  names: { flex: 1 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.m },
+  details: { flexGrow: 1, flexShrink: 1, paddingVertical: space.s },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

@@ -2,24 +2,24 @@ import { useCallback, useMemo } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { useSinglePress } from '../../components/buttons/useSinglePress';
+import { SearchField } from '../../components/fields/SearchField';
 import { useConfirm } from '../../components/sheets/useConfirm';
+import { pickMaterial } from '../../stores/calculator';
 import { deleteMaterial, duplicateMaterial, useMaterials } from '../../stores/materials';
 import { openData } from '../../stores/startup';
-import { sortByName } from '../../utils/materials/materialNames';
-import { searchMaterials } from '../../utils/search/search';
+import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
 import { RestoreButton } from '../common/backup/RestoreButton';
 import { StoredList } from '../common/list/StoredList';
-import { useListSearch } from '../common/list/useListSearch';
 import { Page } from '../common/page/Page';
-import { MaterialRow } from './MaterialRow';
+import { MaterialRow, ROW_HEIGHT } from './MaterialRow';
+import { useMaterialSearch } from './useMaterialSearch';
 
 const words = strings.materials;
 
 export function Materials({ navigation }) {
   const state = useMaterials();
-  const sorted = useMemo(() => sortByName(state.rows), [state.rows]);
-  const search = useListSearch(sorted, searchMaterials);
+  const { query, setQuery, matches, saved } = useMaterialSearch(state);
   const [dialog, ask] = useConfirm();
 
   const add = () => navigation.navigate('MaterialEditor');
@@ -35,34 +35,43 @@ export function Materials({ navigation }) {
       [edit, navigation],
     ),
   );
-  const remove = useCallback(
-    ({ id, name }) => ask(words.confirmDelete(name), () => deleteMaterial(id)),
-    [ask],
+  const actions = useMemo(
+    () => ({
+      use({ id }) {
+        pickMaterial(id);
+        navigation.navigate('Calculator');
+      },
+      edit,
+      duplicate,
+      delete: ({ id, name }) => ask(words.confirmDelete(isolate(name)), () => deleteMaterial(id)),
+    }),
+    [ask, duplicate, edit, navigation],
   );
-  const renderItem = useCallback(
-    ({ item }) => (
-      <MaterialRow material={item} onEdit={edit} onDuplicate={duplicate} onDelete={remove} />
-    ),
-    [edit, duplicate, remove],
+  const renderRow = useCallback(
+    (material, place) => <MaterialRow material={material} actions={actions} {...place} />,
+    [actions],
   );
 
   return (
     <Page
       title={words.title}
-      action={<IconButton testID="material-add" icon="add" label={words.add} onPress={add} />}
+      action={<IconButton testID="material-add" icon="add" tone="action" label={words.add} onPress={add} />}
     >
       <StoredList
         name="materials"
-        state={state}
-        search={search}
-        renderItem={renderItem}
+        status={state.status}
+        isEmpty={state.rows.length === 0}
+        unreadable={state.unreadable}
         onRetry={openData}
-        emptyAction={
-          <>
-            <Button variant="primary" icon="add" label={words.add} onPress={add} />
-            <RestoreButton />
-          </>
+        emptyAction={<><Button variant="primary" icon="add" label={words.add} onPress={add} /><RestoreButton /></>}
+        searchField={
+          <SearchField testID="materials-search" label={words.search} value={query} onChangeText={setQuery} />
         }
+        matches={matches}
+        filter={query}
+        saved={saved}
+        renderRow={renderRow}
+        rowHeight={ROW_HEIGHT}
       />
       {dialog}
     </Page>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { SaveBar } from '../../components/buttons/SaveBar';
@@ -6,45 +5,31 @@ import { FormScroll } from '../../components/fields/FormScroll';
 import { useConfirm } from '../../components/sheets/useConfirm';
 import { Text } from '../../components/text/Text';
 import { recalculate } from '../../stores/calculator';
-import { deleteRecord, editRecord, useRecords } from '../../stores/records';
+import { deleteRecords } from '../../stores/recordChanges';
 import { shareMix } from '../../stores/sharing';
-import { RECORD_FIELDS } from '../../utils/fields/fields';
-import { recordText } from '../../utils/records/record';
 import { describeMoment } from '../../utils/words/describe';
+import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
 import { useLeaveGuard } from '../common/form/useLeaveGuard';
-import { useLocalForm } from '../common/form/useLocalForm';
 import { Page } from '../common/page/Page';
 import { RecordTextFields } from '../common/record/RecordTextFields';
 import { RecordCard } from './RecordCard';
+import { useRecordForm } from './useRecordForm';
 
 const words = strings.record;
 
 /** The record whose `id` is in the route. */
 export function Record({ navigation, route }) {
-  const stored = useRecords(({ rows }) => rows.find(({ id }) => id === route.params.id));
-  // A deleted record stays on show while the page slides away.
-  const [opened] = useState(stored);
-  const record = stored ?? opened;
-
-  const { binding, obstacle, edited, locked } = useLocalForm(() => ({
-    fields: RECORD_FIELDS,
-    idPrefix: 'record',
-    start: recordText(record),
-  }));
   const [dialog, ask] = useConfirm();
+  const { record, binding, obstacle, edited, locked, save, asShown } = useRecordForm(
+    route.params.id,
+    ask,
+  );
   const leave = useLeaveGuard(edited, ask, locked);
 
-  async function save() {
-    const shown = { ...record, ...binding.store.getState().start };
-    if (await binding.submit((values) => editRecord(shown, values))) {
-      binding.restart(recordText(useRecords.getState().rows.find(({ id }) => id === record.id)));
-    }
-  }
-
   const remove = () =>
-    ask(words.confirmDelete(record.projectName), async () => {
-      if (await deleteRecord(record.id)) leave(navigation.goBack);
+    ask(words.confirmDelete(isolate(record.projectName)), async () => {
+      if (await deleteRecords([record.id])) leave(navigation.goBack);
     });
 
   const openInCalculator = () =>
@@ -78,7 +63,7 @@ export function Record({ navigation, route }) {
             testID="record-share"
             icon="share"
             label={strings.actions.share}
-            onPress={() => shareMix(record)}
+            onPress={() => shareMix(asShown())}
           />
           <Button
             testID="record-recalculate"

@@ -25,9 +25,8 @@ export const RecordCard = memo(function RecordCard({ record }) {
     <MixCard>
       <View style={styles.caption}>
         <Text variant="strong">{isolate(record.projectName)}</Text>
-        <Text variant="label">
-          {joinPhrases(isolate(materialName), describeMoment(record.createdAt))}
-        </Text>
+        {record.colorCode !== '' && <Text>{isolate(record.colorCode)}</Text>}
+        <Text variant="label">{joinPhrases(materialName, describeMoment(record.createdAt))}</Text>
         {lines.filter(Boolean).map((line) => (
           <Text key={line} variant="small">
             {line}

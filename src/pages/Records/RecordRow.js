@@ -2,58 +2,68 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { Tappable } from '../../components/buttons/Tappable';
-import { cardStyles } from '../../components/screen/cardStyles';
 import { Icon } from '../../components/text/Icon';
 import { SplitLine } from '../../components/text/SplitLine';
-import { Text } from '../../components/text/Text';
-import { colors, space } from '../../utils/look/theme';
+import { TOUCH_SIZE, space } from '../../utils/look/theme';
 import { leadingText } from '../../utils/mix/figures';
-import { describeMoment } from '../../utils/words/describe';
+import { describeArea, describeRecentMoment, joinPhrases } from '../../utils/words/describe';
+import { isolate } from '../../utils/words/isolate';
+import { rowStyle } from '../common/list/rowStyle';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
+import { amountProps } from './amountProps';
 
-/** A longer total is set smaller, so that it never breaks across lines. */
-const LONG_TOTAL = 12;
+/** Unless a line wraps. */
+export const ROW_HEIGHT = 62;
 
-/** `chosen` is undefined outside selection mode. */
-export const RecordRow = memo(function RecordRow({ record, chosen, onPress }) {
+/** `ticked` is undefined outside selection mode. */
+export const RecordRow = memo(function RecordRow({ record, ticked, onPress, ...place }) {
   const materialName = useRecordMaterialName(record);
   const total = leadingText(record.figures.grandTotal, record.unit, decimalMark);
-  const selecting = chosen !== undefined;
+  const selecting = ticked !== undefined;
   return (
     <Tappable
       testID="record-row"
       role={selecting ? 'checkbox' : 'button'}
-      aria-checked={chosen}
+      aria-checked={ticked}
       onPress={() => onPress(record.id)}
-      style={({ pressed }) => [cardStyles.card, styles.row, (pressed || chosen) && styles.tinted]}
+      style={({ pressed }) => [
+        styles.row,
+        selecting && styles.besideTick,
+        rowStyle(place, pressed || ticked),
+      ]}
     >
-      {selecting && <Icon name={chosen ? 'checked' : 'unchecked'} tone="action" />}
-      <View style={styles.summary}>
-        <SplitLine
-          variant="strong"
-          start={record.projectName}
-          end={total}
-          endProps={total.length > LONG_TOTAL ? { variant: 'label', tone: 'ink' } : undefined}
-        />
-        <Text variant="small">{materialName}</Text>
-        <SplitLine
-          variant="small"
-          start={record.colorCode}
-          end={describeMoment(record.createdAt)}
-        />
-      </View>
+      {selecting && (
+        <View style={styles.tick}>
+          <Icon name={ticked ? 'checked' : 'unchecked'} tone="action" />
+        </View>
+      )}
+      <SplitLine
+        variant="strong"
+        start={isolate(record.projectName)}
+        end={total}
+        endProps={amountProps(total)}
+      />
+      <SplitLine
+        variant="small"
+        start={joinPhrases(
+          materialName,
+          isolate(record.colorCode),
+          describeArea(record.inputs, decimalMark),
+        )}
+        end={describeRecentMoment(record.createdAt)}
+      />
     </Tappable>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    marginVertical: space.xs,
-    padding: space.m,
+    minHeight: ROW_HEIGHT,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
   },
-  tinted: { backgroundColor: colors.tint },
-  summary: { flex: 1, gap: space.xs },
+  besideTick: { paddingLeft: TOUCH_SIZE },
+  tick: { position: 'absolute', left: space.m, top: 0, bottom: 0, justifyContent: 'center' },
 });

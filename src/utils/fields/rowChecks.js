@@ -65,7 +65,3 @@ export function asRecord(stored) {
   if (!isWhole) return null;
   return inputs === row.inputs ? row : { ...row, inputs };
 }
-
-/** The settings' list of the newest records. It is only a hint, so damage to it is ignored. */
-export const newestRecordIds = ({ newestRecordIds: ids }) =>
-  Array.isArray(ids) ? ids.filter(isText) : [];

@@ -9,7 +9,7 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 const normalized = (name) => (PRINTABLE_ASCII.test(name) ? name : name.normalize('NFKC'));
 
 // Through upper case first, so that "ß" equals "SS".
-const nameKey = (name) =>
+export const nameKey = (name) =>
   visibleText(normalized(visibleText(name)))
     .toUpperCase()
     .toLowerCase();

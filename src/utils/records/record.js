@@ -37,6 +37,3 @@ export function createRecord({ id, now, text, materialName, inputs }) {
     updatedAt: now,
   };
 }
-
-export const sortNewestFirst = (records) =>
-  [...records].sort((a, b) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0));

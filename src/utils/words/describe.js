@@ -16,6 +16,12 @@ export const joinPhrases = (...phrases) => phrases.filter(Boolean).join(' · ');
 
 export const describeMoment = (iso) => dayjs(iso).format('D MMM YYYY, HH:mm');
 
+/** Without the year, if it is this one. */
+export function describeRecentMoment(iso) {
+  const moment = dayjs(iso);
+  return moment.year() === dayjs().year() ? moment.format('D MMM, HH:mm') : describeMoment(iso);
+}
+
 export const describeMeasure = (unit) => words.family[familyOf(unit)];
 
 const ownName = (name, { additiveName }) =>

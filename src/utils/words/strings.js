@@ -15,6 +15,8 @@ export const strings = {
   ...gather((subject) => subject),
   /** By action: what its toast says when it is `done` (if anything) and when it has `failed`. */
   outcomes: gather((subject) => subject.outcomes),
+  /** By action: what is shown while it takes long. */
+  progress: gather((subject) => subject.progress),
   /** By a Refusal's reason. */
   refusals: gather((subject) => subject.refusals),
 };

@@ -5,8 +5,8 @@ import { Text } from '../../../components/text/Text';
 import { backUp } from '../../../stores/backup';
 import { space } from '../../../utils/look/theme';
 import { strings } from '../../../utils/words/strings';
+import { useProgressLabel } from '../page/useProgressLabel';
 import { RestoreButton } from './RestoreButton';
-import { useProgressLabel } from './useProgressLabel';
 
 const words = strings.backup;
 

@@ -5,7 +5,7 @@ import { useConfirm } from '../../../components/sheets/useConfirm';
 import { chooseBackup, openBackup, restore } from '../../../stores/backup';
 import { restoreQuestion } from '../../../utils/words/restoreQuestion';
 import { strings } from '../../../utils/words/strings';
-import { useProgressLabel } from './useProgressLabel';
+import { useProgressLabel } from '../page/useProgressLabel';
 
 export function RestoreButton() {
   const [dialog, ask] = useConfirm();

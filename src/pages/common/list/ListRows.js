@@ -1,25 +1,33 @@
-import { useLayoutEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Spinner } from '../../../components/feedback/Spinner';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../../components/screen/useFontScale';
 import { space } from '../../../utils/look/theme';
+import { useReveal } from './useReveal';
+import { useRowPlaces } from './useRowPlaces';
 
-// By place, so that a search rewrites the rows on screen and does not build new ones.
-const keyOf = (row, index) => String(index);
+/** How many screenfuls of rows exist at once. */
+const SCREENS = 5;
 
-/** How many screenfuls of rows exist at once. Fewest while searching, as each key rewrites them. */
-const SCREENS = { scrolling: 7, atTop: 2, searching: 1.2 };
-
-/** The virtualised list of a search's `matches`. While `loading`, more may follow. */
-export function ListRows({ matches, query, loading, renderItem, header, noMatch }) {
+/**
+ * The virtualised list of `matches`, each drawn by `renderRow(match, { first, last })` and usually
+ * `rowHeight` high. A new `filter` starts from the top, and a newly `saved` row is brought into view.
+ */
+export function ListRows({ matches, filter, saved, renderRow, rowHeight, header, empty, footer }) {
   const list = useRef(null);
   const offset = useRef(0);
   const [scrolled, setScrolled] = useState(false);
+  const { Cell, getItemLayout, onHeaderLayout } = useRowPlaces(rowHeight * useFontScale());
 
-  // A new search, or a new first row, starts from the top.
-  const firstId = matches[0]?.id;
   useLayoutEffect(() => {
     if (offset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query, firstId]);
+  }, [filter]);
+  useReveal(list, matches, saved);
+
+  const lastId = matches[matches.length - 1]?.id;
+  const renderItem = useCallback(
+    ({ item, index }) => renderRow(item, { first: index === 0, last: item.id === lastId }),
+    [lastId, renderRow],
+  );
 
   function onScroll({ nativeEvent }) {
     offset.current = nativeEvent.contentOffset.y;
@@ -29,21 +37,27 @@ export function ListRows({ matches, query, loading, renderItem, header, noMatch 
   return (
     <FlatList
       ref={list}
-      onScroll={onScroll}
       data={matches}
-      keyExtractor={keyOf}
       renderItem={renderItem}
-      initialNumToRender={7}
-      windowSize={scrolled ? SCREENS.scrolling : query ? SCREENS.searching : SCREENS.atTop}
+      CellRendererComponent={Cell}
+      getItemLayout={getItemLayout}
+      initialNumToRender={8}
+      windowSize={scrolled ? SCREENS : 1}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listStyles.content}
-      ListHeaderComponent={header}
-      ListEmptyComponent={loading ? null : noMatch}
-      ListFooterComponent={loading ? Spinner : null}
+      onScroll={onScroll}
+      ListHeaderComponent={
+        <View style={listStyles.header} onLayout={onHeaderLayout}>
+          {header}
+        </View>
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
     />
   );
 }
 
 export const listStyles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.m, paddingVertical: space.xs },
+  content: { flexGrow: 1, paddingHorizontal: space.m, paddingBottom: space.xs },
+  header: { paddingTop: space.s },
 });

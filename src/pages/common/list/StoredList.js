@@ -1,23 +1,38 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../../components/buttons/ActionBar';
 import { Notice } from '../../../components/feedback/Notice';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { StateMessage } from '../../../components/feedback/StateMessage';
-import { SearchField } from '../../../components/fields/SearchField';
+import { space } from '../../../utils/look/theme';
 import { strings } from '../../../utils/words/strings';
 import { RetryButton } from '../page/RetryButton';
 import { ListRows, listStyles } from './ListRows';
 
 /**
- * A stored collection in each of its states: loading, failed, empty, or a searchable list.
- * `name` is 'materials' or 'records', `state` its store's state, `search` from useListSearch.
+ * A stored collection in each of its states: loading, failed, empty, or a `searchField` above its
+ * rows. `name` is 'materials' or 'records'. The remaining props go to ListRows.
  */
-export function StoredList({ name, state, search, renderItem, emptyAction, onRetry }) {
+export function StoredList({
+  name,
+  status,
+  isEmpty,
+  unreadable,
+  searchField,
+  header,
+  emptyAction,
+  noMatchAction,
+  onRetry,
+  ...rowProps
+}) {
   const words = strings[name];
-  const { status, rows, unreadable } = state;
-  const notice = unreadable > 0 ? <Notice text={words.unreadable(unreadable)} /> : null;
+  const loading = status === 'loading';
+  const notice = unreadable > 0 && (
+    <View style={styles.notice}>
+      <Notice text={words.unreadable(unreadable)} />
+    </View>
+  );
 
-  if (status === 'loading' && rows.length === 0) return <Spinner />;
+  if (loading && isEmpty) return <Spinner />;
   if (status === 'failed') {
     return (
       <>
@@ -30,7 +45,7 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
       </>
     );
   }
-  if (rows.length === 0) {
+  if (isEmpty) {
     return (
       <ScrollView tabIndex={emptyAction ? undefined : 0} contentContainerStyle={listStyles.content}>
         {notice}
@@ -42,20 +57,26 @@ export function StoredList({ name, state, search, renderItem, emptyAction, onRet
   }
   return (
     <>
-      <SearchField
-        testID={`${name}-search`}
-        label={words.search}
-        value={search.query}
-        onChangeText={search.setQuery}
-      />
+      {searchField}
       <ListRows
-        query={search.query}
-        loading={status === 'loading'}
-        matches={search.matches}
-        renderItem={renderItem}
-        header={notice}
-        noMatch={<StateMessage icon="search" title={words.noMatch} hint={words.noMatchHint} />}
+        {...rowProps}
+        header={
+          <>
+            {notice}
+            {header}
+          </>
+        }
+        empty={
+          loading ? null : (
+            <StateMessage icon="search" title={words.noMatch} hint={words.noMatchHint}>
+              {noMatchAction}
+            </StateMessage>
+          )
+        }
+        footer={loading ? Spinner : null}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: space.s } });

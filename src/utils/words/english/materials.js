@@ -8,6 +8,7 @@ export const materials = {
     add: 'Add material',
     edit: 'Edit',
     duplicate: 'Duplicate',
+    use: 'Opens it in the calculator',
     empty: 'No materials yet',
     emptyHint: 'Enter a product’s ratio once, then pick it in the calculator.',
     noMatch: 'No materials match',

@@ -4,13 +4,30 @@ import { count } from './count';
 export const records = {
   records: {
     title: 'Records',
-    search: 'Search project or colour',
+    search: 'Search records',
     select: 'Select',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    period: 'Period',
+    allDates: 'All dates',
+    today: 'Today',
+    onlyProject: (name) => `Only ${name}. Show all projects`,
+    totals: (number) => (number === 1 ? 'Total of this record' : `Totals of these ${number} records`),
+    totalsByArea: 'Worked out by area',
+    moreTotals: (number) => `Show more totals (${number})`,
+    showAll: 'Show all records',
+    deleted: (number) => (number === 1 ? 'Record deleted' : `${number} records deleted`),
+    confirmDelete: (number) => ({
+      title: `Delete ${count(number, 'record')}?`,
+      body: 'This cannot be undone.',
+      yes: 'Delete',
+      no: 'Cancel',
+    }),
     export: (number) => (number === 0 ? 'Export CSV' : `Export CSV (${number})`),
     empty: 'No saved records',
     emptyHint: 'Work out a mix in the calculator, then tap “Save as record”.',
     noMatch: 'No records match',
-    noMatchHint: 'Try another part of the project name or colour.',
+    noMatchHint: 'The search looks in the project, colour, material and notes.',
     loadFailed: 'Your records did not open',
     unreadable: (number) => `${count(number, 'record')} could not be loaded`,
     deletedMaterial: (name) => `${name} (deleted)`,
@@ -21,6 +38,12 @@ export const records = {
     delete: 'Delete record',
     recalculate: 'Recalculate',
     required: 'Required total',
+    confirmSaveDeleted: {
+      title: 'This record has been deleted',
+      body: 'It was deleted elsewhere while it was open here. You can save it again, with what you typed.',
+      yes: 'Save it again',
+      no: 'Cancel',
+    },
     edited: (moment) => `Text edited ${moment}`,
     confirmDelete: (name) => ({
       title: `Delete the record “${name}”?`,
@@ -30,9 +53,16 @@ export const records = {
     }),
   },
 
+  progress: {
+    loadRecords: (percent) => `Reading records… ${percent} %`,
+    searchRecords: (percent) => `Searching… ${percent} %`,
+    deleteRecords: (percent) => `Deleting… ${percent} %`,
+  },
+
   outcomes: {
     saveRecord: { done: 'Record saved', failed: 'Could not save record' },
-    deleteRecord: { done: 'Record deleted', failed: 'Could not delete record' },
+    deleteRecord: { failed: 'Could not delete record' },
+    deleteRecords: { failed: 'Could not delete the records. All are still there.' },
     loadRecords: { failed: 'Could not load records' },
   },
 

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/buttons/Chip';
+import { space } from '../../utils/look/theme';
+import { jobKey, jobOf } from '../../utils/records/jobs';
+import { joinPhrases } from '../../utils/words/describe';
+import { isolate } from '../../utils/words/isolate';
+import { useForm, useFormValue } from '../common/form/FormContext';
+import { useJobs } from './useJobs';
+
+/** The latest projects with their colours, or those that match what is typed. A tap fills in both. */
+export function JobChips() {
+  const { change } = useForm();
+  const projectName = useFormValue('projectName') ?? '';
+  const colorCode = useFormValue('colorCode') ?? '';
+  const present = jobKey({ projectName, colorCode });
+
+  // What was filled in is no search: the others stay on offer, in case it was the wrong one.
+  const [filled, setFilled] = useState({ key: present, query: '' });
+  const query = present === filled.key ? filled.query : `${projectName} ${colorCode}`;
+  const jobs = useJobs(query);
+
+  function fill(job) {
+    setFilled({ key: jobKey(job), query });
+    change(jobOf(job));
+  }
+
+  if (jobs.length === 0) return null;
+  return (
+    <View style={styles.chips}>
+      {jobs.map((job) => (
+        <Chip
+          key={jobKey(job)}
+          testID="recent-project"
+          label={joinPhrases(isolate(job.projectName), isolate(job.colorCode))}
+          chosen={jobKey(job) === present}
+          onPress={() => fill(job)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});

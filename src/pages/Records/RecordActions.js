@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { ActionBar } from '../../components/buttons/ActionBar';
+import { Button } from '../../components/buttons/Button';
+import { useSinglePress } from '../../components/buttons/useSinglePress';
+import { useConfirm } from '../../components/sheets/useConfirm';
+import { deleteRecords } from '../../stores/recordChanges';
+import { useRecordList } from '../../stores/recordList';
+import { exportRecords } from '../../stores/sharing';
+import { strings } from '../../utils/words/strings';
+import { useProgressLabel } from '../common/page/useProgressLabel';
+
+const words = strings.records;
+const NONE = [];
+
+/**
+ * Export, and in selection mode Select all and Delete. Ticks outlast a change of search, but count
+ * only while their records are listed. Nothing acts on a list that is partly read.
+ */
+export function RecordActions({ selection }) {
+  const { ticks } = selection;
+  const listed = useRecordList(({ listing }) => (listing.all ? listing.matches : NONE));
+  const chosen = useMemo(
+    () => (ticks ? listed.filter(({ id }) => ticks.has(id)) : listed),
+    [listed, ticks],
+  );
+  const allTicked = chosen.length > 0 && chosen.length === listed.length;
+  const [dialog, ask] = useConfirm();
+
+  const [exportCsv, exporting] = useSinglePress(async () => {
+    if (await exportRecords(chosen.map(({ record }) => record))) selection.end();
+  });
+  const [remove, deleting] = useSinglePress(async (ids) => {
+    if (await deleteRecords(ids)) selection.end();
+  });
+  const askToDelete = () =>
+    ask(words.confirmDelete(chosen.length), () => remove(chosen.map(({ id }) => id)));
+
+  const exportProgress = useProgressLabel('exportCsv');
+  const deleteProgress = useProgressLabel('deleteRecords');
+  const readProgress = useProgressLabel('loadRecords');
+  const searchProgress = useProgressLabel('searchRecords');
+  const disabled = chosen.length === 0 || deleting || searchProgress !== null;
+
+  return (
+    <ActionBar>
+      {ticks && (
+        <>
+          <Button
+            testID="records-select-all"
+            label={allTicked ? words.selectNone : words.selectAll}
+            disabled={listed.length === 0 || deleting}
+            onPress={() => selection.tickOnly(allTicked ? NONE : listed)}
+          />
+          <Button
+            testID="records-delete"
+            variant="danger"
+            label={deleteProgress ?? strings.actions.delete}
+            disabled={disabled || exporting}
+            onPress={askToDelete}
+          />
+        </>
+      )}
+      <Button
+        testID="records-export"
+        icon="export"
+        label={exportProgress ?? readProgress ?? searchProgress ?? words.export(chosen.length)}
+        disabled={disabled}
+        onPress={exportCsv}
+      />
+      {dialog}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,67 @@
+import { useCallback } from 'react';
+import { Button } from '../../components/buttons/Button';
+import { SearchField } from '../../components/fields/SearchField';
+import { setFilter, useRecordList } from '../../stores/recordList';
+import { loadRecords, useRecords } from '../../stores/records';
+import { NO_FILTER } from '../../utils/records/narrow';
+import { strings } from '../../utils/words/strings';
+import { StoredList } from '../common/list/StoredList';
+import { Filters } from './Filters';
+import { ROW_HEIGHT, RecordRow } from './RecordRow';
+import { Totals } from './Totals';
+
+const words = strings.records;
+
+/** It has the query to itself, so that a key shows at once, however long its search takes. */
+function RecordSearch() {
+  const query = useRecordList(({ filter }) => filter.query);
+  return (
+    <SearchField
+      testID="records-search"
+      label={words.search}
+      value={query}
+      onChangeText={(text) => setFilter({ query: text })}
+    />
+  );
+}
+
+const SEARCH_FIELD = <RecordSearch />;
+const SHOW_ALL = (
+  <Button testID="records-show-all" label={words.showAll} onPress={() => setFilter(NO_FILTER)} />
+);
+
+/** The search, the filters, the totals and the rows. `ticks` is null outside selection mode. */
+export function RecordList({ ticks, onPress }) {
+  const { status, entries, unreadable } = useRecords();
+  const listing = useRecordList((state) => state.listing);
+
+  const renderRow = useCallback(
+    ({ id, record }, place) => (
+      <RecordRow record={record} ticked={ticks?.has(id)} onPress={onPress} {...place} />
+    ),
+    [onPress, ticks],
+  );
+
+  return (
+    <StoredList
+      name="records"
+      status={status === 'failed' || listing.all ? status : 'loading'}
+      isEmpty={entries.length === 0}
+      unreadable={unreadable}
+      onRetry={loadRecords}
+      searchField={SEARCH_FIELD}
+      noMatchAction={SHOW_ALL}
+      header={
+        <>
+          <Filters listing={listing} />
+          {listing.all && listing.totals.length > 0 && <Totals listing={listing} />}
+        </>
+      }
+      matches={listing.matches}
+      filter={listing.filter}
+      saved={listing.saved}
+      renderRow={renderRow}
+      rowHeight={ROW_HEIGHT}
+    />
+  );
+}

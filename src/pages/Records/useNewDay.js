@@ -1,0 +1,30 @@
+import dayjs from 'dayjs';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+const MINUTE = 60000;
+
+/**
+ * Calls `onNewDay` when the date changes. It looks each minute and on returning to the app, as one
+ * timer set for midnight would miss sleep, a change of clock or a journey to another time zone.
+ */
+export function useNewDay(onNewDay) {
+  useEffect(() => {
+    const dayStart = () => +dayjs().startOf('day');
+    let day = dayStart();
+    let timer;
+    function look() {
+      clearTimeout(timer);
+      timer = setTimeout(look, MINUTE - (Date.now() % MINUTE));
+      if (day === dayStart()) return;
+      day = dayStart();
+      onNewDay();
+    }
+    look();
+    const listener = AppState.addEventListener('change', look);
+    return () => {
+      clearTimeout(timer);
+      listener.remove();
+    };
+  }, [onNewDay]);
+}

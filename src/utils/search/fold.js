@@ -1,0 +1,38 @@
+import { visibleText } from '../words/invisible';
+
+const ASCII = /^[\s -~]*$/;
+
+// They go first, as Unicode would spell "™" out as "TM", and "´" as a space with an accent.
+const SIGNS = /[®™©℠´]/g;
+
+// Accents, Hebrew and Arabic vowel signs, Arabic's stretching stroke, and what draws nothing.
+// eslint-disable-next-line no-misleading-character-class -- each is meant alone
+const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670‘’ʼ]/g;
+
+// Letters whose accent or ligature Unicode does not split off.
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+
+// ASCII's own, Latin-1's, Arabic's, the general block, "−", and Chinese and Japanese marks.
+const PUNCTUATION =
+  /[!-/:-@[-`{-~¡-¿×÷\u05be،؛؟٫٬۔\u2010-\u205e\u2212、。\u3008-\u301f・]+/g;
+
+const plainLetters = (text) =>
+  visibleText(text.replace(SIGNS, ''))
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(MARKS, '')
+    .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16);
+
+/**
+ * A text as the search sees it: plain small letters, with " " between words and "-" for
+ * punctuation inside one. "O’Neill, Sikafloor®-264" becomes "oneill sikafloor-264".
+ */
+export function fold(text) {
+  // On Android `normalize` is a call into Java, and does nothing for ASCII.
+  const letters = ASCII.test(text) ? text.toLowerCase() : plainLetters(text);
+  return letters
+    .replace(/['`]/g, '')
+    .replace(PUNCTUATION, '-')
+    .replace(/-\s[\s-]*|\s[\s-]+|[^\S ]/g, ' ');
+}

@@ -1,0 +1,189 @@
+import { screen } from '@testing-library/react-native';
+import { parse } from 'csv-parse/sync';
+import { button, field, launch, openTab, pick, picked, saveRecord, stored, tap, tapRecord, text, texts, type, wait } from '../support/app';
+import { engine } from '../support/memoryEngine';
+import { phone } from '../support/phone';
+import { record, times } from '../support/sampleData';
+import { sampleSite } from '../support/sampleSite';
+
+const search = async (query) => {
+  type({ 'Search records': query });
+  await wait();
+};
+const rows = () => texts('record-row');
+const exported = () =>
+  parse(phone.shares.at(-1).contents, { bom: true, columns: true }).map((row) => row.projectName);
+
+async function openSite() {
+  await launch(sampleSite(Date.now()));
+  await openTab('Records');
+}
+
+describe('narrowing', () => {
+  beforeEach(openSite);
+
+  test('the search looks in project, colour, material and notes, and the chips follow', async () => {
+    expect(rows()[2]).toBe('Warehouse B113.40 kgFloor topcoat · RAL 7035 · 180 m²6 Jan, 09:06');
+    expect(rows()[7]).toMatch(/27 Nov 2026/);
+    for (const [query, count, projects] of [
+      ['plot', 2, ['Plot 1', 'Plot 12']],
+      ['ral7016', 1, ['North roof']],
+      ['primer warehouse', 2, ['Warehouse B']],
+      ['240117', 1, ['Warehouse B']],
+      ['zinc', 0, []],
+    ]) {
+      await search(query);
+      expect([rows().length, texts('records-project')]).toEqual([count, projects]);
+    }
+    expect(button('Export CSV')).toBeDisabled();
+    await tap('Show all records');
+    expect(rows()).toHaveLength(8);
+  });
+
+  test('a project’s chip lists and exports that project alone', async () => {
+    await search('plot 1');
+    await tap('Plot 1');
+    await tap('Export CSV (1)');
+    expect(exported()).toEqual(['Plot 1']);
+    await tap('Only Plot 1. Show all projects');
+    expect(rows()).toHaveLength(2);
+  });
+
+  test('totals show while narrowed, exact, and with Area apart', async () => {
+    expect(text('records-totals')).toBeNull();
+    await tap('Warehouse B');
+    expect(text('records-totals')).toBe(
+      'Totals of these 5 recordsFloor topcoat59.54 kgFloor primer36.0136 kg' +
+        'Worked out by areaFloor topcoat113.40 kg',
+    );
+  });
+
+  test('a period narrows the list, and Today ends at midnight', async () => {
+    await pick('Period', 'November 2026');
+    expect(rows()).toEqual([expect.stringMatching(/^Plot 15/)]);
+    await pick('Period', 'Today');
+    expect(rows()).toHaveLength(3);
+    jest.setSystemTime(new Date(2027, 0, 6, 23, 58, 30));
+    await wait(60000);
+    expect(rows()).toHaveLength(3);
+    await wait(60000);
+    expect(screen.getByText('No records match')).toBeVisible();
+  });
+
+  test('a new record clears only the filters that would hide it', async () => {
+    await pick('Period', 'Today');
+    await search('topcoat');
+    await tap('Warehouse B');
+    await openTab('Calculator');
+    type({ 'Target total': '3' });
+    await saveRecord({ 'Project name': 'Hall' });
+    await openTab('Records');
+    expect(field('Search records')).toHaveDisplayValue('');
+    expect([picked('Period'), rows().length, rows()[0]]).toEqual(['Today', 4, expect.stringMatching(/^Hall/)]);
+  });
+
+  test('a record that is edited out of the chosen project stays in view', async () => {
+    await tap('Plot 12');
+    await tapRecord('Plot 12');
+    type({ 'Project name': 'Plot 13' });
+    await tap('Save');
+    await tap('Back');
+    expect(rows()[3]).toMatch(/^Plot 13/);
+  });
+});
+
+test('long totals are folded, and open on a tap', async () => {
+  await launch({ records: times(20, (index) => ({ ...record(index), materialName: `Paint ${index}` })) });
+  await openTab('Records');
+  await search('project');
+  expect(text('records-totals').match(/Paint/g)).toHaveLength(3);
+  await tap('Show more totals (17)');
+  expect(text('records-totals').match(/Paint/g)).toHaveLength(20);
+});
+
+describe('Select', () => {
+  beforeEach(async () => {
+    await openSite();
+    await tap('Select');
+    await tap(/^North roof/, 'checkbox');
+    await search('plot');
+    await tap(/^Plot 12/, 'checkbox');
+  });
+
+  test('exports only the ticked records that are listed, and then ends', async () => {
+    await tap('Export CSV (1)');
+    expect(exported()).toEqual(['Plot 12']);
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
+  test('deletes only those, after asking, and then ends', async () => {
+    await tap('Select all');
+    await tap('Delete');
+    expect(screen.getByText('Delete 2 records?')).toBeVisible();
+    await tap('Cancel');
+    expect(await stored('records')).toHaveLength(8);
+    await tap('Delete');
+    await tap('Delete');
+    expect([text('toast'), rows()]).toEqual(['2 records deleted', []]);
+    expect((await stored('records')).map((row) => row.projectName)).toContain('North roof');
+    expect(await stored('records')).toHaveLength(6);
+    expect(button('Select')).toBeEnabled();
+  });
+
+  test('keeps its ticks through a search, a failed export and a failed delete', async () => {
+    await search('');
+    phone.diskIsFull = true;
+    await tap('Export CSV (2)');
+    engine.failNextWrite();
+    await tap('Delete');
+    await tap('Delete');
+    expect(text('toast')).toMatch(/^Could not delete the records/);
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+    expect(await stored('records')).toHaveLength(8);
+  });
+});
+
+describe('while the records are being read', () => {
+  let finish;
+
+  beforeEach(async () => {
+    await launch({ records: times(20, (index) => record(index)) });
+    const keys = Object.keys(engine.values);
+    const held = new Promise((resolve) => (finish = () => resolve(keys)));
+    jest.spyOn(engine, 'getAllKeys').mockReturnValueOnce(held);
+    await openTab('Records');
+  });
+
+  test('the newest show, with progress, but nothing is totalled or exported', async () => {
+    expect(rows()[0]).toMatch(/^Project 19/);
+    expect(button('Export CSV')).toBeDisabled();
+    await search('project 1');
+    expect(button('Reading records… 0 %')).toBeDisabled();
+    expect(text('records-totals')).toBeNull();
+    await search('project 0');
+    expect(screen.queryByText('No records match')).toBeNull();
+    await tap('Select');
+    expect(button('Select all')).toBeDisabled();
+    await tap('Cancel');
+    finish();
+    await wait();
+    expect(button('Export CSV (1)')).toBeEnabled();
+  });
+
+  test('a save does not wait, and is in the list afterwards', async () => {
+    await openTab('Calculator');
+    type({ 'Target total': '3' });
+    await saveRecord({ 'Project name': 'Hall' });
+    expect(text('toast')).toBe('Record saved');
+    await openTab('Records');
+    finish();
+    await wait();
+    expect([rows()[0], text('records-export')]).toEqual([expect.stringMatching(/^Hall/), expect.stringContaining('(21)')]);
+  });
+});
+
+test('a right-to-left name is kept apart from what stands beside it', async () => {
+  await launch({ records: [{ ...record(0, { colorCode: 'رمادي' }), materialName: 'طلاء 2' }] });
+  await openTab('Records');
+  expect(rows()[0]).toContain('\u2068طلاء 2\u2069\u200e · \u200e\u2068رمادي\u2069');
+});
