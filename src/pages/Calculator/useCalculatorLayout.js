@@ -5,7 +5,7 @@ import { CARD_FRAME } from '../../components/MixCard/MixCard';
 import { useContentWidth } from '../../components/screen/useContentWidth';
 import { useFontScale } from '../../components/screen/useFontScale';
 import { useCalculator } from '../../stores/calculator';
-import { CONTENT_WIDTH, SLIM_REACH, TAB_BAR_HEIGHT } from '../../utils/look/theme';
+import { CONTENT_WIDTH, SLIM_REACH, TAB_BAR_HEIGHT, TOUCH_SIZE } from '../../utils/look/theme';
 
 const GUESSES = { header: 52, slim: 48, amounts: 0 };
 
@@ -60,16 +60,18 @@ export function useCalculatorLayout() {
     useCalculator(({ material }) => material.name),
   );
 
-  const sideBySide = width >= 560 && page < 520;
+  const name = slim - SLIM_REACH;
+  const short = 4 + 16 * fontScale;
+  // Beside the form, the card needs room to scroll in between the name and the disclaimer.
+  const leastBeside = name + TOUCH_SIZE * fontScale + short + CARD_FRAME.height;
+  const sideBySide = width >= 560 && page < 520 && page >= leastBeside;
   const paneWidth = Math.min(CONTENT_WIDTH, sideBySide ? width / 2 : width);
-  // A field's box, the same with its label, the action buttons, and the two disclaimers.
+  // A field's box, the same with its label, the action buttons, and the whole disclaimer.
   const box = 6 + Math.max(48, 8 + 24 * fontScale);
   const field = box + 4 + 17 * fontScale;
   const actions = 8 + 56 * Math.ceil(fontScale - 0.3);
   const full = disclaimerHeight(paneWidth - CARD_FRAME.width, fontScale);
-  const short = 4 + 16 * fontScale;
 
-  const name = slim - SLIM_REACH;
   const left = page - amounts - CARD_FRAME.height;
   const fits = (onCard, ofForm) => left >= onCard + (sideBySide ? 0 : ofForm);
   const pinsAmounts = sideBySide || fits(name + short, box);
