@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal, Platform, TextInput } from 'react-native';
+import { Keyboard, Modal, Platform, TextInput } from 'react-native';
 import {
   field,
   launch,
@@ -9,10 +9,12 @@ import {
   picked,
   stored,
   tap,
+  text,
   type,
   wait,
 } from '../support/app';
 import { PHONES, hideKeyboard, hold, showKeyboard, tellAppState } from '../support/device';
+import { phone } from '../support/phone';
 import { material } from '../support/sampleData';
 
 // What Android and iOS do differently.
@@ -78,6 +80,21 @@ test('a field’s error is its hint, which is all that a phone’s screen reader
   type({ Thinner: '150' });
   await pause();
   expect(field('Thinner')).toHaveProp('accessibilityHint', 'Enter 0 to 100.');
+});
+
+test('on its side, a toast sends the keyboard away, and waits while it is back', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  hold(PHONES.usual.sideways);
+  type({ 'Target total': '3' });
+  showKeyboard();
+  phone.sheet = 'breaks';
+  await tap('Share');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  hideKeyboard();
+  expect(text('toast')).toBe('Could not share');
+  showKeyboard();
+  expect(text('toast')).toBeNull();
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('an edited form outlasts turning the phone and a change of text size', async () => {

@@ -51,7 +51,12 @@ export function SearchField({ label, value, onChangeText, testID }) {
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center', marginHorizontal: space.m, marginVertical: space.xs },
-  input: { ...typography.body, paddingLeft: 44, paddingRight: TOUCH_SIZE },
+  input: {
+    ...typography.body,
+    paddingVertical: space.xs,
+    paddingLeft: 44,
+    paddingRight: TOUCH_SIZE,
+  },
   icon: { position: 'absolute', left: space.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 2 },
 });

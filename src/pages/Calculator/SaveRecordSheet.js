@@ -47,38 +47,38 @@ export function SaveRecordSheet({ onClose }) {
   }
 
   const title = strings.calculator.saveAsRecord;
+  // The question is asked in place, as iOS cannot close two stacked sheets at once.
+  const footer = asking ? (
+    <>
+      <LiveText variant="strong" style={styles.question}>
+        {strings.confirmDiscard.title}
+      </LiveText>
+      <ConfirmButtons
+        question={strings.confirmDiscard}
+        onYes={onClose}
+        onNo={() => setAsking(false)}
+      />
+    </>
+  ) : (
+    <SaveBar testID="record-save" obstacle={obstacle} saving={locked} onSave={save}>
+      <Button
+        testID="record-cancel"
+        variant="plain"
+        label={strings.actions.cancel}
+        disabled={locked}
+        onPress={close}
+      />
+    </SaveBar>
+  );
 
   return (
-    <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()}>
+    <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()} footer={footer}>
       <FormScroll before={<SheetTitle>{title}</SheetTitle>}>
         <RecordTextFields binding={binding} firstInput={firstInput}>
           <JobChips />
         </RecordTextFields>
       </FormScroll>
       <SheetToast />
-      {/* The question is asked in place, as iOS cannot close two stacked sheets at once. */}
-      {asking ? (
-        <>
-          <LiveText variant="strong" style={styles.question}>
-            {strings.confirmDiscard.title}
-          </LiveText>
-          <ConfirmButtons
-            question={strings.confirmDiscard}
-            onYes={onClose}
-            onNo={() => setAsking(false)}
-          />
-        </>
-      ) : (
-        <SaveBar testID="record-save" obstacle={obstacle} saving={locked} onSave={save}>
-          <Button
-            testID="record-cancel"
-            variant="plain"
-            label={strings.actions.cancel}
-            disabled={locked}
-            onPress={close}
-          />
-        </SaveBar>
-      )}
     </Sheet>
   );
 }
