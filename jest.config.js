@@ -12,7 +12,8 @@ const shippedAsModules = [
 ];
 
 /** The main journeys, all that touches the device, and the layout. */
-const ALSO_ON_ANDROID = '(screens.(acceptance|device|materials|platform|records)|layout.\\w+)';
+const ALSO_ON_ANDROID =
+  '(screens.(acceptance|backup|device|materials|platform|records)|layout.\\w+)';
 
 const project = (platform, files) => ({
   displayName: platform,
@@ -27,5 +28,7 @@ const project = (platform, files) => ({
 
 module.exports = {
   projects: [project('ios', ''), project('android', ALSO_ON_ANDROID)],
+  // Jest would otherwise leave one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 120000,
 };

@@ -1,32 +1,8 @@
+import { LARGEST, LONGEST } from '../tests/support/extremes';
 import { material, record } from '../tests/support/sampleData';
 import { expect } from './app';
 import { calculatorTour } from './calculatorTour';
 import { listsTour } from './listsTour';
-
-const LONGEST = material(0, {
-  name: 'Heavy-duty solvent-free epoxy floor coating, slip-resistant',
-  baseParts: 1000,
-  hardenerParts: 12.345,
-  thinnerPct: 12.5,
-  additiveName: 'Cold-weather curing agent for topcoats 2',
-  additivePct: 0.4,
-  decimals: 3,
-  coveragePerCoat: 999.9,
-  coverageBasis: 'ready',
-  kitSize: 1000,
-  defaultCoats: 20,
-  defaultWastePct: 100,
-});
-
-const LARGEST = record(
-  1,
-  {
-    projectName: 'Harbour warehouse, east loading dock and the ramp beside the cold store entrance',
-    colorCode: 'RAL 7035 light grey, with yellow edging',
-  },
-  LONGEST,
-  { mode: 'area', totalAmount: null, areaM2: 1000000, coats: 20, wastePct: 100 },
-);
 
 /** Visits every screen and state, calling `look(name)` at each. */
 export async function tour(app, look) {
