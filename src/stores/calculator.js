@@ -10,12 +10,10 @@ import { formatNumber } from '../utils/numbers/decimal';
 import { isDeleted, useMaterials } from './materials';
 import { clearToast, reportSuccess } from './toasts';
 
-const NO_RESULT = { obstacle: undefined, mix: undefined, figures: undefined, side: undefined };
-
 /** A Calculation, with all that `evaluate` makes of it. */
 function stateFor(calculation) {
   const outcome = evaluate(calculation, decimalMark);
-  return { ...calculation, ...NO_RESULT, ...outcome, wasAway: outcome.asksToKeep };
+  return { ...calculation, ...outcome, wasAway: outcome.asksToKeep };
 }
 
 export const useCalculator = create(() =>

@@ -2,6 +2,7 @@ import { watchAppState } from '../api/appState';
 import { decimalMark } from '../api/locale';
 import { storage } from '../api/storage';
 import { fromSettings, isLongAway, toSettings } from '../utils/calculator/remembered';
+import { afterPause } from '../utils/work/afterPause';
 import { followMaterial, update, useCalculator } from './calculator';
 import { useMaterials } from './materials';
 import { attempt } from './toasts';
@@ -19,19 +20,17 @@ export function resume(settings) {
 
 /** Stores the calculation after each pause and on leaving, until the returned function is called. */
 export function keepRemembering() {
-  let timer = null;
+  const pause = afterPause(PAUSE_MS, store);
   let leftAt;
 
   function store() {
-    clearTimeout(timer);
-    timer = null;
+    pause.cancel();
     const settings = toSettings(useCalculator.getState(), decimalMark, Date.now());
     attempt('remember', () => storage.transaction(({ putSettings }) => putSettings(settings)));
   }
 
   const stopFollowing = useCalculator.subscribe((state, previous) => {
-    clearTimeout(timer);
-    timer = setTimeout(store, PAUSE_MS);
+    pause.touch();
     if (state.material.id !== previous.material.id || state.form.mode !== previous.form.mode)
       store();
   });
@@ -40,7 +39,7 @@ export function keepRemembering() {
     onLeave() {
       leftAt = Date.now();
       // With nothing new, only a changed recipe needs the time of leaving.
-      if (timer !== null || useCalculator.getState().changed.length > 0) store();
+      if (pause.cancel() || useCalculator.getState().changed.length > 0) store();
     },
     onReturn() {
       const isChanged = useCalculator.getState().changed.length > 0;
@@ -49,7 +48,7 @@ export function keepRemembering() {
   });
 
   return () => {
-    clearTimeout(timer);
+    pause.cancel();
     stopFollowing();
     stopWatching();
   };

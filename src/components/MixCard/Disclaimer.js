@@ -1,20 +1,23 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { textSize } from '../../utils/look/fonts';
-import { textWidth } from '../../utils/look/textWidth';
+import { linesFor } from '../../utils/look/textWidth';
 import { colors, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { Text } from '../text/Text';
 
 const SIZE = 13;
+/** What its letter spacing, and a text of mostly narrow letters, take off an estimated width. */
+const TIGHT = 0.93;
 const PADDING = { left: space.m, right: space.xs, full: 6, short: 2 };
 
 /** About how high the whole disclaimer is in a card of this width. */
-export function disclaimerHeight(width, fontScale) {
-  const length = textWidth(strings.disclaimer) * SIZE * fontScale;
-  const lines = Math.ceil(length / (width - PADDING.left - PADDING.right));
-  return lines * 1.2 * SIZE * fontScale + 2 * PADDING.full;
-}
+export const disclaimerHeight = (width, fontScale) =>
+  linesFor(strings.disclaimer, TIGHT * SIZE * fontScale, width - PADDING.left - PADDING.right) *
+    1.2 *
+    SIZE *
+    fontScale +
+  2 * PADDING.full;
 
 /** Where room runs out it is `short`: its first sentence. */
 export const Disclaimer = memo(function Disclaimer({ short }) {

@@ -55,18 +55,22 @@ export function MixAmounts({ input, figures, side, status, mark, pageWidth, dens
 
   const rows = AMOUNTS.map((name, i) => {
     const row = shape.rows[i];
+    const usual = texts[name].finer ? fit.finerSize : fit.amountSize;
     return (
       <AmountRow
         key={name}
-        {...fit}
         name={name}
+        size={row.quiet ? Math.min(shape.unitSize, usual) : usual}
+        sideSize={fit.sideSize}
+        sideWidth={fit.sideWidth}
         row={row}
+        stacked={fit.stacked[i]}
         shape={shape}
         unit={unit}
         required={name === 'grandTotal' && isByArea(input)}
         typed={texts[name].typed}
         finer={texts[name].finer !== null}
-        blank={!figures}
+        blank={!figures && !row.quiet}
         sideHeading={shape.sidePlace === 'below' && texts[name].side ? side.heading : null}
       />
     );

@@ -17,10 +17,14 @@ export function useKeptInView(ref, active, question) {
   );
 }
 
-/** A scrolling form that keeps the field being typed in, with its message, in view. */
-export function FormScroll({ before, after, children }) {
+/**
+ * A scrolling form that keeps the field being typed in, with its message, in view. It goes
+ * back to its top when its `subject` changes.
+ */
+export function FormScroll({ subject, before, after, children }) {
   const [continues, setContinues] = useState(false);
   const [keeper] = useState(() => createKeeper(setContinues));
+  useLayoutEffect(() => keeper.toTop(), [keeper, subject]);
 
   return (
     <View style={styles.frame}>

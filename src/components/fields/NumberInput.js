@@ -1,23 +1,24 @@
 import { useImperativeHandle, useRef } from 'react';
-import { TextInput } from 'react-native';
+import { WordsInput } from './WordsInput';
 
 /**
- * A TextInput for a number. Focusing it selects its text, so that typing replaces.
+ * An input for a number. Focusing it selects its text, so that typing replaces.
  *
  * Not `selectTextOnFocus`. iOS heeds that only when JavaScript gives the focus. Android selects
  * once more when the focused input is next laid out, so a second digit could replace the first.
  * Both drop a `setSelection` that a key has overtaken.
  */
-export function NumberInput({ ref, onFocus, ...props }) {
+export function NumberInput({ ref, source, onFocus, ...props }) {
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
   return (
-    <TextInput
+    <WordsInput
+      source={source}
       ref={input}
       keyboardType="decimal-pad"
       autoCorrect={false}
       onFocus={() => {
-        input.current.setSelection(0, props.value.length);
+        input.current.setSelection(0, source.getText().length);
         onFocus();
       }}
       {...props}

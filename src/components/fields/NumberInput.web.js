@@ -1,13 +1,26 @@
-import { useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 
-/** Not `selectTextOnFocus`, which selects on a timer here: a quick first digit would be replaced. */
-export function NumberInput({ onFocus, ...props }) {
+/** Here a key renders nothing of the input: it is given the `source`'s text only if that differs. */
+export function NumberInput({ ref, source, onFocus, ...props }) {
+  const input = useRef(null);
   const tapFocuses = useRef(false);
+  useImperativeHandle(ref, () => input.current, []);
+
+  useLayoutEffect(() => {
+    function show() {
+      if (input.current.value !== source.getText()) input.current.value = source.getText();
+    }
+    show();
+    return source.subscribe(show);
+  }, [source]);
+
   return (
     <TextInput
+      ref={input}
       keyboardType="decimal-pad"
       autoCorrect={false}
+      // Not `selectTextOnFocus`, which selects on a timer: a quick first digit would be replaced.
       onFocus={({ target }) => {
         target.select();
         onFocus();

@@ -9,7 +9,7 @@ import { useRowCell } from './FieldRow';
 import { useKeeper } from './FormScroll';
 
 /**
- * A labelled box around an `Input`, which is a TextInput that finds its own text. `suffix` is its
+ * A labelled box around an `Input`, a NumberInput or a WordsInput. `suffix` is its
  * unit, `clear` a button inside it and `end` a picker at its end. `marked` highlights it, and
  * `error`, which `asks` if it is a question, is shown by the element `errorId`.
  * In a FieldRow it takes `width` and a share of `grow`.
@@ -29,6 +29,7 @@ export function TextField({
   grow,
   multiline,
   style,
+  boxStyle,
   onBlur,
   onBoxLayout,
   ...inputProps
@@ -54,7 +55,13 @@ export function TextField({
         ref={box}
         collapsable={false}
         onLayout={onBoxLayout}
-        style={[controlStyles.box, styles.box, marked && styles.marked, invalid && styles.invalid]}
+        style={[
+          controlStyles.box,
+          styles.box,
+          marked && styles.marked,
+          invalid && styles.invalid,
+          boxStyle,
+        ]}
       >
         <Input
           aria-label={suffix ? `${spokenLabel}, ${suffix}` : spokenLabel}

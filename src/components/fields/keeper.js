@@ -20,6 +20,12 @@ export function createKeeper(onContinues) {
     onContinues(view.height > 0 && view.contentHeight - view.offset - view.height > MORE_TO_SEE);
   }
 
+  function scrollTo(y) {
+    if (y === view.offset) return;
+    update({ offset: y });
+    view.scroll?.scrollTo({ y, animated: false });
+  }
+
   /** Brings each view in by the shortest way. Where they cannot all fit, the last one wins. */
   function bringIn([first, ...rest], from) {
     first.measureLayout(view.content, (x, top, width, height) => {
@@ -27,10 +33,7 @@ export function createKeeper(onContinues) {
       const ends = [top, top + height + space.xs - view.height];
       const y = Math.min(Math.max(...ends), Math.max(from ?? view.offset, Math.min(...ends)));
       if (rest.length > 0) bringIn(rest, y);
-      else if (y !== view.offset) {
-        update({ offset: y });
-        view.scroll?.scrollTo({ y, animated: false });
-      }
+      else scrollTo(y);
     });
   }
 
@@ -70,6 +73,8 @@ export function createKeeper(onContinues) {
         if (message === shown) [message, messageFirst] = [null, false];
       };
     },
+
+    toTop: () => scrollTo(0),
 
     /** Typing on brings the field back, if a question has taken its place. */
     noteTyping: () => messageFirst && attend(false),

@@ -7,16 +7,17 @@ import { strings } from '../../utils/words/strings';
 
 const selectInvalid = ({ figures }) => !figures;
 
-export const Actions = memo(function Actions({ onSave }) {
+export const Actions = memo(function Actions({ onSave, onReset }) {
   const invalid = useCalculator(selectInvalid);
+
+  function reset() {
+    resetCalculator();
+    onReset();
+  }
+
   return (
     <ActionBar>
-      <Button
-        testID="reset"
-        variant="plain"
-        label={strings.calculator.reset}
-        onPress={resetCalculator}
-      />
+      <Button testID="reset" variant="plain" label={strings.calculator.reset} onPress={reset} />
       <Button
         testID="share"
         icon="share"

@@ -1,8 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useReducer, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { Disclaimer } from '../../components/MixCard/Disclaimer';
 import { MixCard } from '../../components/MixCard/MixCard';
+import { useCalculator } from '../../stores/calculator';
+import { space } from '../../utils/look/theme';
 import { FormContext } from '../common/form/FormContext';
 import { PageToast } from '../common/page/Toasts';
 import { Actions } from './Actions';
@@ -20,6 +22,8 @@ export function Calculator() {
     useCalculatorLayout();
   const [saving, setSaving] = useState(false);
   const openSheet = useCallback(() => setSaving(true), []);
+  const [resets, countReset] = useReducer((count) => count + 1, 0);
+  const subject = useCalculator(({ material, form }) => `${material.id} ${form.mode} ${resets}`);
   useStayAwake();
 
   // Slim, and not moved into the form: a picker that opens sends the keyboard away, and would close
@@ -27,7 +31,7 @@ export function Calculator() {
   const header = <CalculatorHeader slim={slimHeader} onLayout={slimHeader ? on.slim : on.header} />;
   const amounts = <ResultCard pageWidth={paneWidth} density={density} onLayout={on.amounts} />;
   const disclaimer = <Disclaimer short={shortDisclaimer} />;
-  const actions = <Actions onSave={openSheet} />;
+  const actions = <Actions onSave={openSheet} onReset={countReset} />;
   const beside = cardPlace === 'beside';
   const inForm = cardPlace === 'inForm';
 
@@ -52,6 +56,7 @@ export function Calculator() {
             </MixCard>
           )}
           <FormScroll
+            subject={subject}
             before={
               <>
                 {inForm && header}
@@ -60,7 +65,7 @@ export function Calculator() {
             }
             after={!pinsActions && actions}
           >
-            <CalculatorForm density={density} />
+            <CalculatorForm density={density} width={paneWidth - 2 * space.m} />
             {slimHeader && <MaterialsLink />}
           </FormScroll>
           <PageToast />

@@ -4,6 +4,7 @@ import { decimalMark } from '../../api/locale';
 import { LiveText } from '../../components/feedback/LiveText';
 import { useCalculator } from '../../stores/calculator';
 import { spokenSummary } from '../../utils/words/summary';
+import { afterPause } from '../../utils/work/afterPause';
 
 const PAUSE_MS = 1000;
 
@@ -12,16 +13,14 @@ export const SpokenResult = memo(function SpokenResult() {
   const [summary, setSummary] = useState('');
 
   useEffect(() => {
-    let timer;
-    const unsubscribe = useCalculator.subscribe((state) => {
-      clearTimeout(timer);
-      timer = setTimeout(() => {
-        setSummary(state.figures ? spokenSummary(state, decimalMark) : '');
-      }, PAUSE_MS);
+    const pause = afterPause(PAUSE_MS, () => {
+      const state = useCalculator.getState();
+      setSummary(state.figures ? spokenSummary(state, decimalMark) : '');
     });
+    const unsubscribe = useCalculator.subscribe(pause.touch);
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      pause.cancel();
     };
   }, []);
 

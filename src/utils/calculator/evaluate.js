@@ -3,10 +3,11 @@ import { readForm } from '../forms/form';
 import { RECIPE_CHECKS } from '../forms/recipeChecks';
 import { CUSTOM } from '../forms/recipeForm';
 import { toFigures } from '../mix/figures';
-import { COMPONENTS, calculateMix } from '../mix/mix';
+import { COMPONENTS, calculateMix, tellsArea } from '../mix/mix';
 import { isByArea } from '../mix/modes';
 import { numberOf, sameRatio, shareField } from '../mix/recipe';
 import { sideColumn } from '../mix/sideColumn';
+import { describeCovers } from '../words/describePlan';
 import { strings } from '../words/strings';
 import { hasHardener } from './calculatorForm';
 
@@ -68,10 +69,18 @@ export function evaluate({ form, material, wasAway }, mark) {
   const changed = changedComponents(values, material);
   const asksToKeep = wasAway && changed.length > 0;
   const lacksOnlyBasis = !asksToKeep && blocked.join() === 'coverageBasis';
-  const outcome = { input, readings, changed, asksToKeep, lacksOnlyBasis };
-  if (asksToKeep || obstacle) {
-    return { ...outcome, obstacle: asksToKeep ? strings.obstacle.answer : obstacle };
-  }
-  const mix = calculateMix(input);
-  return { ...outcome, mix, figures: toFigures(mix, input), side: sideColumn(mix, input, mark) };
+  const need = asksToKeep ? strings.obstacle.answer : obstacle;
+  const mix = need ? undefined : calculateMix(input);
+  return {
+    input,
+    readings,
+    changed,
+    asksToKeep,
+    lacksOnlyBasis,
+    obstacle: need,
+    mix,
+    figures: mix && toFigures(mix, input),
+    side: mix && sideColumn(mix, input, mark),
+    covers: !isByArea(input) && tellsArea(input) ? describeCovers(mix, input, mark) : null,
+  };
 }

@@ -87,37 +87,51 @@ export function shapeCard({ rows, unit, width, density, fontScale }) {
   };
 }
 
+/** The largest size at which a row's leading figure fits beside a side column of this width. */
+function roomIn(shape, { indent, labelWidth }, { rounded, finer, aside }, sideWidth, stacked) {
+  const asideWidth = aside ? textWidth(` ${aside}`) * ASIDE_SIZE * shape.fontScale : 0;
+  const words = {
+    inline: labelWidth + asideWidth,
+    under: Math.max(labelWidth, asideWidth),
+    below: labelWidth,
+  };
+  const room = shape.width - sideWidth - (stacked ? 0 : indent + words[shape.asidePlace]);
+  return Math.floor(
+    finer
+      ? (room - 2 * PILL_PADDING) / textWidth(finer)
+      : (room - shape.unitWidth) / textWidth(rounded),
+  );
+}
+
 /**
  * The largest text sizes at which each row's `rounded`, `finer`, `aside` and `side` texts fit the
- * shape. For amounts too long to leave it room, the side column gives up its place.
+ * shape. For amounts too long to leave it room, the side column gives up its place, and a
+ * row that still has none is `stacked`.
  */
 export function fitCard(shape, texts) {
-  const { width, fontScale, unitWidth, legible, largest } = shape;
+  const { rows, fontScale, legible, largest } = shape;
 
-  function sizeWithin(sideWidth) {
-    const sizes = shape.rows.map(({ indent, labelWidth, stacked, quiet }, i) => {
-      if (quiet) return largest;
-      const { rounded, finer, aside } = texts[i];
-      const asideWidth = aside ? textWidth(` ${aside}`) * ASIDE_SIZE * fontScale : 0;
-      const words = {
-        inline: labelWidth + asideWidth,
-        under: Math.max(labelWidth, asideWidth),
-        below: labelWidth,
-      }[shape.asidePlace];
-      const room = width - sideWidth - (stacked ? 0 : indent + words);
-      return finer
-        ? (room - 2 * PILL_PADDING) / textWidth(finer)
-        : (room - unitWidth) / textWidth(rounded);
+  // A long finer figure is set smaller on its own, so that the other amounts stay large.
+  function sizesWithin(sideWidth, most, stacked) {
+    const sizes = { amountSize: most, finerSize: most, sideWidth, stacked };
+    rows.forEach((row, i) => {
+      const which = texts[i].finer ? 'finerSize' : 'amountSize';
+      if (!row.quiet)
+        sizes[which] = Math.min(sizes[which], roomIn(shape, row, texts[i], sideWidth, stacked[i]));
     });
-    return Math.floor(Math.min(...sizes));
+    return sizes;
   }
 
+  const usual = rows.map(({ stacked }) => stacked);
   const longestSide = Math.max(USUAL_SIDE, ...texts.map(({ side }) => textWidth(side)));
   for (let size = largest; shape.sidePlace === 'beside' && size >= legible; size -= 1) {
     const sideSize = sideSizeFor(size);
     const sideWidth = sideWidthFor(longestSide, sideSize, fontScale);
-    if (sizeWithin(sideWidth) >= size) return { amountSize: size, sideSize, sideWidth };
+    const sizes = sizesWithin(sideWidth, size, usual);
+    if (sizes.amountSize === size && sizes.finerSize >= Math.max(legible, sideSize + 1)) {
+      return { ...sizes, sideSize };
+    }
   }
-  const amountSize = Math.max(SMALLEST, Math.min(largest, sizeWithin(0)));
-  return { amountSize, sideSize: 0, sideWidth: 0 };
+  const stacked = rows.map((row, i) => row.stacked || roomIn(shape, row, texts[i], 0) < SMALLEST);
+  return { ...sizesWithin(0, largest, stacked), sideSize: 0 };
 }

@@ -4,13 +4,16 @@
 export const DIGIT_WIDTH = 0.575;
 
 const WIDTHS = {};
-for (const [letters, width] of Object.entries({
-  ' .,il': 0.28,
-  ftr: 0.37,
-  mwMW: 0.89,
-  '%': 0.75,
-  '—': 0.8,
-})) {
+for (const [width, letters] of [
+  [0.25, ' ,'],
+  [0.28, '.il'],
+  [0.36, 'ft'],
+  [0.38, 'r²'],
+  [0.52, 'csvxyz'],
+  [0.545, 'aek'],
+  [0.8, '%—'],
+  [0.89, 'mwMW'],
+]) {
   for (const letter of letters) WIDTHS[letter] = width;
 }
 
@@ -21,4 +24,15 @@ export function textWidth(text) {
   let width = 0;
   for (let i = 0; i < text.length; i += 1) width += widthOf(text[i]);
   return width;
+}
+
+/** How many lines a text of this `size` takes in this `width`. */
+export function linesFor(text, size, width) {
+  if (textWidth(text) * size <= width) return 1;
+  let [lines, used] = [1, 0];
+  for (const word of text.split(' ')) {
+    if (used > 0 && used + textWidth(word) * size > width) [lines, used] = [lines + 1, 0];
+    used += textWidth(`${word} `) * size;
+  }
+  return lines;
 }

@@ -1,6 +1,6 @@
 import { exact } from '../numbers/decimal';
 import { amountPerArea } from './coverage';
-import { MODES, amountFieldOf, coveringShare } from './modes';
+import { MODES, amountFieldOf, coveringPart } from './modes';
 import { lacksBasis, sharesOf } from './recipe';
 
 /** In the order they go into the pail. */
@@ -27,8 +27,4 @@ export function calculateMix(input) {
 export const tellsArea = (recipe) => recipe.coveragePerCoat !== null && !lacksBasis(recipe);
 
 /** The exact area that a mix covers in one coat, before waste, in the coverage's m² or ft². */
-export const areaCovered = (mix, input) =>
-  mix.base
-    .add(mix.hardener)
-    .mul(coveringShare(input, sharesOf(input)))
-    .div(amountPerArea(input));
+export const areaCovered = (mix, input) => coveringPart(mix, input).div(amountPerArea(input));

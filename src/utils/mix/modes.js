@@ -2,9 +2,9 @@ import { exact } from '../numbers/decimal';
 import { amountPerArea, areaUnitOf } from './coverage';
 import { AREA_UNITS } from './units';
 
-/** The share that a coverage counts. With no thinner or additive, both bases give 1. */
-export const coveringShare = (input, shares) =>
-  input.coverageBasis === 'unthinned' ? 1 : shares.grandTotal;
+/** The part of a mix that its coverage counts. With no thinner or additive, both are the same. */
+export const coveringPart = (mix, { coverageBasis }) =>
+  coverageBasis === 'unthinned' ? mix.base.add(mix.hardener) : mix.grandTotal;
 
 /**
  * The starting points.
@@ -32,7 +32,7 @@ export const MODES = {
         .mul(amountPerArea(input))
         .mul(input.coats)
         .mul(exact(input.wastePct).div(100).add(1))
-        .div(coveringShare(input, shares)),
+        .div(coveringPart(shares, input)),
   },
 };
 

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { contained } from '../../../components/screen/contained';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { changeForm, useCalculator } from '../../../stores/calculator';
 import { INPUT_FIELDS } from '../../../utils/fields/fields';
@@ -63,7 +65,10 @@ export function AmountInput({ name, density }) {
         nativeEvent.layout.width > 0 && setBoxWidth(nativeEvent.layout.width)
       }
       allowFontScaling={false}
-      style={[fonts.medium, { fontSize, minHeight: Math.max(height, 1.2 * largest + 8) }]}
+      boxStyle={{ height: 2 + Math.max(height, Math.ceil(1.2 * largest) + 8) }}
+      style={[contained, styles.input, { fontSize }]}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { ...fonts.medium, width: '100%', height: '100%' } });

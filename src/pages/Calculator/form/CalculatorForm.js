@@ -9,13 +9,13 @@ import { ModeSelector } from './ModeSelector';
 import { Notices } from './Notices';
 import { PresetRecipe } from './PresetRecipe';
 
-export const CalculatorForm = memo(function CalculatorForm({ density }) {
+export const CalculatorForm = memo(function CalculatorForm({ density, width }) {
   const byArea = useCalculator(({ form }) => isByArea(form));
   return (
     <>
       <Notices />
       <ModeSelector />
-      {byArea ? <AreaFields density={density} /> : <AmountFields density={density} />}
+      {byArea ? <AreaFields density={density} /> : <AmountFields density={density} width={width} />}
       {useIsCustom() ? <CustomRecipe /> : <PresetRecipe />}
     </>
   );

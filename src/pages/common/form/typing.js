@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { afterPause } from '../../../utils/work/afterPause';
 import { useFormState, useTestID } from './FormContext';
 
 /** Longer than the gap between two keys of one number. */
@@ -9,19 +10,17 @@ const LEAVE_MS = 150;
 /** The test ID of the field that is being typed in, or null after a pause. */
 export const useTyping = create(() => null);
 
-let timer;
-
-function settleIn(ms) {
-  clearTimeout(timer);
-  timer = setTimeout(() => useTyping.setState(null), ms);
-}
+const settle = () => useTyping.setState(null);
+const pause = afterPause(PAUSE_MS, settle);
+const leaving = afterPause(LEAVE_MS, settle);
 
 export function noteKey(testID) {
   useTyping.setState(testID);
-  settleIn(PAUSE_MS);
+  leaving.cancel();
+  pause.touch();
 }
 
-export const noteLeaving = () => useTyping.getState() && settleIn(LEAVE_MS);
+export const noteLeaving = () => pause.cancel() && leaving.touch();
 
 /** A field's Reading while it has a message to show. One that `waits` is held back during typing. */
 export function useMessage(name) {

@@ -15,7 +15,7 @@ export const calculator = {
     ownCustom: 'Use mine',
 
     away: {
-      question: 'You changed this recipe over an hour ago.',
+      question: 'This change is over an hour old.',
       keep: (changes) => `Keep ${changes.length > 0 ? list(changes) : 'what I typed'}`,
       drop: 'Use the material’s',
     },

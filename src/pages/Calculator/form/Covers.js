@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { contained } from '../../../components/screen/contained';
+import { useFontScale } from '../../../components/screen/useFontScale';
+import { Text } from '../../../components/text/Text';
+import { useCalculator } from '../../../stores/calculator';
+import { linesFor } from '../../../utils/look/textWidth';
+import { textSizes } from '../../../utils/look/theme';
+
+/** A bare string, so that a keystroke renders no view for it. */
+const CoversText = () => useCalculator(({ covers }) => covers);
+
+/** The area that the mix covers, in a line of this `width`. */
+export function Covers({ width }) {
+  const size = textSizes.small * useFontScale();
+  const lines = useCalculator(({ covers }) => (covers ? linesFor(covers, size, width) : 0));
+  return (
+    lines > 0 && (
+      <View style={{ height: Math.ceil(lines * 1.2 * size) }}>
+        <Text testID="covers" variant="small" style={contained}>
+          <CoversText />
+        </Text>
+      </View>
+    )
+  );
+}
