@@ -61,7 +61,7 @@ export function MixAmounts({ input, figures, side, status, mark, pageWidth, dens
         key={name}
         name={name}
         size={row.quiet ? Math.min(shape.unitSize, usual) : usual}
-        sideSize={fit.sideSize}
+        sideSize={row.quiet ? shape.unitSize : fit.sideSize}
         sideWidth={fit.sideWidth}
         row={row}
         stacked={fit.stacked[i]}

@@ -46,9 +46,11 @@ function formFor(values, material, mark) {
 function inCustom(calculation, inputs, notice, mark) {
   const form = formFor({ ...inputs, coverageBasis: basisOf(inputs), kitSize: null }, CUSTOM, mark);
   const next = visit(calculation, CUSTOM, form);
-  return isEdited(RECIPE_FIELDS, form, next.ownCustom)
+  // Where the record had no use for an answer, Custom's own may stand.
+  const asOwn = { ...form, coverageBasis: form.coverageBasis ?? next.ownCustom.coverageBasis };
+  return isEdited(RECIPE_FIELDS, asOwn, next.ownCustom)
     ? { ...next, notice: notices.ownKept(notice ?? notices.ofRecord) }
-    : { ...next, notice, ownCustom: null };
+    : { ...next, form: asOwn, notice, ownCustom: null };
 }
 
 function open(calculation, { materialId, materialName, inputs }, found, mark) {
