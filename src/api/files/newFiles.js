@@ -16,8 +16,25 @@ import { unlessCancelled } from './dialog';
 const EXPORTS = `${CachesDirectoryPath}/exports`;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** Each write is a round trip to the native side, so short pieces wait for more. */
+const CHARACTERS_PER_WRITE = 24000;
+
 /** What cannot be removed now goes with the old files, so its failure is no news to the user. */
 const remove = (folder) => unlink(folder).catch(() => {});
+
+async function fill(path, write) {
+  let waiting = '';
+  async function flush() {
+    await appendFile(path, toBase64(waiting), 'base64');
+    waiting = '';
+  }
+  await writeFile(path, '', 'base64');
+  await write(async (text) => {
+    waiting += text;
+    if (waiting.length >= CHARACTERS_PER_WRITE) await flush();
+  });
+  if (waiting !== '') await flush();
+}
 
 /**
  * Makes a file from the pieces of text that `write(append)` gives. Resolves to two ways of handing
@@ -30,8 +47,7 @@ export async function createFile(name, type, write) {
   const path = `${folder}/${name}`;
   await mkdir(folder);
   try {
-    await writeFile(path, '', 'base64');
-    await write((text) => appendFile(path, toBase64(text), 'base64'));
+    await fill(path, write);
   } catch (error) {
     await remove(folder);
     throw error;

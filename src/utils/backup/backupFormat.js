@@ -1,4 +1,5 @@
-import { fileStamp } from '../records/csv';
+import { RECORDS_PER_PIECE, fileStamp } from '../records/csv';
+import { inGroups, inTurns } from '../work/inTurns';
 
 // A backup is one JSON object. It is written with a row to a line, so that it can be read in pieces
 // too, and its last bracket is the proof that it is whole. docs/files.md describes it.
@@ -17,11 +18,11 @@ export const backupFileName = (now) => `mix-backup-${fileStamp(now)}.json`;
  */
 export async function writeBackup({ version, now, scan }, append) {
   let separator;
-  async function addItems(items) {
-    if (items.length === 0) return;
-    await append(separator + items.map((item) => JSON.stringify(item)).join(',\n'));
-    separator = ',\n';
-  }
+  const addItems = (items) =>
+    inTurns(inGroups(items, RECORDS_PER_PIECE), async (piece) => {
+      await append(separator + piece.map((item) => JSON.stringify(item)).join(',\n'));
+      separator = ',\n';
+    });
   async function addList(name, fill) {
     await append(`,\n"${name}":[`);
     separator = '\n';

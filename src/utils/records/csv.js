@@ -17,7 +17,9 @@ const COLUMNS = [
 ];
 
 const BYTE_ORDER_MARK = '\ufeff';
-const RECORDS_PER_PIECE = 100;
+
+/** Small enough, even with the longest notes, for the engine to free each piece at once. */
+export const RECORDS_PER_PIECE = 25;
 
 /** The digits of a record's amount that the file holds: the ones to mix by, in the record's unit. */
 export const csvDigits = ({ figures }, name) => figures[name].finer ?? figures[name].rounded;
