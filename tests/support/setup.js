@@ -1,3 +1,5 @@
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
 import { NativeModules, TextInput } from 'react-native';
 import { PHONES, hold } from './device';
@@ -47,4 +49,11 @@ beforeEach(() => {
   engine.reset();
   phone.reset();
   hold(PHONES.usual.upright);
+});
+
+// Left to itself, V8 keeps each finished file's copy of React Native. A worker then grows to
+// gigabytes, and takes longer to end than Jest allows.
+beforeAll(() => {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
 });
