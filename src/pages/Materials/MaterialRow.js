@@ -57,7 +57,13 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
       style={rowStyle(place, pressed)}
       {...use}
     >
-      <Tappable testID="material-use" role="button" accessibilityHint={words.use} style={styles.main} {...use}>
+      <Tappable
+        testID="material-use"
+        role="button"
+        accessibilityHint={words.use}
+        style={styles.main}
+        {...use}
+      >
         <SplitLine
           variant="strong"
           start={isolate(material.name)}
@@ -89,13 +95,12 @@ const styles = StyleSheet.create({
   main: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: space.m,
+    paddingTop: space.l,
     paddingLeft: space.m,
     paddingRight: space.s,
   },
-  names: { flex: 1 },
+  names: { flex: 1, paddingTop: 2 },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.m },
-  details: { flexGrow: 1, flexShrink: 1, paddingVertical: space.s },
+  details: { flexGrow: 1, flexShrink: 1, paddingVertical: space.s, paddingRight: space.xs },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });

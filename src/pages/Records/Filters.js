@@ -49,9 +49,12 @@ const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen, m
   );
 });
 
-/** The period, and then the chosen project or those on offer. One line, so the rows never jump. */
+/**
+ * The period, and the projects on offer in one line, so that the rows do not jump with each key. A
+ * chosen project wraps instead, to keep its cross in view.
+ */
 export function Filters({ listing: { filter, projects } }) {
-  const maxWidth = Math.min(CONTENT_WIDTH, useContentWidth()) - 2 * space.m;
+  const width = Math.min(CONTENT_WIDTH, useContentWidth());
   const strip = useRef(null);
   const offset = useRef(0);
 
@@ -71,7 +74,7 @@ export function Filters({ listing: { filter, projects } }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, filter.project && [styles.wrapped, { width }]]}
     >
       <PeriodPicker period={filter.period} />
       {(filter.project ? [filter.project] : projects).map(({ key, name }) => (
@@ -80,7 +83,7 @@ export function Filters({ listing: { filter, projects } }) {
           projectKey={key}
           name={name}
           chosen={filter.project !== null}
-          maxWidth={maxWidth}
+          maxWidth={width - 2 * space.m}
         />
       ))}
     </ScrollView>
@@ -90,4 +93,5 @@ export function Filters({ listing: { filter, projects } }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.m, marginBottom: space.m },
   chips: { alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
+  wrapped: { flexWrap: 'wrap' },
 });

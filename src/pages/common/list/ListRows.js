@@ -21,7 +21,7 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
   useLayoutEffect(() => {
     if (offset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
-  useReveal(list, matches, saved);
+  const onLayout = useReveal(list, matches, saved);
 
   const lastId = matches[matches.length - 1]?.id;
   const renderItem = useCallback(
@@ -45,6 +45,7 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
       windowSize={scrolled ? SCREENS : 1}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listStyles.content}
+      onLayout={onLayout}
       onScroll={onScroll}
       ListHeaderComponent={
         <View style={listStyles.header} onLayout={onHeaderLayout}>
