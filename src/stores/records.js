@@ -23,6 +23,8 @@ export const useRecords = create(() => ({
 
 const { getState, setState } = useRecords;
 
+export const findRecord = ({ entries }, id) => entries.find((entry) => entry.id === id)?.record;
+
 /** Shows a change that has been stored. Making it twice must do no more than making it once. */
 export function changeEntries(change, saved = getState().saved) {
   getState().missed?.push(change);
@@ -41,7 +43,11 @@ async function readAll(onProgress) {
   const entries = [];
   const step = (group) => entries.push(...group.map(toEntry));
   // Made in the order in which a search goes through them, they lie side by side in memory.
-  await inTurns(inGroups(await sortInTurns(rows, newestFirst), 50), step, stage(onProgress, 0.75, 1));
+  await inTurns(
+    inGroups(await sortInTurns(rows, newestFirst), 50),
+    step,
+    stage(onProgress, 0.75, 1),
+  );
   return { entries, unreadable };
 }
 

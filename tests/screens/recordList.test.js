@@ -1,6 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
-import { button, field, launch, openTab, pick, picked, saveRecord, stored, tap, tapRecord, text, texts, type, wait } from '../support/app';
+import {
+  button,
+  field,
+  launch,
+  openTab,
+  pick,
+  picked,
+  saveRecord,
+  stored,
+  tap,
+  tapRecord,
+  text,
+  texts,
+  type,
+  wait,
+} from '../support/app';
 import { engine } from '../support/memoryEngine';
 import { phone } from '../support/phone';
 import { record, times } from '../support/sampleData';
@@ -70,6 +85,12 @@ describe('narrowing', () => {
     expect(screen.getByText('No records match')).toBeVisible();
   });
 
+  test('the chosen month is still named when its last record has been deleted', async () => {
+    await pick('Period', 'November 2026');
+    for (const name of ['Select', 'Select all', 'Delete', 'Delete']) await tap(name);
+    expect([picked('Period'), rows()]).toEqual(['November 2026', []]);
+  });
+
   test('a new record clears only the filters that would hide it', async () => {
     await pick('Period', 'Today');
     await search('topcoat');
@@ -79,7 +100,11 @@ describe('narrowing', () => {
     await saveRecord({ 'Project name': 'Hall' });
     await openTab('Records');
     expect(field('Search records')).toHaveDisplayValue('');
-    expect([picked('Period'), rows().length, rows()[0]]).toEqual(['Today', 4, expect.stringMatching(/^Hall/)]);
+    expect([picked('Period'), rows().length, rows()[0]]).toEqual([
+      'Today',
+      4,
+      expect.stringMatching(/^Hall/),
+    ]);
   });
 
   test('a record that is edited out of the chosen project stays in view', async () => {
@@ -93,7 +118,9 @@ describe('narrowing', () => {
 });
 
 test('long totals are folded, and open on a tap', async () => {
-  await launch({ records: times(20, (index) => ({ ...record(index), materialName: `Paint ${index}` })) });
+  await launch({
+    records: times(20, (index) => ({ ...record(index), materialName: `Paint ${index}` })),
+  });
   await openTab('Records');
   await search('project');
   expect(text('records-totals').match(/Paint/g)).toHaveLength(3);
@@ -178,7 +205,10 @@ describe('while the records are being read', () => {
     await openTab('Records');
     finish();
     await wait();
-    expect([rows()[0], text('records-export')]).toEqual([expect.stringMatching(/^Hall/), expect.stringContaining('(21)')]);
+    expect([rows()[0], text('records-export')]).toEqual([
+      expect.stringMatching(/^Hall/),
+      expect.stringContaining('(21)'),
+    ]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { TOUCH_SIZE, colors, space, typography } from '../../utils/look/theme';
+import { TOUCH_SIZE, colors, radius, space, typography } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { IconButton } from '../buttons/IconButton';
 import { useFontScale } from '../screen/useFontScale';
@@ -31,8 +31,10 @@ export function SearchField({ label, value, onChangeText, testID }) {
         autoCorrect={false}
         disableFullscreenUI
         returnKeyType="search"
-        style={[controlStyles.box, styles.input, focused && controlStyles.focused]}
+        style={[controlStyles.box, styles.input]}
       />
+      {/* On a view of its own: on Android a shadow on the input would cost it its padding. */}
+      {focused && <View style={[StyleSheet.absoluteFill, styles.ring, controlStyles.focused]} />}
       <View style={styles.icon}>
         <Icon name="search" tone="muted" />
       </View>
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     paddingLeft: 44,
     paddingRight: TOUCH_SIZE,
   },
+  ring: { borderWidth: 1, borderRadius: radius.control, pointerEvents: 'none' },
   icon: { position: 'absolute', left: space.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 2 },
 });

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { editRecord } from '../../stores/recordChanges';
-import { useRecords } from '../../stores/records';
+import { findRecord, useRecords } from '../../stores/records';
 import { RECORD_FIELDS } from '../../utils/fields/fields';
 import { mapFields } from '../../utils/fields/kinds';
 import { recordText } from '../../utils/records/record';
 import { strings } from '../../utils/words/strings';
 import { useLocalForm } from '../common/form/useLocalForm';
 
-const findIn = ({ entries }, id) => entries.find((entry) => entry.id === id)?.record;
-
 /** The `record` with this `id` and the form for its text. `ask` is from useConfirm. */
 export function useRecordForm(id, ask) {
-  const listed = useRecords((state) => findIn(state, id));
+  const listed = useRecords((state) => findRecord(state, id));
   // A record that has been deleted stays on show for as long as its page does.
   const [record, setRecord] = useState(listed);
   if (listed && listed !== record) setRecord(listed);
@@ -25,7 +23,7 @@ export function useRecordForm(id, ask) {
   async function store(options) {
     const opened = { ...record, ...binding.store.getState().start };
     if (await binding.submit((values) => editRecord(opened, values, options))) {
-      binding.restart(recordText(findIn(useRecords.getState(), id)));
+      binding.restart(recordText(findRecord(useRecords.getState(), id)));
     }
   }
 

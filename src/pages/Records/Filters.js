@@ -13,16 +13,17 @@ const words = strings.records;
 
 const NAMED_PERIODS = { [ALL_DATES]: words.allDates, [TODAY]: words.today };
 
+const optionFor = (value) => ({
+  value,
+  label: NAMED_PERIODS[value] ?? monthStart(value).format('MMMM YYYY'),
+});
+
 const PeriodPicker = memo(function PeriodPicker({ period }) {
   const entries = useRecords((state) => state.entries);
-  const options = useMemo(() => {
-    // The chosen month stays on offer when its last record has gone.
-    const periods = new Set([ALL_DATES, TODAY, ...monthsOf(entries), period]);
-    return [...periods].map((value) => ({
-      value,
-      label: NAMED_PERIODS[value] ?? monthStart(value).format('MMMM YYYY'),
-    }));
-  }, [entries, period]);
+  const offered = useMemo(() => [ALL_DATES, TODAY, ...monthsOf(entries)].map(optionFor), [entries]);
+  // The chosen month stays on offer when its last record has gone.
+  const isOffered = offered.some(({ value }) => value === period);
+  const options = isOffered ? offered : [...offered, optionFor(period)];
   return (
     <PickerField
       testID="records-period"

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { refreshListing } from '../../stores/recordList';
-import { loadRecords, useRecords } from '../../stores/records';
+import { findRecord, loadRecords, useRecords } from '../../stores/records';
 import { strings } from '../../utils/words/strings';
 import { Page } from '../common/page/Page';
 import { RecordActions } from './RecordActions';
@@ -22,7 +22,11 @@ export function Records({ navigation }) {
   }, []);
   useNewDay(refreshListing);
 
-  const open = useCallback((id) => navigation.navigate('Record', { id }), [navigation]);
+  // A long list is a moment behind the records, and may still show one that has gone.
+  const open = useCallback(
+    (id) => findRecord(useRecords.getState(), id) && navigation.navigate('Record', { id }),
+    [navigation],
+  );
 
   return (
     <Page

@@ -5,7 +5,10 @@ import { space } from '../../../utils/look/theme';
 import { useReveal } from './useReveal';
 import { useRowPlaces } from './useRowPlaces';
 
-/** How many screenfuls of rows exist at once. */
+/**
+ * How many screenfuls of rows exist at once while scrolling. At the top there is only one, as each
+ * search draws them anew: with three, a change of filter costs over a quarter more.
+ */
 const SCREENS = 5;
 
 /**
