@@ -1,10 +1,17 @@
 /** Long enough for any download of a local file to have started. */
 const RELEASE_AFTER_MS = 60000;
 
+const BLOB_LENGTH = 4000000;
+
 export async function createFile(name, type, write) {
-  // A Blob each, which takes the piece out of the page's own memory.
-  const pieces = [];
-  await write((text) => pieces.push(new Blob([text])));
+  // A Blob takes text out of the page's own memory, but is slow to make, so each holds a lot.
+  let pieces = [];
+  let length = 0;
+  await write((text) => {
+    pieces.push(text);
+    length += text.length;
+    if (length > BLOB_LENGTH) [pieces, length] = [[new Blob(pieces)], 0];
+  });
 
   async function download() {
     const link = document.createElement('a');
