@@ -119,6 +119,16 @@ test('an edited record is in view, after the search that hid it has gone', async
   expect(await app.get('record-row').count()).toBeLessThan(100);
 });
 
+test('a row keeps its record when another is deleted above it', async ({ app }) => {
+  await openSite(app);
+  await app.enter({ 'records-search': 'plot' });
+  await expect(app.get('record-row')).toHaveCount(2);
+  const second = await app.get('record-row').last().elementHandle();
+  for (const id of ['record-row', 'record-delete', 'confirm-yes']) await app.tap(id);
+  await expect(app.get('record-row')).toHaveCount(1);
+  expect(await second.evaluate((row) => row.isConnected && row.textContent)).toMatch(/^Plot 15/);
+});
+
 test('a record’s longest text can be read whole, and typed on at its end', async ({ app }) => {
   const text = {
     projectName: 'Long name '.repeat(7) + 'end',

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { space } from '../../../utils/look/theme';
 import { useReveal } from './useReveal';
+import { useRowKeys } from './useRowKeys';
 import { useRowPlaces } from './useRowPlaces';
 
 /**
@@ -26,6 +27,7 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
   }, [filter]);
   const onLayout = useReveal(list, matches, saved);
 
+  const keyOf = useRowKeys(matches, filter, saved);
   const lastId = matches[matches.length - 1]?.id;
   const renderItem = useCallback(
     ({ item, index }) => renderRow(item, { first: index === 0, last: item.id === lastId }),
@@ -41,6 +43,7 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
     <FlatList
       ref={list}
       data={matches}
+      keyExtractor={keyOf}
       renderItem={renderItem}
       CellRendererComponent={Cell}
       getItemLayout={getItemLayout}
