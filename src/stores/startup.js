@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { clearOldFiles } from '../api/files/newFiles';
 import { decimalMark } from '../api/locale';
+import { logError } from '../api/log';
 import { storage } from '../api/storage';
 import { reset } from '../utils/calculator/calculation';
 import { Refusal } from '../utils/Refusal';
@@ -29,6 +30,7 @@ export async function openData() {
     resume(settings);
   } catch (error) {
     if (error instanceof Refusal) {
+      if (error.cause) logError('openData', error.cause);
       useStartup.setState({ status: 'blocked', reason: error.reason });
       return;
     }

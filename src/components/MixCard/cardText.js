@@ -4,7 +4,7 @@ import { colors } from '../../utils/look/theme';
 
 /** Text at a `size` from cardLayout.js, which already allows for the user's text size. */
 export const Sized = ({ size, style, ...props }) => (
-  <Text allowFontScaling={false} style={[style, { fontSize: size }]} {...props} />
+  <Text dir="ltr" allowFontScaling={false} style={[style, { fontSize: size }]} {...props} />
 );
 
 const ink = (font, color = colors.ink) => ({ ...font, color, includeFontPadding: false });

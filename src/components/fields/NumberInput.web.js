@@ -18,6 +18,7 @@ export function NumberInput({ ref, source, onFocus, ...props }) {
   return (
     <TextInput
       ref={input}
+      dir="ltr"
       keyboardType="decimal-pad"
       autoCorrect={false}
       // Not `selectTextOnFocus`, which selects on a timer: a quick first digit would be replaced.

@@ -27,10 +27,9 @@ export function Materials({ navigation }) {
   const [duplicate] = useSinglePress(
     useCallback(
       async (material) => {
-        // The second half of a double tap can land while the editor is still sliding in.
-        if (!navigation.isFocused()) return;
         const id = await duplicateMaterial(material);
-        if (id) edit({ id });
+        // The user may have moved on during a slow save.
+        if (id && navigation.isFocused()) edit({ id });
       },
       [edit, navigation],
     ),
