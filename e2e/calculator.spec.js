@@ -46,4 +46,3 @@ test.describe('in a German browser', () => {
     await app.expectAmounts('833,33 416,67 0,00 0,00 1250,00');
   });
 });
-

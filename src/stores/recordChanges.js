@@ -40,7 +40,9 @@ export const addRecord = (id, text, mix) =>
 async function storeText({ get, put, putSettings }, record, text, evenIfDeleted) {
   const stored = await get('records', record.id);
   if (!stored && !evenIfDeleted) return null;
-  const changes = Object.entries(recordText(text)).filter(([name, value]) => value !== record[name]);
+  const changes = Object.entries(recordText(text)).filter(
+    ([name, value]) => value !== record[name],
+  );
   const updatedAt = new Date().toISOString();
   const edited = { ...(stored ?? record), ...Object.fromEntries(changes), updatedAt };
   await put('records', edited);

@@ -38,7 +38,10 @@ test('a save, an edit and a delete that end during a read are not undone by it',
   await deleteRecords([records[2].id]);
   release();
   await reading;
-  expect([useRecords.getState().status, listed()]).toEqual(['ready', ['New', 'Edited', 'Project 0']]);
+  expect([useRecords.getState().status, listed()]).toEqual([
+    'ready',
+    ['New', 'Edited', 'Project 0'],
+  ]);
 });
 
 test.each(['release', 'fail'])('a read that was overtaken changes nothing: %s', async (end) => {

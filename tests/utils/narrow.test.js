@@ -11,7 +11,8 @@ import { record, times, variedMaterial, variedRecord } from '../support/sampleDa
 import { dated } from '../support/sampleSite';
 
 const entriesOf = (records) => [...records].sort(newestFirst).map(entryMaker());
-const narrowed = (records, filter, now = 0) => narrow(entriesOf(records), { ...NO_FILTER, ...filter }, now);
+const narrowed = (records, filter, now = 0) =>
+  narrow(entriesOf(records), { ...NO_FILTER, ...filter }, now);
 const named = (...names) => names.map((projectName, index) => record(index, { projectName }));
 const namesIn = ({ matches }) => matches.map((entry) => entry.record.projectName);
 
@@ -29,7 +30,8 @@ describe('projects', () => {
       ...named('Plot 1', ...times(10, (index) => `Plot 1${index}`)),
       record(20, { projectName: 'Hall', notes: 'As on plot 1' }),
     ];
-    const offered = async (query) => (await narrowed(records, { query })).projects.map(({ name }) => name);
+    const offered = async (query) =>
+      (await narrowed(records, { query })).projects.map(({ name }) => name);
     expect(await offered('plot 1')).toEqual(['Plot 1', 'Plot 19', 'Plot 18', 'Plot 17', 'Plot 16']);
     expect(await offered('as on')).toEqual(['Hall']);
     expect((await offered('')).slice(0, 2)).toEqual(['Hall', 'Plot 19']);
@@ -40,7 +42,9 @@ describe('periods are in local time', () => {
   const at = (...moments) => moments.map((date, index) => dated(record(index), +date));
   const idsIn = async (...args) => (await narrowed(...args)).matches.map(({ id }) => id).reverse();
   const dayLength = (day) => new Date(2027, 0, day + 1) - new Date(2027, 0, day);
-  const clockChanges = times(365, (day) => day + 1).filter((day) => dayLength(day) !== 24 * 3600000);
+  const clockChanges = times(365, (day) => day + 1).filter(
+    (day) => dayLength(day) !== 24 * 3600000,
+  );
 
   test('today runs from midnight to midnight, also when the clocks change', async () => {
     expect(clockChanges).toHaveLength(2);
@@ -48,7 +52,10 @@ describe('periods are in local time', () => {
       const [start, end] = [new Date(2027, 0, day), new Date(2027, 0, day + 1)];
       const records = at(start - 1, start, end - 1, end);
       for (const now of [+start, end - 1]) {
-        expect(await idsIn(records, { period: TODAY }, now)).toEqual([records[1].id, records[2].id]);
+        expect(await idsIn(records, { period: TODAY }, now)).toEqual([
+          records[1].id,
+          records[2].id,
+        ]);
       }
     }
   });
@@ -79,7 +86,10 @@ test('totals equal the sums of the CSV’s column, by material and unit, with Ar
       sums[line] = new Fraction(row.grandTotal).add(sums[line] ?? 0);
     }
     const totals = (await narrowed(records, { query: 'paint' })).totals.map(readTotal);
-    const shown = totals.map((t) => [[t.materialName, t.unit, t.byArea].join(), new Fraction(t.digits)]);
+    const shown = totals.map((t) => [
+      [t.materialName, t.unit, t.byArea].join(),
+      new Fraction(t.digits),
+    ]);
     expect(Object.fromEntries(shown)).toEqual(sums);
   };
   await fc.assert(fc.asyncProperty(anySet, sumsAgree), { numRuns: 40 });

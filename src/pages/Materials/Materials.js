@@ -54,7 +54,15 @@ export function Materials({ navigation }) {
   return (
     <Page
       title={words.title}
-      action={<IconButton testID="material-add" icon="add" tone="action" label={words.add} onPress={add} />}
+      action={
+        <IconButton
+          testID="material-add"
+          icon="add"
+          tone="action"
+          label={words.add}
+          onPress={add}
+        />
+      }
     >
       <StoredList
         name="materials"
@@ -62,9 +70,19 @@ export function Materials({ navigation }) {
         isEmpty={state.rows.length === 0}
         unreadable={state.unreadable}
         onRetry={openData}
-        emptyAction={<><Button variant="primary" icon="add" label={words.add} onPress={add} /><RestoreButton /></>}
+        emptyAction={
+          <>
+            <Button variant="primary" icon="add" label={words.add} onPress={add} />
+            <RestoreButton />
+          </>
+        }
         searchField={
-          <SearchField testID="materials-search" label={words.search} value={query} onChangeText={setQuery} />
+          <SearchField
+            testID="materials-search"
+            label={words.search}
+            value={query}
+            onChangeText={setQuery}
+          />
         }
         matches={matches}
         filter={query}

@@ -21,7 +21,12 @@ const MORE_LINES = 50;
 function renderLine({ materialName, digits, unit }, index) {
   const amount = `${withMark(digits, decimalMark)} ${unit}`;
   return (
-    <SplitLine key={index} start={isolate(materialName)} end={amount} endProps={amountProps(amount)} />
+    <SplitLine
+      key={index}
+      start={isolate(materialName)}
+      end={amount}
+      endProps={amountProps(amount)}
+    />
   );
 }
 

@@ -15,7 +15,8 @@ export const jobKey = (job) => together(nameKey(job.projectName), nameKey(job.co
 export function firstJobs(records) {
   const jobs = new Map();
   for (const record of records) {
-    if (jobs.size < OFFERED_JOBS && !jobs.has(jobKey(record))) jobs.set(jobKey(record), jobOf(record));
+    if (jobs.size < OFFERED_JOBS && !jobs.has(jobKey(record)))
+      jobs.set(jobKey(record), jobOf(record));
   }
   return [...jobs.values()];
 }

@@ -31,7 +31,7 @@ export const entriesIn = (entries, { from, to }) =>
 /** The months that have entries, newest first. */
 export function monthsOf(entries) {
   const months = [];
-  for (let index = 0; index < entries.length; ) {
+  for (let index = 0; index < entries.length;) {
     const start = dayjs(entries[index].time).startOf('month');
     months.push(start.format('YYYY-MM'));
     index = Math.max(index + 1, firstBefore(entries, +start));

@@ -13,8 +13,7 @@ const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
 // ASCII's own, Latin-1's, Arabic's, the general block, "−", and Chinese and Japanese marks.
-const PUNCTUATION =
-  /[!-/:-@[-`{-~¡-¿×÷\u05be،؛؟٫٬۔\u2010-\u205e\u2212、。\u3008-\u301f・]+/g;
+const PUNCTUATION = /[!-/:-@[-`{-~¡-¿×÷\u05be،؛؟٫٬۔\u2010-\u205e\u2212、。\u3008-\u301f・]+/g;
 
 const plainLetters = (text) =>
   visibleText(text.replace(SIGNS, ''))

@@ -12,7 +12,8 @@ export const records = {
     allDates: 'All dates',
     today: 'Today',
     onlyProject: (name) => `Only ${name}. Show all projects`,
-    totals: (number) => (number === 1 ? 'Total of this record' : `Totals of these ${number} records`),
+    totals: (number) =>
+      number === 1 ? 'Total of this record' : `Totals of these ${number} records`,
     totalsByArea: 'Worked out by area',
     moreTotals: (number) => `Show more totals (${number})`,
     showAll: 'Show all records',
