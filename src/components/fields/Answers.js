@@ -1,40 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
-import { Tappable } from '../buttons/Tappable';
 import { SplitLine } from '../text/SplitLine';
+import { Radios } from './Radios';
 
-/**
- * The answers to a question, one under another, of which none need be chosen. `options` are
- * `{ value, label, outcome, testID }`, where `outcome` is what that answer comes to.
- */
-export function Answers({ label, options, value, onChange }) {
+/** Radios for a question's answers, one under another, each with its `label` and its `outcome`. */
+export function Answers(props) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Tappable
-            key={option.value}
-            testID={option.testID}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.option,
-              chosen && styles.chosen,
-              pressed && styles.pressed,
-            ]}
-          >
-            <SplitLine
-              variant="label"
-              tone={chosen ? 'surface' : 'action'}
-              start={option.label}
-              end={option.outcome}
-            />
-          </Tappable>
-        );
-      })}
-    </View>
+    <Radios style={styles.group} {...props}>
+      {({ label, outcome }, chosen) => (
+        <View style={[styles.option, chosen && styles.chosen]}>
+          <SplitLine
+            variant="label"
+            tone={chosen ? 'surface' : 'action'}
+            start={label}
+            end={outcome}
+          />
+        </View>
+      )}
+    </Radios>
   );
 }
 
@@ -49,5 +32,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   chosen: { backgroundColor: colors.action },
-  pressed: { opacity: 0.6 },
 });

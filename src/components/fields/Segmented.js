@@ -1,37 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
-import { Tappable } from '../buttons/Tappable';
 import { Text } from '../text/Text';
+import { Radios } from './Radios';
 
-/** One choice of a few. `options` are `{ value, label, testID, disabled }`. */
-export function Segmented({ label, options, value, onChange }) {
+/** Radios side by side, each with its `label`. */
+export function Segmented(props) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Tappable
-            key={option.value}
-            testID={option.testID}
-            role="radio"
-            aria-checked={chosen}
-            disabled={option.disabled}
-            onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.option, pressed && styles.pressed]}
+    <Radios style={styles.group} optionStyle={styles.option} {...props}>
+      {({ label, disabled }, chosen) => (
+        <View style={[styles.face, chosen && styles.chosen]}>
+          <Text
+            variant={disabled ? 'body' : 'button'}
+            tone={chosen ? 'surface' : disabled ? 'muted' : 'ink'}
+            style={[styles.label, disabled && styles.struck]}
           >
-            <View style={[styles.face, chosen && styles.chosen]}>
-              <Text
-                variant={option.disabled ? 'body' : 'button'}
-                tone={chosen ? 'surface' : option.disabled ? 'muted' : 'ink'}
-                style={[styles.label, option.disabled && styles.struck]}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Tappable>
-        );
-      })}
-    </View>
+            {label}
+          </Text>
+        </View>
+      )}
+    </Radios>
   );
 }
 
@@ -52,6 +39,5 @@ const styles = StyleSheet.create({
   },
   label: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
-  pressed: { opacity: 0.6 },
   chosen: { backgroundColor: colors.action },
 });

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { Tappable } from '../buttons/Tappable';
+
+/**
+ * One choice of a few `options`, each `{ value, testID, disabled }` and drawn by
+ * `children(option, chosen)`. None need be chosen.
+ */
+export function Radios({ label, options, value, onChange, style, optionStyle, children }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={style}>
+      {options.map((option) => (
+        <Tappable
+          key={option.value}
+          testID={option.testID}
+          role="radio"
+          aria-checked={option.value === value}
+          disabled={option.disabled}
+          onPress={() => onChange(option.value)}
+          style={({ pressed }) => [optionStyle, pressed && styles.pressed]}
+        >
+          {children(option, option.value === value)}
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
