@@ -45,6 +45,10 @@ test('the material and mode are remembered, so a result takes one number', async
   expect(amounts()).toBe('17.60 4.40 0.00 0.00 22.00');
   expect(screen.getByText('2 m²/kg. Waste is on top.')).toBeVisible();
   expect(field('Flow aid')).toHaveDisplayValue('0');
+  type({ Coats: '1', Waste: '0' });
+  await tap('Restore waste to 10 %');
+  await tap('Restore coats to 2');
+  expect(text('result-total')).toBe('22.00');
 });
 
 test('a remembered material that is gone gives Custom', async () => {

@@ -7,8 +7,8 @@ import { strings } from '../../utils/words/strings';
 import { Text } from '../text/Text';
 
 const SIZE = 13;
-/** What its letter spacing, and a text of mostly narrow letters, take off an estimated width. */
-const TIGHT = 0.93;
+/** What its letter spacing takes off an estimated width. */
+const TIGHT = 0.97;
 const PADDING = { left: space.m, right: space.xs, full: 6, short: 2 };
 
 /** About how high the whole disclaimer is in a card of this width. */

@@ -26,8 +26,12 @@ export function textWidth(text) {
   return width;
 }
 
-/** How many lines a text of this `size` takes in this `width`. */
-export function linesFor(text, size, width) {
+/** The widths above allow for bold letters. */
+const REGULAR = 0.975;
+
+/** How many lines a text of regular weight takes in this `width`. */
+export function linesFor(text, fontSize, width) {
+  const size = REGULAR * fontSize;
   if (textWidth(text) * size <= width) return 1;
   let [lines, used] = [1, 0];
   for (const word of text.split(' ')) {

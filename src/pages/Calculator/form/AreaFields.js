@@ -1,11 +1,13 @@
 import { useShallow } from 'zustand/shallow';
 import { decimalMark } from '../../../api/locale';
-import { useCalculator } from '../../../stores/calculator';
+import { changeForm, useCalculator } from '../../../stores/calculator';
+import { INPUT_FIELDS } from '../../../utils/fields/fields';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
 import { COVERAGE_BASES } from '../../../utils/mix/coverage';
 import { calculateMix } from '../../../utils/mix/mix';
 import { amountFieldOf } from '../../../utils/mix/modes';
 import { extrasIn } from '../../../utils/mix/recipe';
+import { formatNumber } from '../../../utils/numbers/decimal';
 import { describeCoverageValue, withBasis } from '../../../utils/words/describe';
 import { describeTotal } from '../../../utils/words/describePlan';
 import { strings } from '../../../utils/words/strings';
@@ -14,7 +16,7 @@ import { CoverageField } from '../../common/form/CoverageField';
 import { FieldInput, Fields } from '../../common/form/Field';
 import { AmountInput } from './AmountInput';
 import { Batches } from './Batches';
-import { RestoreButtons, useDefaultsChanged } from './RestoreButtons';
+import { RestoreButtons } from './RestoreButtons';
 
 const words = strings.calculator;
 const selectInput = ({ input }) => input;
@@ -34,6 +36,21 @@ function AskBasis() {
   return <BasisQuestion selectValues={selectInput} outcomes={outcomes} isDue={isDue} />;
 }
 
+const DEFAULTS = { coats: 'defaultCoats', wastePct: 'defaultWastePct' };
+const defaultText = (material, name) => formatNumber(material[DEFAULTS[name]], decimalMark);
+
+/** The material's own value, with its unit, for each of coats and waste that differs from it. */
+function selectChanged({ material, input }) {
+  const names = material === CUSTOM ? [] : Object.keys(DEFAULTS);
+  const withUnit = (name) =>
+    [defaultText(material, name), INPUT_FIELDS[name].unit?.()].join(' ').trim();
+  return Object.fromEntries(
+    names
+      .filter((name) => input[name] !== material[DEFAULTS[name]])
+      .map((name) => [name, withUnit(name)]),
+  );
+}
+
 function selectHint({ material, input }) {
   if (material === CUSTOM) return null;
   const coverage = describeCoverageValue(material, decimalMark);
@@ -44,7 +61,7 @@ function selectHint({ material, input }) {
 export function AreaFields({ density }) {
   const material = useCalculator((state) => state.material);
   const name = useCalculator(({ input }) => amountFieldOf(input));
-  const changed = useDefaultsChanged();
+  const changed = useCalculator(useShallow(selectChanged));
   return (
     <>
       <Fields names={[name, 'coats', 'wastePct']} hint={useCalculator(selectHint)}>
@@ -55,7 +72,10 @@ export function AreaFields({ density }) {
       {material === CUSTOM && <CoverageField />}
       {(material === CUSTOM || material.coverageBasis === null) && <AskBasis />}
       <Batches />
-      <RestoreButtons changes={changed} />
+      <RestoreButtons
+        changes={changed}
+        onRestore={(each) => changeForm({ [each]: defaultText(material, each) })}
+      />
     </>
   );
 }
