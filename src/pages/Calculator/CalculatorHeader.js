@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -42,7 +42,10 @@ export const CalculatorHeader = memo(function CalculatorHeader({ slim, onLayout 
   const navigation = useNavigation();
   const rows = useMaterials((state) => state.rows);
   const material = useCalculator((state) => state.material);
-  const options = useMemo(() => [CUSTOM, ...rows].map(optionFor), [rows]);
+  // The first frame needs only the chosen material. With 1,000 the others would hold up the start.
+  const started = useDeferredValue(true, false);
+  const listed = started ? rows : material;
+  const options = useMemo(() => [...new Set([CUSTOM].concat(listed))].map(optionFor), [listed]);
   const fontScale = useFontScale();
 
   return (
