@@ -9,7 +9,6 @@ const VARIANTS = {
   danger: { tone: 'surface', box: 'danger', pressed: 'dangerPressed' },
   secondary: { tone: 'action', box: 'secondary', pressed: 'pressed' },
   plain: { tone: 'action', box: 'plain', pressed: 'pressed' },
-  plainDanger: { tone: 'error', box: 'plain', pressed: 'pressed' },
   link: { tone: 'action', box: 'plain', pressed: 'pressed', type: 'label' },
   inverse: { tone: 'surface', box: 'plain', pressed: 'primaryPressed' },
 };

@@ -1,14 +1,14 @@
 import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
 import { editedFields } from '../materials/materialEdit';
 import { COMPONENTS } from '../mix/mix';
-import { EXTRAS } from '../mix/recipe';
+import { EXTRAS, shareField } from '../mix/recipe';
 import { sameFamily } from '../mix/units';
 import { describeMeasure } from '../words/describe';
 import { isolate } from '../words/isolate';
 import { strings } from '../words/strings';
 import { NO_AMOUNTS, blankForm, carryAmounts, followGiven, modeFor } from './calculatorForm';
 
-// Each step takes a Calculation and returns the next.
+// Each step takes a Calculation, and returns those of its properties that change.
 
 /**
  * @typedef {object} Calculation
@@ -75,7 +75,7 @@ export const materialShares = (material, mark, components = COMPONENTS) =>
   pickNames(
     blankForm(material, 'total', mark),
     components.flatMap((name) => [
-      ...(name in EXTRAS ? Object.values(EXTRAS[name]) : [`${name}Parts`]),
+      ...(name in EXTRAS ? Object.values(EXTRAS[name]) : [shareField(name, material)]),
       ...(name === 'additive' ? ['additiveName'] : []),
     ]),
   );
