@@ -29,7 +29,7 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
 
   function report() {
     close();
-    if (sheet === 'done') onChange(picked);
+    if (sheet === 'done' && picked !== value) onChange(picked);
   }
 
   return (

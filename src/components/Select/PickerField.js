@@ -6,8 +6,8 @@ import { pickerStyles } from './pickerStyles';
 
 /**
  * The platform's picker behind a face of ours, `face({ text, highlighted })`. `options` are
- * `{ value, label }`, with strings for values. `onChange` hears each pick by the user, on a phone
- * also that of the present value. This twin is Android's.
+ * `{ value, label }`, with strings for values. `onChange` hears each pick by the user that
+ * differs from `value`. This twin is Android's.
  */
 export function PickerField({ label, options, value, onChange, testID, face, style }) {
   const [open, setOpen] = useState(false);
@@ -21,7 +21,7 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
     // Null comes from a list that has emptied, not from the user.
     if (next === null) return;
     setPicked(next);
-    onChange(next);
+    if (next !== value) onChange(next);
   }
 
   function close() {

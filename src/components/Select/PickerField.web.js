@@ -16,7 +16,7 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
         testID={testID}
         aria-label={label}
         selectedValue={value}
-        onValueChange={(picked) => onChange(picked)}
+        onValueChange={(picked) => picked !== value && onChange(picked)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.select}

@@ -1,19 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { controlStyles } from '../fields/controlStyles';
-import { useRowCell } from '../fields/FieldRow';
+import { useBoxHeight, useRowCell } from '../fields/FieldRow';
 import { Text } from '../text/Text';
 import { BoxFace } from './faces';
 import { PickerField } from './PickerField';
 
 /** A PickerField under its label, as high as the fields beside it. */
 export function Select({ label, width = 120, ...props }) {
-  const cell = useRowCell(width);
   return (
-    <View style={[controlStyles.field, cell, styles.stretched]}>
+    <View style={[controlStyles.field, useRowCell(width)]}>
       <Text variant="label">{label}</Text>
-      <PickerField label={label} face={BoxFace} style={styles.picker} {...props} />
+      <PickerField label={label} face={BoxFace} style={useBoxHeight()} {...props} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ stretched: { alignSelf: 'stretch' }, picker: { flexGrow: 1 } });

@@ -1,42 +1,65 @@
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../utils/look/theme';
-import { createKeeper } from './keeper';
+import { createAutoScroll } from './autoScroll';
 
-const KeeperContext = createContext(null);
+const AutoScrollContext = createContext(null);
 
-/** The enclosing FormScroll's keeper. */
-export const useKeeper = () => useContext(KeeperContext);
+export const useAutoScroll = () => useContext(AutoScrollContext);
+export const useKeeper = useAutoScroll;
 
 /** While `active`, keeps a message in view. A `question` goes before the focused field. */
 export function useKeptInView(ref, active, question) {
-  const keeper = useKeeper();
+  const autoScroll = useAutoScroll();
   useLayoutEffect(
-    () => (active ? keeper.showMessage(ref.current, question) : undefined),
-    [keeper, ref, active, question],
+    () => (active ? autoScroll.showMessage(ref.current, question) : undefined),
+    [autoScroll, ref, active, question],
+  );
+}
+
+/** Names a view for the form's `reveal`. A field and its question may share an `anchor`. */
+export function useAnchor(ref, anchor) {
+  const autoScroll = useAutoScroll();
+  useLayoutEffect(
+    () => (anchor ? autoScroll.addAnchor(ref.current, anchor) : undefined),
+    [autoScroll, ref, anchor],
   );
 }
 
 /**
- * A scrolling form that keeps the field being typed in, with its message, in view. It goes
- * back to its top when its `subject` changes.
+ * A scrolling form that keeps the field being typed in, with its message, in view. It goes back to
+ * its top when its `subject` changes. Its `ref` has `reveal(anchor)`.
  */
-export function FormScroll({ subject, before, after, children }) {
+export function FormScroll({ ref, subject, before, after, children }) {
   const [continues, setContinues] = useState(false);
-  const [keeper] = useState(() => createKeeper(setContinues));
-  useLayoutEffect(() => keeper.toTop(), [keeper, subject]);
+  const [autoScroll] = useState(() => createAutoScroll(setContinues));
+  useImperativeHandle(ref, () => ({ reveal: autoScroll.reveal }), [autoScroll]);
+  useLayoutEffect(() => autoScroll.toTop(), [autoScroll, subject]);
+
+  // iOS tells the form's new height at once, but shrinks it only as the keyboard rises.
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', autoScroll.keepInView);
+    return () => listener.remove();
+  }, [autoScroll]);
 
   return (
     <View style={styles.frame}>
       <ScrollView
-        {...keeper.scrollProps}
+        {...autoScroll.scrollProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >
-        <View {...keeper.contentProps} collapsable={false}>
+        <View {...autoScroll.contentProps} collapsable={false}>
           {before}
           <View style={styles.fields}>
-            <KeeperContext value={keeper}>{children}</KeeperContext>
+            <AutoScrollContext value={autoScroll}>{children}</AutoScrollContext>
           </View>
           {after}
         </View>

@@ -1,8 +1,11 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { WordsInput } from './WordsInput';
 
+const selectAll = (input, source) => input.setSelection(0, source.getText().length);
+
 /**
- * An input for a number. Focusing it selects its text, so that typing replaces.
+ * An input for a number. Its text is selected, so that typing replaces it, when it is focused or
+ * tapped, and when it turns to another `source`.
  *
  * Not `selectTextOnFocus`. iOS heeds that only when JavaScript gives the focus. Android selects
  * once more when the focused input is next laid out, so a second digit could replace the first.
@@ -11,6 +14,11 @@ import { WordsInput } from './WordsInput';
 export function NumberInput({ ref, source, onFocus, ...props }) {
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
+
+  useLayoutEffect(() => {
+    if (input.current.isFocused()) selectAll(input.current, source);
+  }, [source]);
+
   return (
     <WordsInput
       source={source}
@@ -18,9 +26,10 @@ export function NumberInput({ ref, source, onFocus, ...props }) {
       keyboardType="decimal-pad"
       autoCorrect={false}
       onFocus={() => {
-        input.current.setSelection(0, source.getText().length);
+        selectAll(input.current, source);
         onFocus();
       }}
+      onPress={() => selectAll(input.current, source)}
       {...props}
     />
   );

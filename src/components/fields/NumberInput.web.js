@@ -1,10 +1,13 @@
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 
+function selectIfFocused(input) {
+  if (document.activeElement === input) input.select();
+}
+
 /** Here a key renders nothing of the input: it is given the `source`'s text only if that differs. */
 export function NumberInput({ ref, source, onFocus, ...props }) {
   const input = useRef(null);
-  const tapFocuses = useRef(false);
   useImperativeHandle(ref, () => input.current, []);
 
   useLayoutEffect(() => {
@@ -12,6 +15,7 @@ export function NumberInput({ ref, source, onFocus, ...props }) {
       if (input.current.value !== source.getText()) input.current.value = source.getText();
     }
     show();
+    selectIfFocused(input.current);
     return source.subscribe(show);
   }, [source]);
 
@@ -26,11 +30,9 @@ export function NumberInput({ ref, source, onFocus, ...props }) {
         target.select();
         onFocus();
       }}
-      // The tap that focuses a field goes on to place the caret.
-      onPointerDown={({ target }) => {
-        tapFocuses.current = document.activeElement !== target;
-      }}
-      onClick={({ target }) => tapFocuses.current && target.select()}
+      // A tap places the caret, and one on selected text does so only after its click.
+      onMouseUp={(event) => event.preventDefault()}
+      onClick={({ target }) => selectIfFocused(target)}
       {...props}
     />
   );

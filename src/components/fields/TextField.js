@@ -4,20 +4,22 @@ import { CLEAR_WIDTH, FIELD_PADDING, suffixWidth } from '../../utils/look/fieldL
 import { TOUCH_SIZE, colors, radius, space, typography } from '../../utils/look/theme';
 import { useFontScale } from '../screen/useFontScale';
 import { Text } from '../text/Text';
+import { BaseInput } from './BaseInput';
 import { controlStyles } from './controlStyles';
-import { useRowCell } from './FieldRow';
-import { useKeeper } from './FormScroll';
+import { useBoxHeight, useRowCell } from './FieldRow';
+import { useAnchor, useAutoScroll } from './FormScroll';
 
 /**
  * A labelled box around an `Input`, a NumberInput or a WordsInput. `suffix` is its
  * unit, `clear` a button inside it and `end` a picker at its end. `marked` highlights it, and
  * `error`, which `asks` if it is a question, is shown by the element `errorId`.
- * In a FieldRow it takes `width` and a share of `grow`.
+ * In a FieldRow it takes `width` and a share of `grow`. The form can reveal it by its `anchor`.
  */
 export function TextField({
   Input,
   label,
   spokenLabel = label,
+  anchor,
   error,
   errorId,
   asks,
@@ -30,22 +32,25 @@ export function TextField({
   multiline,
   style,
   boxStyle,
+  onChangeText,
   onBlur,
   onBoxLayout,
   ...inputProps
 }) {
   const field = useRef(null);
   const box = useRef(null);
-  const keeper = useKeeper();
+  const autoScroll = useAutoScroll();
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
   const cell = useRowCell(width, grow);
+  const height = useBoxHeight();
   const invalid = error && !asks;
   const right = FIELD_PADDING + (clear ? CLEAR_WIDTH : 0);
 
+  useAnchor(field, anchor);
   useLayoutEffect(
-    () => (focused ? keeper.follow([field.current, box.current]) : undefined),
-    [keeper, focused],
+    () => (focused ? autoScroll.followField([field.current, box.current]) : undefined),
+    [autoScroll, focused],
   );
 
   return (
@@ -58,21 +63,25 @@ export function TextField({
         style={[
           controlStyles.box,
           styles.box,
+          height,
           marked && styles.marked,
           invalid && styles.invalid,
           boxStyle,
         ]}
       >
-        <Input
-          aria-label={suffix ? `${spokenLabel}, ${suffix}` : spokenLabel}
+        <BaseInput
+          as={Input}
+          label={suffix ? `${spokenLabel}, ${suffix}` : spokenLabel}
           aria-invalid={Boolean(error)}
           aria-describedby={error && errorId}
           // A phone's screen reader ignores the two above.
           accessibilityHint={error}
           multiline={multiline}
-          autoComplete="off"
           returnKeyType={multiline ? 'default' : 'done'}
-          disableFullscreenUI
+          onChangeText={(text) => {
+            autoScroll.noteTyping();
+            onChangeText(text);
+          }}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

@@ -13,6 +13,10 @@ Keyboard.addListener(`keyboard${tense}Show`, ({ endCoordinates: { height } }) =>
 );
 Keyboard.addListener(`keyboard${tense}Hide`, () => useKeyboard.setState({ height: null }));
 
+// Android's Back closes the keyboard but leaves the field focused, and a field that has the focus
+// cannot be given it again to raise the keyboard.
+if (Platform.OS === 'android') Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+
 export const useKeyboardShown = () => useKeyboard(({ height }) => height !== null);
 
 /** The height of a header, a field with its message and a row of buttons. */

@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, colors, radius, space } from '../../utils/look/theme';
 import { unlessDoubleTap } from '../buttons/doubleTap';
+import { DoubleTapShield } from '../buttons/DoubleTapShield';
 import { useCramped, useKeyboardShown } from '../screen/useKeyboardShown';
 import { Text } from '../text/Text';
 import { useShowProps } from './useShowProps';
@@ -26,7 +27,7 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, footer, 
   const { top, bottom, left, right } = useSafeAreaInsets();
   const keyboardShown = useKeyboardShown();
   const cramped = useCramped();
-  const showProps = useShowProps(onShow, visible);
+  const showProps = useShowProps(onShow);
 
   // A keyboard that is already up would cover the sheet, which has not heard it open.
   useLayoutEffect(() => {
@@ -52,6 +53,8 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, footer, 
           onResponderRelease={unlessDoubleTap(cramped ? Keyboard.dismiss : onClose)}
         />
         <View
+          // Flattened, it would not be its children's parent, and the gesture would pass it by.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
@@ -62,6 +65,7 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, footer, 
           {!cramped && footer}
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Modal>
   );
 }

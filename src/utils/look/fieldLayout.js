@@ -1,11 +1,18 @@
 import { DIGIT_WIDTH, textWidth } from './textWidth';
-import { space, textSizes } from './theme';
+import { TOUCH_SIZE, space, textSizes } from './theme';
 
 export const FIELD_PADDING = 10;
 /** The clear button overlaps the padding, so it takes less than its own width. */
 export const CLEAR_WIDTH = 36;
 
 const SMALLEST = 14;
+const BORDERS = 2;
+/** A line of Roboto as a share of its size, with the room that Android adds above and below. */
+const LINE = 1.33;
+
+/** The height of a field's or a picker's box with one line of text. */
+export const boxHeight = (fontScale) =>
+  Math.max(TOUCH_SIZE, Math.ceil(LINE * textSizes.input * fontScale) + 2 * space.xs) + BORDERS;
 
 /** What a unit takes of a field, at the standard text size. */
 export const suffixWidth = (suffix) =>
@@ -16,7 +23,7 @@ export const widthToShow = (text, suffix) =>
   Math.ceil(text.length * DIGIT_WIDTH * textSizes.input) +
   suffixWidth(suffix) +
   2 * FIELD_PADDING +
-  2;
+  BORDERS;
 
 /** The text size, up to `largest`, at which a field of a set width shows all its text. */
 export const sizeToShow = (text, room, largest) =>
