@@ -28,7 +28,7 @@ const offline = () =>
     manifest: {
       name: 'Paint Mix Calculator',
       short_name: 'Paint Mix',
-      theme_color: '#f2f5f7',
+      theme_color: '#0c2d50',
       background_color: '#f2f5f7',
       icons: [192, 512].map((size) => ({
         src: `icon-${size}.png`,

@@ -10,7 +10,7 @@
       name="description"
       content="Base, hardener, thinner and additive for two-component coatings."
     />
-    <meta name="theme-color" content="#f2f5f7" />
+    <meta name="theme-color" content="#0c2d50" />
     <meta name="color-scheme" content="only light" />
     <title>Paint Mix Calculator</title>
     <link rel="icon" href="/icon.svg" />

@@ -43,7 +43,7 @@ export function About({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.m, padding: space.l, paddingTop: space.xs },
+  content: { gap: space.m, padding: space.m },
   disclaimer: {
     gap: space.s,
     padding: space.m,

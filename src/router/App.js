@@ -3,6 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button } from '../components/buttons/Button';
+import { DoubleTapShield } from '../components/buttons/DoubleTapShield';
+import { Header } from '../components/screen/Header';
 import { RetryButton } from '../pages/common/page/RetryButton';
 import { Problem } from '../pages/Problem';
 import { keepRemembering } from '../stores/remember';
@@ -10,20 +12,17 @@ import { openData, recover, start, useStartup } from '../stores/startup';
 import { colors } from '../utils/look/theme';
 import { strings } from '../utils/words/strings';
 import { Navigation } from './Navigation';
-import { SafeArea } from './SafeArea';
 
 function Crashed({ resetErrorBoundary }) {
   return (
-    <SafeArea>
-      <Problem title={strings.crash.title} hint={strings.crash.body}>
-        <Button
-          testID="retry"
-          variant="primary"
-          label={strings.crash.back}
-          onPress={() => resetErrorBoundary()}
-        />
-      </Problem>
-    </SafeArea>
+    <Problem title={strings.crash.title} hint={strings.crash.body}>
+      <Button
+        testID="retry"
+        variant="primary"
+        label={strings.crash.back}
+        onPress={() => resetErrorBoundary()}
+      />
+    </Problem>
   );
 }
 
@@ -31,14 +30,13 @@ function Crashed({ resetErrorBoundary }) {
 function StartupGate() {
   const { status, reason, resumed } = useStartup();
   useLayoutEffect(() => (resumed ? keepRemembering() : undefined), [resumed]);
-  if (status === 'starting') return null;
+  // The status bar's text is light from the first frame, so it needs its dark ground.
+  if (status === 'starting') return <Header />;
   if (status === 'running') return <Navigation />;
   return (
-    <SafeArea>
-      <Problem title={strings.blocked.title} hint={strings.refusals[reason]}>
-        <RetryButton onRetry={openData} />
-      </Problem>
-    </SafeArea>
+    <Problem title={strings.blocked.title} hint={strings.refusals[reason]}>
+      <RetryButton onRetry={openData} />
+    </Problem>
   );
 }
 
@@ -50,13 +48,14 @@ export function App() {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="dark-content" />
+      <StatusBar barStyle="light-content" />
       {/* Under Android's edge-to-edge nothing else makes room for the keyboard. */}
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.app}>
         <ErrorBoundary FallbackComponent={Crashed} onReset={recover}>
           <StartupGate />
         </ErrorBoundary>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </SafeAreaProvider>
   );
 }

@@ -1,6 +1,2 @@
-import { SafeArea } from './SafeArea';
-
-/** What every page is wrapped in. */
-export function Scene({ children }) {
-  return <SafeArea>{children}</SafeArea>;
-}
+/** What every page is wrapped in. A phone needs nothing around it. */
+export const Scene = ({ children }) => children;

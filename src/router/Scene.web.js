@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { SafeArea } from './SafeArea';
+import { StyleSheet, View } from 'react-native';
 
 /** In a browser, a tab that is only covered would still take keyboard focus. */
 export function Scene({ children }) {
-  return <SafeArea style={!useIsFocused() && styles.hidden}>{children}</SafeArea>;
+  return <View style={[styles.scene, !useIsFocused() && styles.hidden]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ hidden: { visibility: 'hidden' } });
+const styles = StyleSheet.create({ scene: { flex: 1 }, hidden: { visibility: 'hidden' } });

@@ -20,7 +20,8 @@ const GROUNDS_BY_TEXT = {
   action: ['page', 'surface', 'tint', 'noticeGround'],
   error: ['page', 'surface', 'tint'],
   notice: ['noticeGround'],
-  surface: ['ink', 'action', 'actionPressed', 'error', 'errorPressed'],
+  headerMuted: ['header'],
+  surface: ['header', 'headerControl', 'ink', 'action', 'actionPressed', 'error', 'errorPressed'],
 };
 
 test.each(

@@ -14,7 +14,7 @@ const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize 
         <Text variant={variant} tone={tone} style={[styles.text, textStyle]}>
           {text}
         </Text>
-        <Icon name="open" tone="action" size={iconSize} />
+        <Icon name="open" tone={tone === 'ink' ? 'action' : tone} size={iconSize} />
       </View>
     );
   };
@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
   title: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: 0 },
   slim: { justifyContent: 'flex-start', paddingTop: 0, paddingBottom: SLIM_REACH },
   tinted: { backgroundColor: colors.tint },
+  marked: { borderWidth: 1, borderColor: colors.notice, backgroundColor: colors.noticeGround },
+  link: { justifyContent: 'center', paddingLeft: space.s, paddingRight: space.xs },
   pill: { justifyContent: 'center', borderRadius: TOUCH_SIZE / 2 },
   unit: {
     justifyContent: 'center',
@@ -77,3 +79,13 @@ export const PillFace = faceOf({ box: [styles.tinted, styles.pill] });
 export const UnitFace = faceOf({ box: [styles.tinted, styles.unit] });
 
 export const TintFace = faceOf({ box: [styles.tinted, styles.wide], textStyle: fonts.bold });
+
+/** A TintFace whose value is changed for today. */
+export const MarkedFace = faceOf({
+  box: [styles.marked, styles.wide],
+  tone: 'notice',
+  textStyle: fonts.bold,
+});
+
+/** Like a button of the `link` variant. */
+export const LinkFace = faceOf({ box: styles.link, variant: 'label' });

@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
+import { OnDark } from './OnDark';
 import { Tappable } from './Tappable';
 
 const VARIANTS = {
@@ -10,7 +12,6 @@ const VARIANTS = {
   secondary: { tone: 'action', box: 'secondary', pressed: 'pressed' },
   plain: { tone: 'action', box: 'plain', pressed: 'pressed' },
   link: { tone: 'action', box: 'plain', pressed: 'pressed', type: 'label' },
-  inverse: { tone: 'surface', box: 'plain', pressed: 'primaryPressed' },
 };
 
 /** `spokenLabel` is for a label that needs its context, such as "Edit" in a row. */
@@ -24,7 +25,8 @@ export function Button({
   ...props
 }) {
   const { box, pressed: pressedBox, tone: enabledTone, type = 'button' } = VARIANTS[variant];
-  const tone = disabled ? 'muted' : enabledTone;
+  const [usual, muted] = useContext(OnDark) ? ['surface', 'headerMuted'] : [enabledTone, 'muted'];
+  const tone = disabled ? muted : usual;
   return (
     <Tappable
       role="button"

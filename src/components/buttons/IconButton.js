@@ -1,9 +1,12 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../utils/look/theme';
 import { Icon } from '../text/Icon';
+import { OnDark } from './OnDark';
 import { Tappable } from './Tappable';
 
 export function IconButton({ icon, label, tone, slim, size = slim ? 18 : 26, ...props }) {
+  const onDark = useContext(OnDark);
   return (
     <Tappable
       role="button"
@@ -11,7 +14,7 @@ export function IconButton({ icon, label, tone, slim, size = slim ? 18 : 26, ...
       style={({ pressed }) => [styles.button, slim && styles.slim, pressed && styles.pressed]}
       {...props}
     >
-      <Icon name={icon} tone={tone} size={size} />
+      <Icon name={icon} tone={onDark ? 'surface' : tone} size={size} />
     </Tappable>
   );
 }

@@ -3,6 +3,7 @@ import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
+import { OnDark } from '../buttons/OnDark';
 import { Icon } from '../text/Icon';
 import { LiveText } from './LiveText';
 
@@ -14,18 +15,19 @@ export function Toast({ text, isError, undo, onDismiss }) {
       <LiveText testID="toast" variant="button" tone="surface" style={styles.text}>
         {text}
       </LiveText>
-      {undo && (
-        <Button testID="toast-undo" variant="inverse" label={strings.actions.undo} onPress={undo} />
-      )}
-      {isError && (
-        <IconButton
-          testID="toast-dismiss"
-          icon="close"
-          tone="surface"
-          label={strings.actions.dismiss}
-          onPress={onDismiss}
-        />
-      )}
+      <OnDark value>
+        {undo && (
+          <Button testID="toast-undo" variant="plain" label={strings.actions.undo} onPress={undo} />
+        )}
+        {isError && (
+          <IconButton
+            testID="toast-dismiss"
+            icon="close"
+            label={strings.actions.dismiss}
+            onPress={onDismiss}
+          />
+        )}
+      </OnDark>
     </View>
   );
 }

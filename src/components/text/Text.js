@@ -15,4 +15,5 @@ const tones = StyleSheet.create({
   error: { color: colors.error },
   notice: { color: colors.notice },
   surface: { color: colors.surface },
+  headerMuted: { color: colors.headerMuted },
 });

@@ -1,5 +1,6 @@
 import { useCallback, useReducer, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { Disclaimer } from '../../components/MixCard/Disclaimer';
 import { MixCard } from '../../components/MixCard/MixCard';
@@ -24,6 +25,7 @@ export function Calculator() {
   const openSheet = useCallback(() => setSaving(true), []);
   const [resets, countReset] = useReducer((count) => count + 1, 0);
   const subject = useCalculator(({ material, form }) => `${material.id} ${form.mode} ${resets}`);
+  const { top, left, right } = useSafeAreaInsets();
   useStayAwake();
 
   // Slim, and not moved into the form: a picker that opens sends the keyboard away, and would close
@@ -37,7 +39,10 @@ export function Calculator() {
 
   return (
     <FormContext value={BINDING}>
-      <View style={styles.page} onLayout={on.page}>
+      <View
+        style={[styles.page, { marginTop: top, marginLeft: left, marginRight: right }]}
+        onLayout={on.page}
+      >
         {beside && (
           <View style={{ width: paneWidth }}>
             {header}

@@ -5,6 +5,9 @@ export const colors = {
   muted: '#3d4b57',
   page: '#f2f5f7',
   surface: '#ffffff',
+  header: '#0c2d50',
+  headerControl: '#27496f',
+  headerMuted: '#aec0d4',
   action: '#0b4a8f',
   actionPressed: '#07335f',
   tint: '#e3edf8',
@@ -20,10 +23,10 @@ export const colors = {
 };
 
 export const componentColors = {
-  base: colors.action,
-  hardener: '#c2500a',
-  thinner: '#0a7563',
-  additive: '#6b3fa8',
+  base: '#1565c0',
+  hardener: '#d9570d',
+  thinner: '#0b8068',
+  additive: '#7647b8',
 };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
@@ -33,6 +36,7 @@ export const TOUCH_SIZE = 48;
 /** How far a slim control's target reaches below what it shows, to be a full TOUCH_SIZE. */
 export const SLIM_REACH = 30;
 export const CONTENT_WIDTH = 640;
+export const HEADER_HEIGHT = TOUCH_SIZE + space.s;
 export const TAB_BAR_HEIGHT = 57;
 
 /** A screen under this height is a phone on its side, or a small window. */

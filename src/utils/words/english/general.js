@@ -1,4 +1,6 @@
 export const general = {
+  appName: 'Paint Mix Calculator',
+
   actions: {
     back: 'Back',
     cancel: 'Cancel',
