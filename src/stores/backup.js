@@ -2,14 +2,10 @@ import { chooseFile, readFile } from '../api/files/chosenFiles';
 import { createFile } from '../api/files/newFiles';
 import { storage } from '../api/storage';
 import { rules } from '../api/storage/rules';
-import {
-  BACKED_UP,
-  MAX_BACKUP_MB,
-  backupFileName,
-  writeBackup,
-} from '../utils/backup/backupFormat';
+import { BACKED_UP, backupFileName, writeBackup } from '../utils/backup/backupFormat';
 import { planRestore } from '../utils/backup/planRestore';
 import { checkBackup, parseBackup } from '../utils/backup/readBackup';
+import { MAX_BACKUP_MB } from '../utils/fields/limits';
 import { NO_HINTS } from '../utils/records/hints';
 import { showMaterials } from './materials';
 import { stage, withProgress } from './progress';

@@ -1,29 +1,39 @@
 import { create } from 'zustand';
+import { followLoops } from '../utils/work/inTurns';
 
 const QUIET_MS = 1000;
+const UPDATE_MS = 200;
 
 /** By action: the percent done, once it has taken a second. Otherwise undefined. */
 export const useProgress = create(() => ({}));
 
-/** Runs `work(onProgress)`, where `onProgress` takes the share done, from 0 to 1. */
+/**
+ * Runs `work`, and shows how far its `inTurns` loop has come. Work that has several long loops in a
+ * row calls `upTo(share)` before each, with the share of the whole that will be done after it.
+ */
 export async function withProgress(action, work) {
-  const start = Date.now();
-  let percent = 0;
-  const show = (value) => useProgress.setState({ [action]: value });
-  // For a step that is still waiting on the device when the second is up.
-  const timer = setTimeout(() => show(percent), QUIET_MS);
+  const show = (percent) => useProgress.setState({ [action]: percent });
+  let stage = { from: 0, to: 1, loopShare: followLoops() };
+  let done = 0;
+  let timer = setTimeout(update, QUIET_MS);
+
+  function update() {
+    const { from, to, loopShare } = stage;
+    done = Math.max(done, from + (loopShare() ?? 0) * (to - from));
+    show(Math.min(99, Math.floor(done * 100)));
+    timer = setTimeout(update, UPDATE_MS);
+  }
+
+  function upTo(to) {
+    stage = { from: stage.to < 1 ? stage.to : 0, to, loopShare: followLoops() };
+  }
+
   try {
-    return await work((share) => {
-      const reached = Math.min(99, Math.floor(share * 100));
-      if (reached === percent) return;
-      percent = reached;
-      if (Date.now() - start >= QUIET_MS) show(percent);
-    });
+    return await work(upTo);
   } finally {
     clearTimeout(timer);
     show(undefined);
   }
 }
 
-/** The `onProgress` of a stage that takes the work from the share `from` to the share `to`. */
-export const stage = (onProgress, from, to) => (share) => onProgress(from + share * (to - from));
+export const stage = () => undefined;

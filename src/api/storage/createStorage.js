@@ -11,14 +11,12 @@ import { openTransaction } from './transaction';
 /**
  * The app's storage, over an AsyncStorage instance. Collections are 'materials' and 'records'.
  *
- * - `getAll(collection)` resolves to `{ rows, unreadable, unreadableIds }`, and `scan(collection,
- *   visit)` goes through the same piece by piece. Neither keeps a save waiting, so a change that
- *   is made meanwhile may or may not be in what they give.
+ * - `getAll(collection)` and `scan(collection, onValue)` are described in scan.js. They keep no save
+ *   waiting, so a change that is made meanwhile may or may not be in what they give.
+ * - `whileUnchanged(work)` gives `work` a `scan`, and keeps every change waiting until it ends.
  * - `put(collection, row)` adds or replaces a row by its id; `remove(collection, id)` removes one.
- * - `transaction(work)` gives `work` those four, `get`, `putMany`, `removeMany`, `keepDamage`,
- *   `settings` and `putSettings(changes)`. What it changes is stored whole, or not at all.
- *
- * The calls that can take long accept `onProgress` as their last argument.
+ * - `transaction(work)` gives `work` the calls of transaction.js, `settings` and
+ *   `putSettings(changes)`. What it changes is stored whole, or not at all.
  */
 export function createStorage(engine, migrations) {
   const schemaVersion = migrations.length + 1;
@@ -76,19 +74,17 @@ export function createStorage(engine, migrations) {
 
   const transaction = (work) => exclusively(() => run(work));
 
-  /** Waits its turn only to check the version. */
-  const outsideTheQueue =
-    (read) =>
-    async (...args) => {
-      await transaction(() => {});
-      return read(openReader(engine), ...args);
-    };
+  // Unlike a draft, a reader keeps nothing of what it has read.
+  const reader = openReader(engine);
+  const checkVersion = () => run(() => {});
 
   return {
     schemaVersion,
     transaction,
-    getAll: outsideTheQueue(getAll),
-    scan: outsideTheQueue(scan),
+    getAll: (...args) => exclusively(checkVersion).then(() => getAll(reader, ...args)),
+    scan: (...args) => exclusively(checkVersion).then(() => scan(reader, ...args)),
+    whileUnchanged: (work) =>
+      exclusively(() => checkVersion().then(() => work((...args) => scan(reader, ...args)))),
     put: (name, row) => transaction(({ put }) => put(name, row)),
     remove: (name, id) => transaction(({ remove }) => remove(name, id)),
   };

@@ -1,4 +1,5 @@
 import { Refusal } from '../../utils/Refusal';
+import { nameFullStorage } from '../fullStorage';
 import { TOO_LARGE, openReader } from './reader';
 
 /** Android accepts a value of over 2 MB, and then cannot read it back. */
@@ -41,6 +42,9 @@ export function openDraft(engine) {
     hasChanges: () => changed.size > 0,
 
     /** One `setMany`, which is atomic on every platform. */
-    commit: () => engine.setMany(Object.fromEntries([...changed].map((k) => [k, texts.get(k)]))),
+    commit() {
+      const entries = [...changed].map((key) => [key, texts.get(key)]);
+      return engine.setMany(Object.fromEntries(entries)).catch(nameFullStorage);
+    },
   };
 }

@@ -2,22 +2,21 @@ import { inTurns } from '../../utils/work/inTurns';
 import { parseBucket } from './bucket';
 import { bucketPrefix } from './collections';
 import { asidePrefix, damagedRow, damagedValue, parseAside } from './damage';
+import { damageMarker } from './damageMarks';
 
-// Reading whole collections. `source` is a reader or a draft.
+// Reading whole collections. `source` is a reader or a draft, and `options` are those of `inTurns`.
 
 /** Bounds what the native side hands over at once. */
 const BATCH_SIZE = 16;
 
-const ID = /"id"\s*:\s*"([^"]+)"/g;
-
-/** Calls `visit(key, text)` for each key. */
-export function eachValue(source, keys, visit, onProgress) {
+/** Calls `onValue(key, text)` for each key. */
+export function eachValue(source, keys, onValue, options) {
   let batch;
   async function step(key, index) {
     if (index % BATCH_SIZE === 0) batch = await source.read(keys.slice(index, index + BATCH_SIZE));
-    await visit(key, batch[index % BATCH_SIZE]);
+    await onValue(key, batch[index % BATCH_SIZE]);
   }
-  return inTurns(keys, step, onProgress);
+  return inTurns(keys, step, options);
 }
 
 function contentsOf(name, key, text) {
@@ -27,31 +26,37 @@ function contentsOf(name, key, text) {
   return { rows: [...bucket.rows.values()], damage: bucket.damaged.map(damagedRow) };
 }
 
-/** Calls `visit({ rows, damage }, key)` for each stored value of a collection. */
-export async function scan(source, name, visit, onProgress) {
+/** Calls `onValue({ rows, damage, bucketDigits })` for each stored value of a collection. */
+export async function scan(source, name, onValue, options) {
   const prefixes = [bucketPrefix(name), asidePrefix(name)];
   const keys = (await source.keys()).filter((key) => prefixes.some((p) => key.startsWith(p)));
-  const step = (key, text) => text !== null && visit(contentsOf(name, key, text), key);
-  await eachValue(source, keys, step, onProgress);
+  let mark;
+  async function step(key, text) {
+    const { rows, damage } = contentsOf(name, key, text);
+    const bucketDigits = key.split(bucketPrefix(name))[1].split(':')[0];
+    if (damage.length > 0) mark ??= await damageMarker(source, name);
+    await onValue({ rows, damage: damage.map((item) => mark(item, bucketDigits)), bucketDigits });
+  }
+  return eachValue(source, keys, (key, text) => text !== null && step(key, text), options);
 }
 
-/** The ids that damage shows. Unless it is one row with its id, it could hide any of its bucket. */
-function idStarts(name, key, text) {
-  const ids = [...text.matchAll(ID)].map(([, id]) => id);
-  const bucketDigits = key.split(bucketPrefix(name))[1].split(':')[0];
-  return ids.length === 1 && text.trimStart().startsWith('{') ? ids : [...ids, bucketDigits];
-}
-
-/** `unreadableIds` are the ids of the `unreadable` rows, or as much of their start as is known. */
-export async function getAll(source, name, onProgress) {
-  const all = { rows: [], unreadable: 0, unreadableIds: [] };
-  function collect({ rows, damage }, key) {
+/**
+ * A collection's `rows`, how many more are `unreadable`, the `unreadableIds` or as much of their
+ * start as is known, and the fingerprints of the `newDamage`, which has not been dismissed.
+ * Null if it was no longer wanted.
+ */
+export async function getAll(source, name, options) {
+  const all = { rows: [], unreadable: 0, unreadableIds: [], newDamage: [] };
+  function collect({ rows, damage, bucketDigits }) {
     for (const row of rows) all.rows.push(row);
-    for (const { text, count } of damage) {
+    for (const { text, count, ids, fingerprint, dismissed } of damage) {
+      for (const id of ids) all.unreadableIds.push(id);
+      if (count === 0) continue;
       all.unreadable += count;
-      for (const id of idStarts(name, key, text)) all.unreadableIds.push(id);
+      if (!dismissed) all.newDamage.push(fingerprint);
+      // Anything but a single row could hide any other row of its bucket.
+      if (!text.trimStart().startsWith('{')) all.unreadableIds.push(bucketDigits);
     }
   }
-  await scan(source, name, collect, onProgress);
-  return all;
+  return (await scan(source, name, collect, options)) ? all : null;
 }

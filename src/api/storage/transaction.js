@@ -1,9 +1,10 @@
 import { Refusal } from '../../utils/Refusal';
-import { inGroups, inTurns } from '../../utils/work/inTurns';
+import { inTurns } from '../../utils/work/inTurns';
 import { parseJson } from '../../utils/work/parseJson';
 import { bucketText, parseBucket } from './bucket';
 import { COLLECTIONS, bucketKey, countKey, readRow } from './collections';
 import { damagedRow, keepDamage, setAside } from './damage';
+import { dismissDamage, markRecovered } from './damageMarks';
 import { eachValue, getAll, scan } from './scan';
 
 /** Rows and collections on top of a draft. Await each call before making the next. */
@@ -29,20 +30,17 @@ export function openTransaction(draft) {
   }
 
   /** Calls `change(key, text, its items)` once for each bucket that `items` fall into. */
-  async function eachBucket(name, items, change, onProgress) {
+  async function eachBucket(name, items, change) {
     const byKey = new Map();
-    await inTurns(inGroups(items, 1000), (group) => {
-      for (const item of group) {
-        const key = bucketKey(name, item.id ?? item);
-        if (!byKey.has(key)) byKey.set(key, []);
-        byKey.get(key).push(item);
-      }
+    await inTurns(items, (item) => {
+      const key = bucketKey(name, item.id ?? item);
+      if (!byKey.has(key)) byKey.set(key, []);
+      byKey.get(key).push(item);
     });
-    const visit = (key, text) => change(key, text, byKey.get(key));
-    await eachValue(draft, [...byKey.keys()], visit, onProgress);
+    await eachValue(draft, [...byKey.keys()], (key, text) => change(key, text, byKey.get(key)));
   }
 
-  async function putMany(name, rows, onProgress) {
+  async function putMany(name, rows) {
     let added = 0;
     async function putInto(key, text, own) {
       let bucket = parseBucket(name, key, text);
@@ -56,13 +54,13 @@ export function openTransaction(draft) {
       }
       draft.write(key, bucketText(bucket));
     }
-    await eachBucket(name, rows, putInto, onProgress);
+    await eachBucket(name, rows, putInto);
     await changeCount(name, added);
   }
 
-  async function removeMany(name, ids, onProgress) {
+  async function removeMany(name, ids) {
     let removed = 0;
-    const twins = [];
+    const doubles = [];
     function removeFrom(key, text, own) {
       const bucket = parseBucket(name, key, text);
       const gone = new Set(own.filter((id) => bucket?.rows.delete(id)));
@@ -70,22 +68,25 @@ export function openTransaction(draft) {
       removed += gone.size;
       // Left in the bucket, a second row with a removed id would take the first one's place.
       const damaged = [];
-      for (const row of bucket.damaged) (gone.has(parseJson(row)?.id) ? twins : damaged).push(row);
+      for (const row of bucket.damaged)
+        (gone.has(parseJson(row)?.id) ? doubles : damaged).push(row);
       draft.write(key, bucketText({ ...bucket, damaged }));
     }
-    await eachBucket(name, ids, removeFrom, onProgress);
-    await keepDamage(draft, name, twins.map(damagedRow));
+    await eachBucket(name, ids, removeFrom);
+    await keepDamage(draft, name, doubles.map(damagedRow));
     await changeCount(name, -removed);
   }
 
   return {
     get,
     getAll: (name) => getAll(draft, name),
-    scan: (name, visit, onProgress) => scan(draft, name, visit, onProgress),
+    scan: (name, onValue) => scan(draft, name, onValue),
     put: (name, row) => putMany(name, [row]),
     putMany,
     remove: (name, id) => removeMany(name, [id]),
     removeMany,
     keepDamage: (name, damage) => keepDamage(draft, name, damage),
+    dismissDamage: (name, fingerprints) => dismissDamage(draft, name, fingerprints),
+    markRecovered: (name, damage, ids) => markRecovered(draft, name, damage, ids),
   };
 }

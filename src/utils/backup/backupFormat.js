@@ -7,9 +7,6 @@ import { inGroups, inTurns } from '../work/inTurns';
 export const FORMAT = 'paint-mix-backup';
 export const BACKED_UP = ['materials', 'records'];
 
-/** Storage holds rows in 272 values of up to 2 MB, so they never come to more than 544 MB. */
-export const MAX_BACKUP_MB = 600;
-
 export const backupFileName = (now) => `mix-backup-${fileStamp(now)}.json`;
 
 /**
@@ -35,7 +32,7 @@ export async function writeBackup({ version, now, scan }, append) {
   for (const collection of BACKED_UP) {
     await addList(collection, () =>
       scan(collection, ({ rows, damage }) => {
-        damaged.push(damage.map((item) => ({ collection, ...item })));
+        damaged.push(damage.map(({ text, count }) => ({ collection, text, count })));
         return addItems(rows);
       }),
     );

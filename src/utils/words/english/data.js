@@ -1,5 +1,4 @@
-import { MAX_BACKUP_MB } from '../../backup/backupFormat';
-import { MAX_MATERIALS, MAX_RECORDS } from '../../fields/limits';
+import { MAX_BACKUP_MB, MAX_MATERIALS, MAX_RECORDS } from '../../fields/limits';
 import { count } from './count';
 
 /** "2 materials and 1 record", leaving out what there is none of. */
@@ -45,6 +44,7 @@ export const data = {
   },
 
   outcomes: {
+    dismissDamage: { failed: 'Could not dismiss the notice' },
     exportCsv: { failed: 'Could not export the CSV file' },
     backUp: { done: 'Backup saved', failed: 'Could not back up' },
     restore: { done: 'Backup restored', failed: 'Could not restore' },
@@ -61,6 +61,7 @@ export const data = {
     newerBackup: 'The backup is from a newer version of this app. Update the app to restore it.',
     tooManyMaterials: `It would pass the limit of ${MAX_MATERIALS} materials. Delete some first.`,
     tooManyRecords: `It would pass the limit of ${MAX_RECORDS} records. Delete some first.`,
+    storageFull: 'The storage is full. Free some space on this device, then try again.',
     valueTooLarge: 'The data is too large to be stored in one place. Nothing was changed.',
     newerData:
       'Your data was saved by a newer version of this app, and is untouched. Update the app to open it.',
