@@ -2,19 +2,20 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { decimalMark } from '../api/locale';
 import * as steps from '../utils/calculator/calculation';
+import { NO_AMOUNTS } from '../utils/calculator/calculatorForm';
+import { takenBack } from '../utils/calculator/changes';
+import { describeDropped } from '../utils/calculator/dropped';
 import { evaluate } from '../utils/calculator/evaluate';
 import { recalculate as fromRecord } from '../utils/calculator/recalculate';
 import { CUSTOM } from '../utils/forms/recipeForm';
 import { totalToType } from '../utils/mix/batches';
 import { formatNumber } from '../utils/numbers/decimal';
+import { strings } from '../utils/words/strings';
 import { isDeleted, useMaterials } from './materials';
 import { clearToast, reportSuccess } from './toasts';
 
 /** A Calculation, with all that `evaluate` makes of it. */
-function stateFor(calculation) {
-  const outcome = evaluate(calculation, decimalMark);
-  return { ...calculation, ...outcome, wasAway: outcome.asksToKeep };
-}
+const stateFor = (calculation) => ({ ...calculation, ...evaluate(calculation, decimalMark) });
 
 export const useCalculator = create(() =>
   stateFor(steps.newCalculation(CUSTOM, 'total', decimalMark)),
@@ -24,14 +25,27 @@ const { getState, setState } = useCalculator;
 
 /** Takes a step. Undo ends with it, as undoing would then take this step back too. */
 export function update(changes) {
-  clearToast('reset');
+  clearToast('undo');
   setState(stateFor({ ...getState(), ...changes }));
+}
+
+/** Takes a step that may drop typed work. If it does, a toast says what went and offers it back. */
+function updateWithUndo(changes) {
+  const before = getState();
+  update(changes);
+  const dropped = describeDropped(before, getState(), decimalMark);
+  if (dropped.length === 0) return;
+  function undo() {
+    update(before);
+    followMaterial();
+  }
+  reportSuccess('undo', { text: strings.calculator.dropped(dropped), undo });
 }
 
 /** The calculation on screen, in the terms of a record. */
 export function currentMix() {
-  const { material, input, figures } = getState();
-  return { materialName: material.name, inputs: input, figures };
+  const { material, input, figures, changed } = getState();
+  return { materialName: material.name, inputs: input, figures, changed };
 }
 
 /** The `stored` material with this id, or else whether it was `deleted` or could not be loaded. */
@@ -40,38 +54,45 @@ const lookUp = (id) => ({
   deleted: isDeleted(useMaterials.getState(), id),
 });
 
-export const changeForm = (changes) => update(steps.edit(getState(), changes));
+export const changeForm = (changes) => update(steps.edit(getState(), changes, decimalMark));
 
-/** Loads a material's values, or Custom's own for null. */
+/** Loads a material's own values, or Custom's own for null. */
 export const pickMaterial = (id) =>
-  update(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
+  updateWithUndo(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
 
-export const returnToOwnCustom = () => update(steps.ownCustom(getState()));
+/** Chooses the user's only material, unless they are in the middle of a mix in Custom. */
+export function pickIfFirst(id) {
+  const { form } = getState();
+  const hasAmount = Object.keys(NO_AMOUNTS).some((name) => form[name]?.trim());
+  if (useMaterials.getState().rows.length === 1 && !hasAmount) pickMaterial(id);
+}
 
-/** Takes some components, or all, back to the material's shares. */
-export const restoreShares = (components) =>
-  changeForm(steps.materialShares(getState().material, decimalMark, components));
+export const returnToOwnCustom = () => updateWithUndo(steps.ownCustom(getState()));
 
-export const keepChanges = () => update({ wasAway: false });
+/** Takes these changed settings back to the material's. */
+export const takeBack = (settings) =>
+  update({ form: steps.offeringKits(takenBack(getState(), settings, decimalMark)) });
+
+export const keepChanges = () => update({ stale: [] });
 export const dismissNotice = () => update({ notice: null });
 export const forgetJob = () => update({ job: null });
 
-export function openBatch(mix) {
+/** Opens a batch of whole kits as one kit, and any other as its total. */
+export function openBatch({ times, mix }) {
+  if (times) return changeForm({ mode: 'base', given: 'kits', kits: '1' });
   const totalAmount = formatNumber(totalToType(mix, getState().input), decimalMark);
-  changeForm({ mode: 'total', totalAmount });
+  return changeForm({ mode: 'total', totalAmount });
 }
 
 export function resetCalculator() {
-  const before = getState();
-  const next = steps.reset(before, decimalMark);
+  const { form, job, notice } = getState();
+  const next = steps.reset(getState(), decimalMark);
   // A second Reset must not take the first one's Undo away.
-  if (shallow(next.form, before.form) && !before.job && !before.notice) return;
-  update(next);
-  reportSuccess('reset', { undo: () => update(before) });
+  if (!shallow(next.form, form) || job || notice) updateWithUndo(next);
 }
 
 export const recalculate = (record) =>
-  update(fromRecord(getState(), record, lookUp(record.materialId), decimalMark));
+  updateWithUndo(fromRecord(getState(), record, lookUp(record.materialId), decimalMark));
 
 /** Follows the chosen material when it is edited or deleted. */
 export function followMaterial() {

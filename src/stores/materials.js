@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { newId } from '../api/ids';
 import { storage } from '../api/storage';
 import { mergeEdit } from '../utils/materials/materialEdit';
@@ -13,6 +14,7 @@ export const useMaterials = create(() => ({
   byId: new Map(),
   unreadable: 0,
   unreadableIds: [],
+  newDamage: [],
   lastSavedId: null,
 }));
 
@@ -60,6 +62,7 @@ export const saveMaterial = (id, values, { opened, onGone } = {}) =>
     }
     const row = opened ? mergeEdit(opened, values, stored) : { ...stored, ...values };
     if (nameIsTaken(materials, id)(row.name)) throw new Refusal('nameTaken');
+    if (shallow(row, stored)) return undefined;
     const now = new Date().toISOString();
     return put('materials', { id, createdAt: now, ...row, updatedAt: now });
   });

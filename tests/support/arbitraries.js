@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { INPUT_FIELDS } from '../../src/utils/fields/fields';
 import { applies, mapFields, optionsFor } from '../../src/utils/fields/kinds';
-import { UNIT_NAMES } from '../../src/utils/mix/units';
+import { THICKNESS_UNITS, UNIT_NAMES } from '../../src/utils/mix/units';
 
 /** Any number that can be typed, above 0 and up to `max`. */
 export const positive = (max) =>
@@ -12,25 +12,40 @@ export const positive = (max) =>
       return fc.bigInt(1n, BigInt(most)).map((count) => Number(`${count}e-${places}`));
     });
 
-function anyValue(field, unit) {
-  if (field.kind === 'choice') return fc.constantFrom(...optionsFor(field, { unit }));
+const THICKNESS_STEPS = 1000;
+
+function anyValue(field, units) {
+  if (field.kind === 'choice') return fc.constantFrom(...optionsFor(field, units));
   if (field.kind === 'text') return fc.constant(field.required ? 'Name' : (field.default ?? null));
   if (field.whole) return fc.integer({ min: field.min, max: field.max });
+  if (field.limits) {
+    const { min, max } = field.limits(units);
+    const some = fc
+      .integer({ min: Math.round(min * THICKNESS_STEPS), max: max * THICKNESS_STEPS })
+      .map((steps) => steps / THICKNESS_STEPS);
+    return field.optional ? fc.option(some, { freq: 2 }) : some;
+  }
   const some = positive(field.max);
   return field.positive ? some : fc.oneof(fc.constant(0), some, some);
 }
 
+/** Only Base mode has another start than base, and the hardener is none where there is none. */
+const canStart = ({ mode, given, hardenerParts }) =>
+  given === undefined || (mode === 'base' && (given !== 'hardener' || hardenerParts > 0));
+
 /** Any valid values of a table of fields that has a recipe. It has a coverage, a basis and a kit. */
 export const anyValues = (fields) =>
   fc
-    .constantFrom(...UNIT_NAMES)
-    .chain((unit) =>
-      fc.record({
-        ...mapFields(fields, (field) => anyValue(field, unit)),
-        unit: fc.constant(unit),
-      }),
+    .record({
+      unit: fc.constantFrom(...UNIT_NAMES),
+      thicknessUnit: fc.constantFrom(...Object.keys(THICKNESS_UNITS)),
+    })
+    .chain((units) =>
+      fc
+        .record(mapFields(fields, (field) => anyValue(field, units)))
+        .map((row) => ({ ...row, ...units })),
     )
-    .map((row) => (row.hardenerParts === 0 && row.given ? { ...row, given: 'base' } : row))
+    .map((row) => (canStart(row) ? row : { ...row, given: 'base' }))
     .map((row) => mapFields(fields, (field, name) => (applies(field, row) ? row[name] : null)));
 
 /** Any valid calculation in Custom. */

@@ -27,9 +27,13 @@ export const idOf = (index) => {
   return `${head.padStart(8, '0')}-0000-4000-8000-${String(index).padStart(12, '0')}`;
 };
 
-/** Custom's 2:1 in kg, but for `changes`. */
+/** Custom as it is at the first start. */
+export const TWO_TO_ONE = { ...CUSTOM, baseParts: 2, hardenerParts: 1 };
+
+/** 2 : 1 in kg, but for `changes`. */
 export const material = (index, changes) => ({
-  ...CUSTOM,
+  ...TWO_TO_ONE,
+  kitUnit: changes?.unit ?? CUSTOM.unit,
   id: idOf(index),
   name: `Material ${index}`,
   notes: '',
@@ -46,10 +50,11 @@ export const inputFor = (from, changes) => ({
   totalAmount: 3,
   coats: null,
   wastePct: null,
+  kitUnit: changes?.unit ?? from.kitUnit,
   ...changes,
 });
 
-export const record = (index, text, from = CUSTOM, inputChanges = {}) =>
+export const record = (index, text, from = TWO_TO_ONE, inputChanges = {}) =>
   createRecord({
     id: idOf(index),
     now: moment(index),

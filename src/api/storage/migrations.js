@@ -1,8 +1,36 @@
+import { asMaterial } from '../../utils/fields/rowChecks';
+import { SETTING_NAMES } from '../../utils/fields/settings';
+import { basisForOf } from '../../utils/mix/basis';
+import { formatNumber } from '../../utils/numbers/decimal';
+
 /** Version 1 stored "ready" without asking, wherever the answer made no difference yet. */
 function forgetUnaskedBasis(row) {
+  const isVersion1 = row.thinnerMeasure === undefined;
   const madeNoDifference =
     row.coveragePerCoat === null || (row.thinnerPct === 0 && row.additivePct === 0);
-  return row.coverageBasis === 'ready' && madeNoDifference ? { ...row, coverageBasis: null } : row;
+  const wasUnasked = isVersion1 && row.coverageBasis === 'ready' && madeNoDifference;
+  return wasUnasked ? { ...row, coverageBasis: null } : row;
+}
+
+/** A version 2 form took its kit from the material, and did not note what its answer was about. */
+const withKitAndBasis = (form, material, mark) => ({
+  ...form,
+  ...(material && { decimals: material.decimals }),
+  kitUnit: form.unit,
+  kitSize: material?.kitSize ? formatNumber(material.kitSize, mark) : null,
+  basisFor: basisForOf(material?.coverageBasis ? material : form),
+});
+
+function upgradeCalculation(settings) {
+  const { form, ownCustom, material, wasAway, mark } = settings.calculation ?? {};
+  if (!form || form.kitUnit !== undefined) return settings;
+  const calculation = {
+    ...settings.calculation,
+    form: withKitAndBasis(form, asMaterial(material), mark === ',' ? ',' : '.'),
+    ownCustom: ownCustom && withKitAndBasis(ownCustom),
+    stale: wasAway ? SETTING_NAMES : [],
+  };
+  return { ...settings, calculation };
 }
 
 /**
@@ -12,7 +40,7 @@ function forgetUnaskedBasis(row) {
  * A step is given unchecked rows. It must do no harm to a newer row, as data that has lost its
  * version goes through every step.
  */
-export const migrations = [{ materials: forgetUnaskedBasis }];
+export const migrations = [{ materials: forgetUnaskedBasis }, { settings: upgradeCalculation }];
 
 export const isVersion = (value) => Number.isSafeInteger(value) && value >= 1;
 

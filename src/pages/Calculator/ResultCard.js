@@ -6,7 +6,7 @@ import { Text } from '../../components/text/Text';
 import { useCalculator } from '../../stores/calculator';
 import { fonts, textSize } from '../../utils/look/fonts';
 import { colors, space } from '../../utils/look/theme';
-import { recipePhrases } from '../../utils/words/describe';
+import { recipePhrases } from '../../utils/words/describeSettings';
 import { strings } from '../../utils/words/strings';
 
 /** As text, so that only a different recipe renders the caption again. */

@@ -1,6 +1,13 @@
 import { changeForm, useCalculator } from '../../stores/calculator';
 import { INPUT_FIELDS } from '../../utils/fields/fields';
 import { CUSTOM } from '../../utils/forms/recipeForm';
+import { UNIT_NAMES, unitsLike } from '../../utils/mix/units';
+
+/** Of the ratio, only the side that differs. */
+function isMarked({ changed, input, material }, name) {
+  const setting = INPUT_FIELDS[name].setting ?? name;
+  return changed.includes(setting) && (setting !== 'ratio' || input[name] !== material[name]);
+}
 
 /** The calculator's value for FormContext. */
 export const BINDING = {
@@ -8,6 +15,6 @@ export const BINDING = {
   store: useCalculator,
   change: changeForm,
   idPrefix: 'input',
+  isMarked,
+  selectUnits: ({ material }) => (material === CUSTOM ? UNIT_NAMES : unitsLike(material.unit)),
 };
-
-export const useIsCustom = () => useCalculator(({ material }) => material === CUSTOM);

@@ -4,15 +4,12 @@ import { decimalMark } from '../../api/locale';
 import { SaveBar } from '../../components/buttons/SaveBar';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { useConfirm } from '../../components/sheets/useConfirm';
-import { pickMaterial, useCalculator } from '../../stores/calculator';
+import { pickIfFirst, pickMaterial, useCalculator } from '../../stores/calculator';
 import { saveMaterial, useMaterials } from '../../stores/materials';
+import { withSettingsOnScreen } from '../../utils/calculator/changes';
 import { MATERIAL_FIELDS } from '../../utils/fields/fields';
 import { NEW_MATERIAL, withChanges } from '../../utils/forms/recipeForm';
-import {
-  materialForm,
-  materialFormFrom,
-  readMaterialForm,
-} from '../../utils/materials/materialForm';
+import { materialForm, readMaterialForm } from '../../utils/materials/materialForm';
 import { nameIsTaken } from '../../utils/materials/materialNames';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
@@ -24,26 +21,29 @@ import { MaterialFields } from './MaterialFields';
 
 const words = strings.editor;
 
-function setUpForm(opened, fromCustom) {
+function setUpForm(opened, fromCalculator) {
   // As they are on opening, so that a new material does not clash with itself once saved.
   const isTaken = nameIsTaken(useMaterials.getState().rows, opened?.id);
+  const own = materialForm(opened ?? NEW_MATERIAL, decimalMark);
+  const form = fromCalculator ? withSettingsOnScreen(own, useCalculator.getState()) : own;
   return {
     fields: MATERIAL_FIELDS,
     idPrefix: 'material',
-    start: fromCustom
-      ? materialFormFrom(useCalculator.getState().form, decimalMark)
-      : materialForm(opened ?? NEW_MATERIAL, decimalMark),
-    read: (form) => readMaterialForm(form, decimalMark, isTaken),
+    start: opened ? own : form,
+    form,
+    read: (typed) => readMaterialForm(typed, decimalMark, isTaken),
     apply: withChanges,
   };
 }
 
-/** Edits the material whose `id` is in the route, or a new one, which may be `fromCustom`. */
+/** Edits the material whose `id` is in the route, or a new one, with values `fromCalculator` or not. */
 export function MaterialEditor({ navigation, route }) {
-  const { id: openedId, fromCustom } = route.params ?? {};
+  const { id: openedId, fromCalculator } = route.params ?? {};
   const [opened] = useState(() => useMaterials.getState().byId.get(openedId));
   const [id] = useState(() => opened?.id ?? newId());
-  const { binding, obstacle, edited, locked } = useLocalForm(() => setUpForm(opened, fromCustom));
+  const { binding, obstacle, edited, locked } = useLocalForm(() =>
+    setUpForm(opened, fromCalculator),
+  );
   const [dialog, ask] = useConfirm();
   const leave = useLeaveGuard(edited, ask, locked);
 
@@ -54,7 +54,7 @@ export function MaterialEditor({ navigation, route }) {
       saveMaterial(id, values, { opened: base, onGone }),
     );
     if (!saved) return;
-    if (fromCustom) pickMaterial(id);
+    if (!opened) (fromCalculator ? pickMaterial : pickIfFirst)(id);
     leave(navigation.goBack);
   }
 

@@ -1,44 +1,82 @@
 import { memo } from 'react';
+import { decimalMark } from '../../api/locale';
 import { FieldGroup } from '../../components/fields/FieldGroup';
 import { FieldRow } from '../../components/fields/FieldRow';
-import { NEW_MATERIAL } from '../../utils/forms/recipeForm';
+import { describeConvertedCoverage, describeMeasure } from '../../utils/words/describe';
 import { strings } from '../../utils/words/strings';
 import { BasisQuestion } from '../common/form/BasisQuestion';
 import { Choice } from '../common/form/Choice';
-import { CoverageField } from '../common/form/CoverageField';
-import { Field, Fields } from '../common/form/Field';
+import { Field, FieldInput, Fields } from '../common/form/Field';
+import { useFormState, useFormValue } from '../common/form/FormContext';
+import { InputWithUnit } from '../common/form/InputWithUnit';
 import { ExtraFields, RatioFields } from '../common/form/RatioFields';
 import { UnitChoice } from '../common/form/UnitChoice';
+import { Preview } from './Preview';
 
-const { groups, optional, wasteHint, kitHint } = strings.editor;
-const DEFAULTS = ['defaultCoats', 'defaultWastePct'];
+const { groups, optional, atThickness, areaHint } = strings.editor;
 const selectValues = ({ values }) => values;
+
+function Recipe() {
+  return (
+    <FieldGroup title={groups.ratio(describeMeasure(useFormValue('unit')))}>
+      <FieldRow>
+        <UnitChoice labelled />
+        <Choice name="decimals" labelled />
+      </FieldRow>
+      <RatioFields />
+      <ExtraFields hint={strings.form.extrasHint} />
+      <Fields names={['additiveName', 'kitSize']} hint={strings.editor.kitHint}>
+        <FieldInput name="additiveName" />
+        <InputWithUnit
+          name="kitSize"
+          unit="kitUnit"
+          shownLabel={optional(strings.fields.kitSize)}
+        />
+      </Fields>
+      <Preview />
+    </FieldGroup>
+  );
+}
+
+const selectCoverageHint = ({ values }) =>
+  [
+    values.coveragePerCoat &&
+      strings.form.converted(describeConvertedCoverage(values, decimalMark)),
+    strings.form.coverageHint,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+function Coverage() {
+  return (
+    <FieldGroup title={groups.area}>
+      <Fields
+        names={['coveragePerCoat', 'coverageThickness']}
+        hint={useFormState(selectCoverageHint)}
+      >
+        <InputWithUnit name="coveragePerCoat" unit="coverageUnit" width={160} />
+        <InputWithUnit
+          name="coverageThickness"
+          unit="thicknessUnit"
+          label={atThickness}
+          shownLabel={optional(atThickness)}
+          width={160}
+        />
+      </Fields>
+      <BasisQuestion selectValues={selectValues} />
+      <Fields names={['defaultCoats', 'defaultWastePct']} hint={areaHint} />
+    </FieldGroup>
+  );
+}
 
 /** In the order of a data sheet. */
 export const MaterialFields = memo(function MaterialFields() {
   return (
     <>
       <Field name="name" autoCorrect={false} />
-      <FieldGroup title={groups.ratio}>
-        <FieldRow>
-          <UnitChoice blank={NEW_MATERIAL} labelled />
-          <Choice name="decimals" labelled />
-        </FieldRow>
-        <RatioFields />
-      </FieldGroup>
-      <FieldGroup title={groups.extras} note={optional}>
-        <ExtraFields />
-        <Field name="additiveName" />
-      </FieldGroup>
-      <FieldGroup title={groups.area} note={optional}>
-        <CoverageField />
-        <BasisQuestion selectValues={selectValues} always />
-        <Fields names={DEFAULTS} hint={wasteHint} />
-      </FieldGroup>
-      <FieldGroup title={groups.more} note={optional}>
-        <Field name="kitSize" hint={kitHint} />
-        <Field name="notes" />
-      </FieldGroup>
+      <Recipe />
+      <Coverage />
+      <Field name="notes" />
     </>
   );
 });

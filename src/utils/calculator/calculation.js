@@ -1,12 +1,11 @@
+import { AMOUNT_FIELDS, JOB_FIELDS } from '../fields/fields';
+import { pickFields } from '../fields/kinds';
+import { keptThroughEdit, pickSettings } from '../fields/settings';
 import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
-import { editedFields } from '../materials/materialEdit';
-import { COMPONENTS } from '../mix/mix';
-import { EXTRAS, shareField } from '../mix/recipe';
+import { isByKits } from '../mix/modes';
 import { sameFamily } from '../mix/units';
-import { describeMeasure } from '../words/describe';
-import { isolate } from '../words/isolate';
-import { strings } from '../words/strings';
-import { NO_AMOUNTS, blankForm, carryAmounts, followGiven, modeFor } from './calculatorForm';
+import { NO_AMOUNTS, blankForm, sampleForm, startingFrom } from './calculatorForm';
+import { changesIn, settingsIn } from './changes';
 
 // Each step takes a Calculation, and returns those of its properties that change.
 
@@ -15,27 +14,41 @@ import { NO_AMOUNTS, blankForm, carryAmounts, followGiven, modeFor } from './cal
  * @property {object} material The chosen one, or CUSTOM.
  * @property {object} form What is typed and picked.
  * @property {?object} ownCustom Custom's form, while a material or a record's recipe is on show.
- * @property {?string} notice Why the calculation is not what the user might expect.
+ * @property {?{reason, id, name}} notice Why it is not as the user might expect, and of which material.
  * @property {?{projectName, colorCode}} job Of the record that it was recalculated from.
- * @property {boolean} wasAway Whether its changes to the material's recipe are over an hour old.
+ * @property {string[]} stale The changed settings that are over an hour old.
  */
 
-const { notices } = strings.calculator;
-const SETTLED = { notice: null, job: null, wasAway: false };
+const SETTLED = { notice: null, job: null, stale: [] };
 
 export const newCalculation = (material, mode, mark) => ({
   material,
-  form: blankForm(material, mode, mark),
-  ownCustom: material === CUSTOM ? null : blankForm(CUSTOM, mode, mark),
+  form: material === CUSTOM ? sampleForm(mode, mark) : blankForm(material, mode, mark),
+  ownCustom: material === CUSTOM ? null : sampleForm(mode, mark),
   ...SETTLED,
 });
 
-export const edit = ({ form }, changes) => ({
-  form: withChanges(form, { ...followGiven(form, changes), ...changes }),
-});
+/** A tap on a mode returns to base, and so does typing in its field. */
+function givenAfter(form, changes) {
+  const returnsToBase = 'mode' in changes || 'baseAmount' in changes;
+  return changes.given ?? (returnsToBase ? 'base' : form.given);
+}
+
+export function edit({ form, material }, changes, mark) {
+  const next = withChanges(startingFrom(givenAfter(form, changes), form), changes);
+  // A record's own kit was brought for Kits, and ends with that.
+  if (isByKits(form) && !isByKits(next)) {
+    Object.assign(next, pickSettings(['kit'], blankForm(material, form.mode, mark)));
+  }
+  return { form: offeringKits(next) };
+}
+
+/** Kits is a start only while there is a kit size. */
+export const offeringKits = (form) =>
+  isByKits(form) && !form.kitSize ? startingFrom('base', form) : form;
 
 /** Shows another recipe, and puts Custom's own aside. */
-export const visit = (calculation, material, form) => ({
+export const show = (calculation, material, form) => ({
   material,
   form,
   ownCustom: calculation.ownCustom ?? calculation.form,
@@ -50,61 +63,63 @@ export const ownCustom = ({ form, ownCustom: own }) => ({
   ...SETTLED,
 });
 
+/** `next`, with those of `fields` that mean the same in it as they did in `form`. */
+function carry(fields, form, next, given) {
+  const carried = { ...next, ...pickFields(fields, form), given: form.given };
+  return offeringKits(startingFrom(given, clearOtherUnits(form, carried)));
+}
+
+/** Loads a material's own values. Kits and a thickness stay only if it is the chosen one already. */
 export function pick(calculation, material, mark) {
-  if (material.id === calculation.material.id) return {};
+  const { form } = calculation;
+  const isChosen = material.id === calculation.material.id;
+  if (isChosen && material === CUSTOM) return {};
   const next =
     material === CUSTOM
       ? ownCustom(calculation)
-      : visit(calculation, material, blankForm(material, calculation.form.mode, mark));
-  return { ...next, form: carryAmounts(calculation.form, next.form) };
+      : show(calculation, material, blankForm(material, form.mode, mark));
+  const given = isChosen && isByKits(form) ? 'kits' : 'base';
+  return { ...next, form: carry(isChosen ? JOB_FIELDS : AMOUNT_FIELDS, form, next.form, given) };
 }
 
-export function reset(calculation, mark) {
-  const { material, form } = calculation;
+export function reset({ material, form }, mark) {
   const blank = blankForm(material, form.mode, mark);
   if (material !== CUSTOM) return { form: blank, ...SETTLED };
-  if (calculation.ownCustom) return ownCustom(calculation);
   const { unit, decimals, decimalsPicked } = form;
-  return { form: { ...withChanges(blank, { unit }), decimals, decimalsPicked }, ...SETTLED };
+  const inUnit = { ...withChanges(blank, { unit }), decimals, decimalsPicked };
+  return { form: inUnit, ownCustom: null, ...SETTLED };
 }
 
-const pickNames = (form, names) => Object.fromEntries(names.map((name) => [name, form[name]]));
+/** The notice for a material that was not `found`, or that has another `reason` against it. */
+export const noticeFor = ({ id, name }, found, reason) => ({
+  reason: found.stored ? reason : found.deleted ? 'deleted' : 'unreadable',
+  id,
+  name,
+});
 
-/** The changes to a form that take components back to the material's shares. */
-export const materialShares = (material, mark, components = COMPONENTS) =>
-  pickNames(
-    blankForm(material, 'total', mark),
-    components.flatMap((name) => [
-      ...(name in EXTRAS ? Object.values(EXTRAS[name]) : [shareField(name, material)]),
-      ...(name === 'additive' ? ['additiveName'] : []),
-    ]),
-  );
-
-/** What the calculator's form calls a material's fields. */
-const FORM_NAMES = {
-  defaultCoats: ['coats'],
-  defaultWastePct: ['wastePct'],
-  coverageUnit: ['coverageUnit', 'confirmedCoverage'],
-};
-
-/** Follows the chosen material, which is now `stored`, `deleted` or unreadable, and no further. */
-export function follow(calculation, { stored, deleted }, mark) {
+/** Follows the chosen material, which was `found` edited, deleted or unreadable, and no further. */
+export function follow(calculation, found, mark) {
   const { material, form } = calculation;
-  const name = isolate((stored ?? material).name);
-  if (!stored)
-    return {
-      ...ownCustom(calculation),
-      notice: notices.custom(notices[deleted ? 'deleted' : 'unreadable'](name)),
-    };
+  const { stored } = found;
+  if (!stored) return { ...ownCustom(calculation), notice: noticeFor(material, found) };
 
-  const own = blankForm(stored, form.mode, mark);
-  if (!sameFamily(material.unit, stored.unit)) {
-    const notice = notices.family(name, describeMeasure(stored.unit));
-    return { material: stored, form: carryAmounts(form, own), notice };
-  }
-  const names = editedFields(material, stored, form)
-    .flatMap((field) => FORM_NAMES[field] ?? field)
-    .filter((field) => field in own);
-  const next = { ...form, ...pickNames(own, names), mode: modeFor(stored, form.mode) };
-  return { material: stored, form: clearOtherUnits(form, next) };
+  const [before, after] = [material, stored].map((each) => blankForm(each, form.mode, mark));
+  const kept = keptThroughEdit(...[before, after, form].map((each) => settingsIn(each, mark)));
+  const next = carry(JOB_FIELDS, form, { ...after, ...pickSettings(kept, form) }, form.given);
+  const isNewFamily = !sameFamily(material.unit, stored.unit);
+  return {
+    material: stored,
+    form: next,
+    ...(isNewFamily && { notice: noticeFor(stored, found, 'newFamily') }),
+  };
+}
+
+/** After an hour away: what was set for one batch ends, and the changes wait to be confirmed. */
+export function afterLongAway(calculation, mark) {
+  const { form } = calculation;
+  return {
+    form: form.given === 'hardener' ? startingFrom('base', form) : form,
+    job: null,
+    stale: changesIn(calculation, mark),
+  };
 }

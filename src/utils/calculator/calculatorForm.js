@@ -1,46 +1,41 @@
-import { AMOUNT_FIELDS, INPUT_FIELDS } from '../fields/fields';
-import { defaultsOf, pickFields } from '../fields/kinds';
+import { INPUT_FIELDS, JOB_FIELDS } from '../fields/fields';
+import { defaultsOf } from '../fields/kinds';
+import { settingsOf } from '../fields/settings';
 import { readField, toForm } from '../forms/form';
-import { CUSTOM, clearOtherUnits, recipeForm } from '../forms/recipeForm';
-import { isByArea } from '../mix/modes';
+import { CUSTOM, recipeForm } from '../forms/recipeForm';
+import { STARTS, isByArea } from '../mix/modes';
 
-export const NO_AMOUNTS = defaultsOf(AMOUNT_FIELDS);
+export const NO_AMOUNTS = defaultsOf(JOB_FIELDS);
 
 /** Whether a material can be calculated in a mode. Custom's coverage is typed in the calculator. */
 export const offersMode = (material, mode) =>
   !isByArea({ mode }) || material === CUSTOM || material.coveragePerCoat !== null;
 
-export const modeFor = (material, mode) =>
-  offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default;
-
 /** A material's own values, with no amount. */
-export function blankForm(material, mode, mark) {
-  const { defaultCoats: coats, defaultWastePct: wastePct } = material;
-  return {
-    ...toForm(INPUT_FIELDS, { ...defaultsOf(INPUT_FIELDS), coats, wastePct }, mark),
-    ...recipeForm(material, mark),
-    mode: modeFor(material, mode),
-  };
+export const blankForm = (material, mode, mark) => ({
+  ...toForm(INPUT_FIELDS, { ...defaultsOf(INPUT_FIELDS), ...settingsOf(material) }, mark),
+  ...recipeForm(material, mark),
+  kitRatio: null,
+  mode: offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default,
+});
+
+/** Custom as it is at the first start, so that one typed number shows what the app does. */
+export const sampleForm = (mode, mark) => ({
+  ...blankForm(CUSTOM, mode, mark),
+  baseParts: '2',
+  hardenerParts: '1',
+  hasSampleRatio: true,
+});
+
+/** What Base mode can start from with this form. */
+export function startsFor(form, mark) {
+  const hasHardener =
+    readField(INPUT_FIELDS.hardenerParts, 'hardenerParts', form, mark).value !== 0;
+  return ['base', hasHardener && 'hardener', form.kitSize && 'kits'].filter(Boolean);
 }
 
-/** `next` with those amounts of `form` that mean the same in it. It starts from base again. */
-export const carryAmounts = (form, next) =>
-  clearOtherUnits(form, {
-    ...next,
-    ...pickFields(AMOUNT_FIELDS, form),
-    given: 'base',
-    hardenerAmount: null,
-  });
+const NO_START = Object.fromEntries(Object.values(STARTS).map((name) => [name, null]));
 
-/** Whether Base mode can start from the hardener: not while the ratio has none. */
-export const hasHardener = (form, mark) =>
-  readField(INPUT_FIELDS.hardenerParts, 'hardenerParts', form.hardenerParts, mark).value !== 0;
-
-/** What else a user's changes bring about: an amount of base is never taken for one of hardener. */
-export function followGiven(form, changes) {
-  if ('given' in changes && changes.given !== form.given) {
-    return { baseAmount: null, hardenerAmount: null };
-  }
-  const leavesMode = 'mode' in changes && changes.mode !== form.mode;
-  return leavesMode || 'baseAmount' in changes ? { given: 'base', hardenerAmount: null } : {};
-}
+/** The form with another start for Base mode. An amount of one is never taken for another's. */
+export const startingFrom = (given, form) =>
+  given === form.given ? form : { ...form, ...NO_START, given };

@@ -1,86 +1,115 @@
 import { AMOUNT_FIELDS, INPUT_FIELDS } from '../fields/fields';
-import { readForm } from '../forms/form';
+import { pickSettings, shaping } from '../fields/settings';
+import { readField, readForm, toForm } from '../forms/form';
+import { ask } from '../forms/readValue';
 import { RECIPE_CHECKS } from '../forms/recipeChecks';
 import { CUSTOM } from '../forms/recipeForm';
+import { hasThickness } from '../mix/coverage';
 import { toFigures } from '../mix/figures';
-import { COMPONENTS, calculateMix, tellsArea } from '../mix/mix';
-import { isByArea } from '../mix/modes';
-import { numberOf, sameRatio, shareField } from '../mix/recipe';
+import { fromKitRatio } from '../mix/kits';
+import { calculateMix, tellsArea } from '../mix/mix';
+import { isByArea, isByKits } from '../mix/modes';
+import { sameRatio } from '../mix/recipe';
 import { sideColumn } from '../mix/sideColumn';
+import { UNITS } from '../mix/units';
+import { describeParts } from '../words/describe';
 import { describeCovers } from '../words/describePlan';
 import { strings } from '../words/strings';
-import { hasHardener } from './calculatorForm';
+import { startsFor } from './calculatorForm';
+import { changesIn, takenBack } from './changes';
 
-/** As on the screen, so that the first thing asked for is the first field. */
-const IN_ORDER = { ...AMOUNT_FIELDS, ...INPUT_FIELDS };
+const { baseParts, hardenerParts, coveragePerCoat } = INPUT_FIELDS;
+
+/** The order in which what is missing is asked for. */
+const IN_ORDER = { baseParts, hardenerParts, ...AMOUNT_FIELDS, ...INPUT_FIELDS };
 
 const BY_AREA = {
-  fields: { ...IN_ORDER, coveragePerCoat: { ...INPUT_FIELDS.coveragePerCoat, optional: false } },
+  fields: { ...IN_ORDER, coveragePerCoat: { ...coveragePerCoat, optional: false } },
   checks: RECIPE_CHECKS,
 };
+
+const withoutMessage = (check) => (reading, context) => ({
+  value: (check(reading, context) || reading).value,
+});
 
 /** Outside Area mode, a coverage that is wrong or in doubt counts as none, and blocks nothing. */
 const BY_AMOUNT = {
   fields: IN_ORDER,
   checks: {
     ...RECIPE_CHECKS,
-    coveragePerCoat: (reading, context) => ({
-      value: (RECIPE_CHECKS.coveragePerCoat(reading, context) ?? reading).value,
-    }),
-    coverageBasis: undefined,
+    coveragePerCoat: withoutMessage(RECIPE_CHECKS.coveragePerCoat),
+    coverageBasis: withoutMessage(RECIPE_CHECKS.coverageBasis),
   },
 };
 
-/** The components whose share differs from the material's. No thinner is the same in any measure. */
-function changedComponents(values, material) {
-  if (material === CUSTOM) return [];
-  return COMPONENTS.filter((name) => {
-    const number = numberOf(name, values);
-    const sameMeasure = shareField(name, values) === shareField(name, material);
-    return number !== numberOf(name, material) || (number !== 0 && !sameMeasure);
+/** A kit holds one ratio. At another it is not counted, and Kits offers its own ratio back. */
+function checkKit(calculation, { value }, { form, values, mark }) {
+  if (value === null) return null;
+  if (values.baseParts === null || values.hardenerParts === null) return { value: null };
+  const held = form.kitRatio ? fromKitRatio(form.kitRatio) : calculation.material;
+  if (sameRatio(values, held)) return null;
+  if (!isByKits(form)) return { value: null };
+
+  const ratio = describeParts(held, mark);
+  const changes = form.kitRatio
+    ? toForm({ baseParts, hardenerParts }, held, mark)
+    : pickSettings(['ratio', 'thinner', 'additive'], takenBack(calculation, ['ratio'], mark));
+  const answers = [{ label: strings.form.use(ratio), id: 'ratio', changes }];
+  return { ...ask(strings.errors.kitRatio(ratio), answers), obstacle: strings.obstacle.kitRatio };
+}
+
+function decimalsFor({ form, material }) {
+  if (material === CUSTOM) return form.decimals;
+  return form.unit === material.unit ? material.decimals : UNITS[form.unit].decimals;
+}
+
+function read(calculation, starts, mark) {
+  const { form } = calculation;
+  const { fields, checks } = isByArea(form) ? BY_AREA : BY_AMOUNT;
+  // A hardener amount outlasts the 0 that is typed on the way to 0.5 hardener parts.
+  const given = starts.includes(form.given) ? form.given : 'base';
+  return readForm(fields, { ...form, given, decimals: decimalsFor(calculation) }, mark, {
+    ...checks,
+    kitSize: (reading, context) => checkKit(calculation, reading, context),
   });
 }
 
-/** A kit is sold at the material's own ratio, so it counts only at that. */
-const kitSizeFor = (values, material) =>
-  material.kitSize !== null &&
-  values.baseParts !== null &&
-  values.hardenerParts !== null &&
-  sameRatio(values, material)
-    ? material.kitSize
+function coversLine({ form }, mix, input, changes, mark) {
+  if (isByArea(input) || !tellsArea(input)) return null;
+  const thickness = hasThickness(input)
+    ? readField(INPUT_FIELDS.thickness, 'thickness', form, mark).value
     : null;
+  return describeCovers(mix, { ...input, thickness }, mark, changes.includes('coverage'));
+}
 
 /**
- * Everything that follows from a calculation's text. `input` has null for whatever cannot be read;
- * while it does, `obstacle` says why and there is no `mix`, `figures` or `side`. `changed` lists
- * the components that differ from the material's, and `asksToKeep` whether to ask about them.
+ * Everything that follows from a calculation's text. `input` has null for whatever cannot be read.
+ * While it does, `obstacle` says why, `needs` names the field, and there is no `mix`, `figures` or
+ * `side`. `changed` are the marked settings, and `asksToKeep` tells whether a stale one is among them.
  */
-export function evaluate({ form, material, wasAway }, mark) {
-  const { fields, checks } = isByArea(form) ? BY_AREA : BY_AMOUNT;
-  const fromHardener = form.given === 'hardener' && hasHardener(form, mark);
-  const given = fromHardener ? 'hardener' : 'base';
-  const { values, readings, blocked, obstacle } = readForm(
-    fields,
-    { ...form, given },
-    mark,
-    checks,
-  );
-  const input = { ...values, materialId: material.id, kitSize: kitSizeFor(values, material) };
-  const changed = changedComponents(values, material);
-  const asksToKeep = wasAway && changed.length > 0;
-  const lacksOnlyBasis = !asksToKeep && blocked.join() === 'coverageBasis';
-  const need = asksToKeep ? strings.obstacle.answer : obstacle;
-  const mix = need ? undefined : calculateMix(input);
+export function evaluate(calculation, mark) {
+  const starts = startsFor(calculation.form, mark);
+  const { values, readings, blocked, obstacle } = read(calculation, starts, mark);
+  const input = { ...values, materialId: calculation.material.id };
+  const changes = changesIn(calculation, mark);
+  const changed = shaping(changes, input);
+  const stale = calculation.stale.filter((setting) => changes.includes(setting));
+  const asksToKeep = stale.some((setting) => changed.includes(setting));
+  const needs = asksToKeep ? 'stale' : blocked[0];
+  const mix = needs ? undefined : calculateMix(input);
   return {
     input,
     readings,
+    starts,
     changed,
+    stale,
     asksToKeep,
-    lacksOnlyBasis,
-    obstacle: need,
+    lacksOnlyBasis: !asksToKeep && blocked.join() === 'coverageBasis',
+    needs,
+    obstacle: asksToKeep ? strings.obstacle.answer : obstacle,
     mix,
     figures: mix && toFigures(mix, input),
     side: mix && sideColumn(mix, input, mark),
-    covers: !isByArea(input) && tellsArea(input) ? describeCovers(mix, input, mark) : null,
+    covers: coversLine(calculation, mix, input, changes, mark),
   };
 }

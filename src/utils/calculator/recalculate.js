@@ -1,74 +1,88 @@
-import { INPUT_FIELDS, RECIPE_FIELDS } from '../fields/fields';
+import { INPUT_FIELDS, JOB_FIELDS, RECIPE_FIELDS, SETTING_FIELDS } from '../fields/fields';
+import { mapFields } from '../fields/kinds';
+import { differences, pickSettings, settingsOf, shapesAmounts } from '../fields/settings';
 import { isEdited, toForm } from '../forms/form';
 import { CUSTOM, recipeForm } from '../forms/recipeForm';
-import { sameCoverage } from '../mix/coverage';
-import { isByArea } from '../mix/modes';
-import { extrasIn } from '../mix/recipe';
-import { isolate } from '../words/isolate';
-import { strings } from '../words/strings';
-import { visit } from './calculation';
+import { totalToType } from '../mix/batches';
+import { hasThickness } from '../mix/coverage';
+import { toKitRatio } from '../mix/kits';
+import { calculateMix } from '../mix/mix';
+import { isByKits } from '../mix/modes';
+import { extrasIn, sameRatio } from '../mix/recipe';
+import { sameFamily } from '../mix/units';
+import { noticeFor, show } from './calculation';
+import { NO_AMOUNTS, blankForm, offersMode } from './calculatorForm';
 
-const { notices } = strings.calculator;
-
-/** What the record's coverage counted, if that made any difference to its amounts. */
-const basisOf = (input) =>
-  input.coveragePerCoat !== null && extrasIn(input).length > 0 ? input.coverageBasis : null;
-
-/** Why a record's material cannot give its amounts, as a key of `notices`; null if it can. */
-function obstacleIn({ stored, deleted }, inputs) {
-  if (!stored) return deleted ? 'deleted' : 'unreadable';
-  if (stored.unit !== inputs.unit) return 'otherUnit';
-  if (!isByArea(inputs)) return null;
-  const bases = [stored.coverageBasis, basisOf(inputs)];
-  const basisFits = bases.includes(null) || bases[0] === bases[1];
-  return basisFits && sameCoverage(stored, inputs) ? null : 'otherCoverage';
-}
-
-/** The record's values, with the material's for whatever played no part in them. */
-const onMaterial = (inputs, material) => ({
-  ...inputs,
-  additiveName: extrasIn(inputs).includes('additive') ? inputs.additiveName : material.additiveName,
-  coveragePerCoat: material.coveragePerCoat,
-  coverageUnit: material.coverageUnit,
-  coverageBasis: material.coverageBasis ?? (isByArea(inputs) ? basisOf(inputs) : null),
+const formFor = (values, mark) => ({
+  ...toForm(INPUT_FIELDS, values, mark),
+  ...recipeForm(values, mark),
+  kitRatio: values.kitRatio ?? null,
 });
 
-function formFor(values, material, mark) {
-  const coats = values.coats ?? material.defaultCoats;
-  const wastePct = values.wastePct ?? material.defaultWastePct;
+/** The record's values where they shaped its amounts, and the material's for the rest. */
+function onMaterial(inputs, material, mark) {
+  const own = settingsOf(material);
+  const values = {
+    ...inputs,
+    ...mapFields(
+      SETTING_FIELDS,
+      (field, name) => (shapesAmounts(field, inputs) ? inputs : own)[name],
+    ),
+    kitRatio: isByKits(inputs) && !sameRatio(inputs, material) ? toKitRatio(inputs) : null,
+  };
+  // The record's answer was for the record's components, even where it is the material's answer too.
+  const isAnswered = shapesAmounts(SETTING_FIELDS.coverageBasis, inputs);
+  const brought = [...differences(values, own), ...(isAnswered ? ['coverageBasis'] : [])];
   return {
-    ...toForm(INPUT_FIELDS, { ...values, coats, wastePct }, mark),
-    ...recipeForm(values, mark),
+    ...blankForm(material, inputs.mode, mark),
+    ...pickSettings(brought, formFor(values, mark)),
+    ...toForm(JOB_FIELDS, inputs, mark),
+    given: inputs.given,
+  };
+}
+
+/** Kits and thickness belong to a material. Without it, the same figures come from their total. */
+function withoutMaterial(inputs) {
+  const needsMaterial = isByKits(inputs) || inputs.thickness !== null;
+  const start = { mode: 'total', given: 'base', coats: null, wastePct: null };
+  const values = needsMaterial
+    ? { ...inputs, ...NO_AMOUNTS, ...start, totalAmount: totalToType(calculateMix(inputs), inputs) }
+    : inputs;
+  const coveragePerCoat = hasThickness(inputs) ? null : inputs.coveragePerCoat;
+  return {
+    ...values,
+    coats: values.coats ?? CUSTOM.defaultCoats,
+    wastePct: values.wastePct ?? CUSTOM.defaultWastePct,
+    coveragePerCoat,
+    coverageBasis: coveragePerCoat && extrasIn(inputs).length > 0 ? inputs.coverageBasis : null,
+    coverageThickness: null,
+    kitSize: null,
+    kitUnit: inputs.unit,
   };
 }
 
 /** Shows a record's recipe in Custom, whose own recipe is put aside unless it is the same. */
 function inCustom(calculation, inputs, notice, mark) {
-  const form = formFor({ ...inputs, coverageBasis: basisOf(inputs), kitSize: null }, CUSTOM, mark);
-  const next = visit(calculation, CUSTOM, form);
+  const form = formFor(withoutMaterial(inputs), mark);
+  const next = show(calculation, CUSTOM, form);
   // Where the record had no use for an answer, Custom's own may stand.
-  const asOwn = { ...form, coverageBasis: form.coverageBasis ?? next.ownCustom.coverageBasis };
+  const answer = pickSettings(['coverageBasis'], form.coverageBasis ? form : next.ownCustom);
+  const asOwn = { ...form, ...answer };
   return isEdited(RECIPE_FIELDS, asOwn, next.ownCustom)
-    ? { ...next, notice: notices.ownKept(notice ?? notices.ofRecord) }
+    ? { ...next, notice }
     : { ...next, form: asOwn, notice, ownCustom: null };
 }
 
-function open(calculation, { materialId, materialName, inputs }, found, mark) {
-  if (materialId === null) return inCustom(calculation, inputs, null, mark);
-  const obstacle = obstacleIn(found, inputs);
-  if (obstacle) {
-    return inCustom(
-      calculation,
-      inputs,
-      notices.custom(notices[obstacle](isolate(materialName))),
-      mark,
-    );
+function open(calculation, { materialId: id, materialName, inputs }, found, mark) {
+  if (id === null) return inCustom(calculation, inputs, null, mark);
+  const { stored } = found;
+  const isSameFamily = stored && sameFamily(stored.unit, inputs.unit);
+  if (isSameFamily && offersMode(stored, inputs.mode)) {
+    return show(calculation, stored, onMaterial(inputs, stored, mark));
   }
-  return visit(
-    calculation,
-    found.stored,
-    formFor(onMaterial(inputs, found.stored), found.stored, mark),
-  );
+  const reason = isSameFamily ? 'noCoverage' : 'otherFamily';
+  const notice = noticeFor(stored ?? { id, name: materialName }, found, reason);
+  return inCustom(calculation, inputs, notice, mark);
 }
 
 /** Opens a record's calculation, on its material if that was `found` and can give its amounts. */

@@ -1,11 +1,13 @@
-import { INPUT_FIELDS, RECORD_FIELDS } from '../fields/fields';
+import { INPUT_FIELDS, RECORD_FIELDS, UNTYPED_FIELDS } from '../fields/fields';
 import { isValid } from '../fields/kinds';
 import { asMaterial } from '../fields/rowChecks';
 import { CUSTOM } from '../forms/recipeForm';
+import { fromKitRatio } from '../mix/kits';
 import { MODE_NAMES } from '../mix/modes';
 import { formatNumber } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
-import { newCalculation } from './calculation';
+import { strings } from '../words/strings';
+import { afterLongAway, newCalculation } from './calculation';
 import { blankForm } from './calculatorForm';
 
 const AWAY_MS = 60 * 60 * 1000;
@@ -14,14 +16,16 @@ const AWAY_MS = 60 * 60 * 1000;
 export const isLongAway = (leftAt, now) => !(Math.abs(now - leftAt) < AWAY_MS);
 
 /** What the settings hold of a Calculation. `leftAt` is in milliseconds since 1970. */
-export function toSettings({ material, form, ownCustom, notice, job, wasAway }, mark, leftAt) {
+export function toSettings({ material, form, ownCustom, notice, job, stale }, mark, leftAt) {
   const chosen = material === CUSTOM ? null : material;
   return {
     lastMaterialId: material.id,
     lastMode: form.mode,
-    calculation: { material: chosen, form, ownCustom, notice, job, wasAway, mark, leftAt },
+    calculation: { material: chosen, form, ownCustom, notice, job, stale, mark, leftAt },
   };
 }
+
+const isText = (value) => typeof value === 'string';
 
 /** "2,125" means another number once the device's decimal mark has changed. */
 function withDeviceMark(text, typedMark, mark) {
@@ -30,35 +34,43 @@ function withDeviceMark(text, typedMark, mark) {
   return value === undefined ? null : formatNumber(value, mark);
 }
 
+const isRatio = (text) =>
+  Object.entries(fromKitRatio(text)).every(([name, parts]) => isValid(INPUT_FIELDS[name], parts));
+
 /** A stored form, with blanks for fields that have been added since; null if it is damaged. */
 function asForm(stored, typedMark, mark) {
   if (!stored?.mode) return null;
   const form = { ...blankForm(CUSTOM, stored.mode, mark), ...stored };
-  for (const [name, field] of Object.entries(INPUT_FIELDS)) {
-    const isText = form[name] === null || typeof form[name] === 'string';
-    if (field.kind === 'choice' ? !isValid(field, form[name], form) : !isText) return null;
+  for (const [name, field] of Object.entries({ ...INPUT_FIELDS, ...UNTYPED_FIELDS })) {
+    const isTyped = form[name] === null || isText(form[name]);
+    if (field.kind === 'choice' ? !isValid(field, form[name], form) : !isTyped) return null;
     if (field.kind === 'number') form[name] = withDeviceMark(form[name], typedMark, mark);
   }
-  return form;
+  return form.kitRatio === null || isRatio(form.kitRatio) ? form : null;
 }
 
 const isJob = (job) =>
   ['projectName', 'colorCode'].every((name) => isValid(RECORD_FIELDS[name], job?.[name]));
+
+const isNotice = (notice) =>
+  Object.keys(strings.calculator.notices).includes(notice?.reason) && isText(notice.name);
 
 function asCalculation(stored, mark, now) {
   const form = asForm(stored?.form, stored?.mark, mark);
   if (!form) return null;
   const material = stored.material === null ? CUSTOM : asMaterial(stored.material);
   const ownCustom = asForm(stored.ownCustom, stored.mark, mark);
-  if (!material || (material !== CUSTOM && !ownCustom)) return null;
-  return {
+  if (!material || (material === CUSTOM ? form.kitSize !== null : !ownCustom)) return null;
+  const calculation = {
     material,
     form,
     ownCustom,
-    notice: typeof stored.notice === 'string' ? stored.notice : null,
+    notice: isNotice(stored.notice) ? stored.notice : null,
     job: isJob(stored.job) ? stored.job : null,
-    wasAway: stored.wasAway === true || isLongAway(stored.leftAt, now),
+    stale: Array.isArray(stored.stale) ? stored.stale : [],
   };
+  const wasAway = isLongAway(stored.leftAt, now);
+  return wasAway ? { ...calculation, ...afterLongAway(calculation, mark) } : calculation;
 }
 
 /** The Calculation in the settings. If they have none that is whole, the last material and mode. */

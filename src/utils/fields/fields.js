@@ -1,39 +1,73 @@
-import { COVERAGE_BASES, areaUnitOf, coverageUnitsFor } from '../mix/coverage';
-import { MODE_NAMES, amountFieldOf, isByArea } from '../mix/modes';
-import { MEASURES, measureOf } from '../mix/recipe';
-import { UNITS, UNIT_NAMES } from '../mix/units';
+import { COVERAGE_BASES, areaUnitOf, coverageUnitsFor, hasThickness } from '../mix/coverage';
+import { MODE_NAMES, STARTS, amountFieldOf, isByArea, isByKits } from '../mix/modes';
+import { MEASURES, extrasIn, measureOf } from '../mix/recipe';
+import { THICKNESS_UNITS, UNITS, UNIT_NAMES, unitsLike } from '../mix/units';
 import { choice, number, text } from './kinds';
 
-// Every field, once. Forms, blanks and row checks follow from these tables; see kinds.js for an
-// entry's properties. A field comes after those that its functions read.
+// Every field, once. Forms, blanks, row checks and the comparison of recipes follow from these
+// tables; see kinds.js for an entry's properties. A field comes after those that its functions read.
 
 const amount = (field) => number({ positive: true, max: 1000000, whenEmpty: null, ...field });
 const percent = (field) =>
   number({ max: 100, whenEmpty: 0, default: 0, unit: () => '%', ...field });
 const coats = (field) =>
   number({ min: 1, max: 20, whole: true, default: 1, id: 'coats', ...field });
+const thickness = (field) =>
+  number({
+    limits: ({ thicknessUnit }) => THICKNESS_UNITS[thicknessUnit],
+    whenEmpty: null,
+    since: 3,
+    id: 'thickness',
+    ...field,
+  });
 const ownUnit = ({ unit }) => unit;
 
-const extra = (name, measure) => ({ id: name, usedIf: (row) => measureOf(name, row) === measure });
+const extra = (name, measure) => ({
+  setting: name,
+  id: name,
+  usedIf: (row) => measureOf(name, row) === measure,
+});
 const parts = (field) => number({ max: 1000, whenEmpty: 0, since: 2, ...field });
+
+const COVERAGE = { setting: 'coverage', shapesIf: isByArea };
+const KIT = { setting: 'kit', shapesIf: isByKits };
 
 /** What a material and a calculation have in common. */
 export const RECIPE_FIELDS = {
   unit: choice(UNIT_NAMES, { default: 'kg' }),
-  decimals: choice([0, 1, 2, 3], { default: UNITS.kg.decimals }),
-  baseParts: number({ positive: true, max: 1000 }),
-  hardenerParts: number({ max: 1000 }),
-  thinnerMeasure: choice(MEASURES, { default: '%', since: 2 }),
+  decimals: choice([0, 1, 2, 3], { default: UNITS.kg.decimals, shapesIf: () => false }),
+  baseParts: number({ setting: 'ratio', positive: true, max: 1000 }),
+  hardenerParts: number({ setting: 'ratio', max: 1000 }),
+  thinnerMeasure: choice(MEASURES, { setting: 'thinner', default: '%', since: 2 }),
   thinnerPct: percent(extra('thinner', '%')),
   thinnerParts: parts(extra('thinner', 'parts')),
-  additiveMeasure: choice(MEASURES, { default: '%', since: 2 }),
+  additiveMeasure: choice(MEASURES, { setting: 'additive', default: '%', since: 2 }),
   additivePct: percent(extra('additive', '%')),
   additiveParts: parts(extra('additive', 'parts')),
-  additiveName: text({ max: 40, optional: true }),
-  coverageUnit: choice(({ unit }) => coverageUnitsFor(unit), { default: UNITS.kg.coverageUnit }),
-  coveragePerCoat: amount({ optional: true, id: 'coverage' }),
-  coverageBasis: choice(COVERAGE_BASES, { optional: true }),
-  kitSize: amount({ optional: true, unit: ownUnit, since: 2, id: 'kit' }),
+  additiveName: text({
+    setting: 'additive',
+    shapesIf: (input) => extrasIn(input).includes('additive'),
+    max: 40,
+    optional: true,
+  }),
+  thicknessUnit: choice(Object.keys(THICKNESS_UNITS), { ...COVERAGE, default: 'mm', since: 3 }),
+  coverageThickness: thickness({ ...COVERAGE, optional: true }),
+  coverageUnit: choice(({ unit }) => coverageUnitsFor(unit), {
+    ...COVERAGE,
+    default: UNITS.kg.coverageUnit,
+  }),
+  coveragePerCoat: amount({
+    ...COVERAGE,
+    optional: true,
+    id: 'coverage',
+    along: 'confirmedCoverage',
+  }),
+  coverageBasis: choice(COVERAGE_BASES, {
+    shapesIf: (input) => isByArea(input) && extrasIn(input).length > 0,
+    optional: true,
+  }),
+  kitUnit: choice(({ unit }) => unitsLike(unit), { ...KIT, default: ownUnit, since: 3 }),
+  kitSize: amount({ ...KIT, optional: true, since: 2, id: 'kit' }),
 };
 
 export const MATERIAL_FIELDS = {
@@ -53,18 +87,44 @@ export const AMOUNT_FIELDS = {
   ...start('totalAmount', { id: 'total' }),
   ...start('baseAmount', { id: 'base' }),
   ...start('hardenerAmount', { id: 'hardener', since: 2 }),
+  ...start('kits', { max: 1000, unit: undefined, since: 3 }),
   ...start('areaM2', { id: 'area', unit: areaUnitOf }),
   ...start('areaFt2', { id: 'area', unit: areaUnitOf, since: 2 }),
+};
+
+/** What is typed for one job, and has no value on a material. */
+export const JOB_FIELDS = {
+  ...AMOUNT_FIELDS,
+  thickness: thickness({
+    usedIf: (row) => isByArea(row) && hasThickness(row),
+    unit: ({ thicknessUnit }) => thicknessUnit,
+    emptiedBy: 'coverageThickness',
+  }),
+};
+
+const BY_AREA = { usedIf: isByArea, shapesIf: isByArea };
+
+/** What a material has a value for, and a calculation may change for today. */
+export const SETTING_FIELDS = {
+  ...RECIPE_FIELDS,
+  coats: coats({ ...BY_AREA, onMaterial: 'defaultCoats' }),
+  wastePct: percent({ ...BY_AREA, onMaterial: 'defaultWastePct', id: 'waste' }),
+};
+
+/** What only a form knows of its settings. It is not typed, and not stored in a row. */
+export const UNTYPED_FIELDS = {
+  /** The components that the answer about the coverage named: see mix/basis.js. */
+  basisFor: text({ setting: 'coverageBasis', shapesIf: () => false }),
+  /** The ratio of a record's kit, as "79:21", where that is not the material's. */
+  kitRatio: text(KIT),
 };
 
 /** A calculation, and a record's `inputs`. Both also have a `materialId`, null for Custom. */
 export const INPUT_FIELDS = {
   mode: choice(MODE_NAMES, { default: 'total' }),
-  given: choice(['base', 'hardener'], { default: 'base', since: 2 }),
-  ...RECIPE_FIELDS,
-  ...AMOUNT_FIELDS,
-  coats: coats({ usedIf: isByArea }),
-  wastePct: percent({ usedIf: isByArea, id: 'waste' }),
+  given: choice(Object.keys(STARTS), { default: 'base', since: 2 }),
+  ...SETTING_FIELDS,
+  ...JOB_FIELDS,
 };
 
 /** What can be edited of a record. */

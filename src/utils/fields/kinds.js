@@ -3,15 +3,23 @@ import { isTypable } from '../numbers/decimal';
 /**
  * @typedef {object} Field An entry of the table in fields.js.
  * @property {'number'|'text'|'choice'} kind
- * @property {*} [default] Its value in a blank form. Null if left out.
+ * @property {*} [default] Its value in a blank form, or a function of the fields before it. Null if left out.
  * @property {number} [since] The format version that added it. Older rows get its default.
  * @property {boolean} [optional] Whether it may be null.
  * @property {function} [usedIf] Given the row or form, whether it applies. If not, it is null.
  * @property {function} [unit] Given the form, its unit. When that changes, the field is cleared.
+ * @property {string} [emptiedBy] Another field, any change of which clears it too.
+ * @property {string} [setting] What it is compared, marked and taken back with, if not by itself.
+ * @property {function} [shapesIf] Given a calculation, whether it shapes the amounts, if not always.
+ * @property {string} [along] A value of the form's own that goes wherever the field goes.
+ * @property {string} [onMaterial] Its name on a material, if that is another.
  * @property {string} [id] The end of its test ID, if not its name in kebab case.
  */
 
-/** From 0, or from `min`, to `max`. `positive` rules out 0. `whenEmpty` stands for no text. */
+/**
+ * From 0, or from `min`, to `max`, or within what `limits(row)` gives. `positive` rules out 0.
+ * `whenEmpty` stands for no text.
+ */
 export const number = (field) => ({ kind: 'number', min: 0, ...field });
 
 /** Up to `max` characters. It is `required`, or `optional` (null when empty), or may be "". */
@@ -24,12 +32,18 @@ export const optionsFor = ({ options }, row) => (Array.isArray(options) ? option
 
 export const applies = (field, row) => field.usedIf === undefined || field.usedIf(row);
 
+export const limitsOf = (field, row) => field.limits?.(row) ?? field;
+
 const CHECKS = {
-  number: ({ min, positive, max, whole }, value) =>
-    typeof value === 'number' &&
-    (positive ? value > 0 : value >= min) &&
-    value <= max &&
-    (whole ? Number.isInteger(value) : isTypable(value)),
+  number(field, value, row) {
+    const { min, max } = limitsOf(field, row);
+    return (
+      typeof value === 'number' &&
+      (field.positive ? value > 0 : value >= min) &&
+      value <= max &&
+      (field.whole ? Number.isInteger(value) : isTypable(value))
+    );
+  },
   // Any length: text that is too long to type is still worth showing.
   text: (field, value) => typeof value === 'string',
   choice: (field, value, row) => optionsFor(field, row).includes(value),
@@ -42,7 +56,14 @@ export const isValid = (field, value, row) =>
 export const mapFields = (fields, valueFor) =>
   Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, valueFor(field, name)]));
 
-export const defaultsOf = (fields) => mapFields(fields, (field) => field.default ?? null);
+export const defaultOf = (field, row) =>
+  typeof field.default === 'function' ? field.default(row) : (field.default ?? null);
+
+export function defaultsOf(fields) {
+  const row = {};
+  for (const name in fields) row[name] = defaultOf(fields[name], row);
+  return row;
+}
 
 /** The part of a row or form that a table describes. */
 export const pickFields = (fields, row) => mapFields(fields, (field, name) => row[name]);

@@ -1,8 +1,8 @@
 import { AMOUNTS } from '../mix/mix';
-import { isByArea } from '../mix/modes';
+import { isByArea, isByKits } from '../mix/modes';
 import { lacksBasis } from '../mix/recipe';
 import { INPUT_FIELDS, MATERIAL_FIELDS, RECORD_FIELDS } from './fields';
-import { applies, isValid } from './kinds';
+import { applies, defaultOf, isValid } from './kinds';
 
 // Whether a stored row is whole enough to show and to calculate from.
 
@@ -27,7 +27,7 @@ function readerOf(fields) {
     for (const { name, field } of entries) {
       if (field.since && row[name] === undefined) {
         if (row === stored) row = { ...stored };
-        row[name] = field.default ?? null;
+        row[name] = defaultOf(field, row);
       }
       if (applies(field, row) ? !isValid(field, row[name], row) : row[name] !== null) return null;
     }
@@ -40,7 +40,8 @@ const readInput = readerOf(INPUT_FIELDS);
 const readRecord = readerOf(RECORD_FIELDS);
 
 const canBeCalculated = (input) =>
-  (input.given === 'base' || input.hardenerParts > 0) &&
+  (input.given !== 'hardener' || input.hardenerParts > 0) &&
+  (!isByKits(input) || input.kitSize !== null) &&
   (!isByArea(input) || (input.coveragePerCoat !== null && !lacksBasis(input)));
 
 /** A stored row as a material, or null if it is unreadable. */

@@ -1,5 +1,6 @@
 import { applies, mapFields } from '../fields/kinds';
 import { formatNumber } from '../numbers/decimal';
+import { fieldNoun } from '../words/describe';
 import { strings } from '../words/strings';
 import { readNumber, readText } from './readValue';
 
@@ -9,17 +10,17 @@ export const toForm = (fields, row, mark) =>
     kind === 'number' && row[name] !== null ? formatNumber(row[name], mark) : row[name],
   );
 
-export function readField(field, name, typed, mark) {
-  if (field.kind === 'number') return readNumber(field, name, typed, mark);
-  return field.kind === 'text' ? readText(field, typed) : { value: typed };
+export function readField(field, name, form, mark) {
+  if (field.kind === 'number') return readNumber(field, name, form, mark);
+  return field.kind === 'text' ? readText(field, form[name]) : { value: form[name] };
 }
 
-function obstacleIn(field, name, { value, error, asks, waits }) {
+function obstacleIn(field, name, { value, obstacle, error, asks, waits }, form) {
+  if (obstacle) return obstacle;
   if (asks) return strings.obstacle.answer;
-  if (waits) return strings.obstacle.enter(strings.fields[name]);
-  if (error) return strings.obstacle.fix(strings.fields[name]);
-  if (value === null && !field.optional) return strings.obstacle.enter(strings.fields[name]);
-  return undefined;
+  if (error && !waits) return strings.obstacle.fix(fieldNoun(name, form));
+  const isMissing = waits || (value === null && !field.optional);
+  return isMissing ? strings.obstacle.enter(fieldNoun(name, form)) : undefined;
 }
 
 /**
@@ -36,11 +37,11 @@ export function readForm(fields, form, mark, checks = {}) {
     const field = fields[name];
     values[name] = null;
     if (!applies(field, form)) continue;
-    const own = readField(field, name, form[name], mark);
+    const own = readField(field, name, form, mark);
     const reading = checks[name]?.(own, { form, values, mark }) || own;
     readings[name] = reading;
     values[name] = reading.value;
-    const need = obstacleIn(field, name, reading);
+    const need = obstacleIn(field, name, reading, form);
     if (need) blocked.push(name);
     obstacle ??= need;
   }

@@ -1,6 +1,5 @@
-import { isValid } from '../fields/kinds';
-import { MAX_TYPED_DECIMALS } from '../fields/limits';
-import { formatNumber } from '../numbers/decimal';
+import { isValid, limitsOf } from '../fields/kinds';
+import { MAX_TYPED_DECIMALS, formatNumber } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
 import { visibleText } from '../words/invisible';
 import { strings } from '../words/strings';
@@ -11,6 +10,7 @@ import { strings } from '../words/strings';
  * @typedef {object} Reading What a field of a form comes to.
  * @property {*} value Null if there is none to use.
  * @property {string} [error] Why not.
+ * @property {string} [obstacle] What it holds the form up with, if not the usual words.
  * @property {boolean} [asks] Whether that is a question.
  * @property {boolean} [waits] Whether the next key may settle it, so that it shows after a pause.
  * @property {{label, spokenLabel, id, changes}[]} [answers] Changes to the form, a tap each.
@@ -36,21 +36,23 @@ function askWhich(name, readings, mark) {
   return ask(errors.ambiguous(texts), answers);
 }
 
-function explain(field, name, fault, mark) {
+function explain(field, name, fault, form, mark) {
   if (fault === 'empty' && name in errors.missing) return errors.missing[name];
   if (fault === 'format' && !field.whole) return errors.format(mark);
   if (fault === 'decimals' && !field.whole) return errors.decimals(MAX_TYPED_DECIMALS);
-  return errors.range(field);
+  const { min, max } = limitsOf(field, form);
+  return errors.range(field, formatNumber(min, mark), formatNumber(max, mark));
 }
 
-export function readNumber(field, name, text, mark) {
+export function readNumber(field, name, form, mark) {
+  const text = form[name];
   if (text === null) return { value: null };
   const { readings, fault, value = readings?.[1] } = parseNumber(text, mark);
   // There is no doubt in a whole-number field: "02" coats cannot be 0.2.
   if (readings && !field.whole) return askWhich(name, readings, mark);
   if (fault === 'empty' && 'whenEmpty' in field) return { value: field.whenEmpty };
-  if (!fault && isValid(field, value)) return { value };
-  return { ...refuse(explain(field, name, fault, mark)), waits: UNFINISHED.test(text) };
+  if (!fault && isValid(field, value, form)) return { value };
+  return { ...refuse(explain(field, name, fault, form, mark)), waits: UNFINISHED.test(text) };
 }
 
 export function readText({ max, required, optional, multiline }, text) {

@@ -1,34 +1,48 @@
 import { RECIPE_FIELDS } from '../fields/fields';
 import { isValid } from '../fields/kinds';
-import { MAX_TYPED_DECIMALS } from '../fields/limits';
+import { answerHolds } from '../mix/basis';
 import { coverageUnitsFor, isUsualCoverage } from '../mix/coverage';
 import { EXTRAS, allParts, lacksBasis } from '../mix/recipe';
-import { exact, formatNumber, shortDigits } from '../numbers/decimal';
+import { MAX_TYPED_DECIMALS, exact, formatNumber, shortDigits } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
+import { describeMeasure, describeThickness } from '../words/describe';
 import { strings } from '../words/strings';
 import { ask, refuse } from './readValue';
 
 // What a recipe's field means beside the others. Each check is given the field's own Reading, and
 // `{ form, values, mark }` with the values of the fields before it. It may return another Reading.
 
-/** What a form remembers of the coverage that its user has vouched for. */
-export const coverageKey = (figure, unit) => `${figure} ${unit}`;
+const baseParts = (reading, { form }) =>
+  form.baseParts === null && {
+    ...reading,
+    obstacle: strings.obstacle.enterRatio(describeMeasure(form.unit)),
+  };
 
-function coveragePerCoat({ value }, { form, values, mark }) {
-  if (value === null || form.confirmedCoverage === coverageKey(value, form.coverageUnit)) return;
-  if (isUsualCoverage({ ...values, coveragePerCoat: value })) return;
-  const figure = formatNumber(value, mark);
+/** What a form remembers of the coverage that its user has vouched for. */
+export const coverageKey = (recipe) =>
+  [recipe.coveragePerCoat, recipe.coverageUnit, describeThickness(recipe, '.')].join(' ').trim();
+
+function coveragePerCoat({ value, error }, { form, values, mark }) {
+  if (value === null) {
+    return !error && values.coverageThickness && refuse(strings.errors.lacksCoverage);
+  }
+  const recipe = { ...values, coveragePerCoat: value };
+  if (form.confirmedCoverage === coverageKey(recipe) || isUsualCoverage(recipe)) return null;
+  const quoted = (unit) => `${formatNumber(value, mark)} ${strings.optionLabel(unit)}`;
   const answers = coverageUnitsFor(form.unit).map((coverageUnit) => ({
-    label: coverageUnit,
-    spokenLabel: `${figure} ${coverageUnit}`,
+    label: strings.optionLabel(coverageUnit),
+    spokenLabel: quoted(coverageUnit),
     id: 'choice',
-    changes: { coverageUnit, confirmedCoverage: coverageKey(value, coverageUnit) },
+    changes: { coverageUnit, confirmedCoverage: coverageKey({ ...recipe, coverageUnit }) },
   }));
-  return ask(strings.errors.unlikelyCoverage(`${figure} ${form.coverageUnit}`), answers);
+  return ask(strings.errors.unlikelyCoverage(quoted(form.coverageUnit)), answers);
 }
 
-const coverageBasis = ({ value }, { values }) =>
-  lacksBasis({ ...values, coverageBasis: value }) && { value: null, asks: true };
+function coverageBasis(reading, { form, values }) {
+  const holds = values.coveragePerCoat !== null && answerHolds(form.basisFor, values);
+  const value = holds ? reading.value : null;
+  return { value, asks: lacksBasis({ ...values, coverageBasis: value }) };
+}
 
 /** 200 % at 2 : 1 is 6 parts. Null if that is not a number of parts that could be typed. */
 function inParts(name, percent, values) {
@@ -42,7 +56,7 @@ function inParts(name, percent, values) {
 
 function extraChecks(name) {
   const fields = EXTRAS[name];
-  // Only a change of measure leaves it unfilled, and that must not pass for 0.
+  // Only a change of measure or of family leaves it unfilled, and that must not pass for 0.
   const retype = (measure, { form }) =>
     form[fields[measure]] === null && refuse(strings.errors.retype(measure));
 
@@ -63,6 +77,7 @@ function extraChecks(name) {
 }
 
 export const RECIPE_CHECKS = {
+  baseParts,
   ...extraChecks('thinner'),
   ...extraChecks('additive'),
   coveragePerCoat,

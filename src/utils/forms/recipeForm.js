@@ -1,6 +1,7 @@
-import { AMOUNT_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS } from '../fields/fields';
+import { JOB_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS } from '../fields/fields';
 import { defaultsOf } from '../fields/kinds';
-import { COMPONENTS } from '../mix/mix';
+import { SETTINGS, SETTING_NAMES } from '../fields/settings';
+import { basisForOf } from '../mix/basis';
 import { EXTRAS, EXTRA_NAMES, measureOf, numberOf } from '../mix/recipe';
 import { UNITS, sameFamily } from '../mix/units';
 import { parseNumber } from '../numbers/parseNumber';
@@ -8,55 +9,69 @@ import { strings } from '../words/strings';
 import { toForm } from './form';
 import { coverageKey } from './recipeChecks';
 
-/** It has no ratio, so that none is ever saved by oversight. */
+/** It has no ratio, so that none is ever used or saved by oversight. */
 export const NEW_MATERIAL = { ...defaultsOf(MATERIAL_FIELDS), id: null };
 
-export const CUSTOM = { ...NEW_MATERIAL, name: strings.custom, baseParts: 2, hardenerParts: 1 };
+export const CUSTOM = { ...NEW_MATERIAL, name: strings.custom };
 
-/** A recipe as a form. What has been saved counts as picked and vouched for; a blank does not. */
+/** A recipe as a form. What has been saved counts as picked, vouched for and answered. */
 export const recipeForm = (recipe, mark) => ({
   ...toForm(RECIPE_FIELDS, recipe, mark),
   decimalsPicked: recipe.id !== null,
-  confirmedCoverage: coverageKey(recipe.coveragePerCoat, recipe.coverageUnit),
+  confirmedCoverage: coverageKey(recipe),
+  basisFor: recipe.coverageBasis && basisForOf(recipe),
 });
 
-/** Whether going to `unit` would relabel a ratio that differs from `blank`'s, or drop a coverage. */
-export const needsNewRatio = (form, unit, blank) =>
-  !sameFamily(form.unit, unit) &&
-  (Boolean(form.coveragePerCoat) ||
-    COMPONENTS.some((name) => {
-      const typed = numberOf(name, form);
-      return typed && typed !== String(numberOf(name, blank));
-    }));
+const isBlank = (text) => text === null || text.trim() === '';
+const isZero = (text) => text !== null && (isBlank(text) || parseNumber(text, '.').value === 0);
 
-/** What follows from a new unit. A typed coverage keeps its meaning, or is dropped. */
+/** A setting's fields that hold a figure by weight or by volume. No thinner is none either way. */
+const figuresIn = (setting, form) =>
+  SETTINGS[setting].filter(
+    ({ name, kind, whenEmpty }) =>
+      name in RECIPE_FIELDS &&
+      kind === 'number' &&
+      !isBlank(form[name]) &&
+      !(whenEmpty === 0 && isZero(form[name])),
+  );
+
+/** The settings that going to `unit` empties. The first start's sample ratio alone is no loss. */
+export function emptiedByUnit(form, unit) {
+  if (sameFamily(form.unit, unit)) return [];
+  const typed = SETTING_NAMES.filter((setting) => figuresIn(setting, form).length > 0);
+  return form.hasSampleRatio && typed.join() === 'ratio' ? [] : typed;
+}
+
+/** What follows from a new unit. A typed figure keeps its meaning, or is emptied. */
 function followUnit(form, unit) {
   const { decimals, coverageUnit } = UNITS[unit];
+  const isNewFamily = !sameFamily(form.unit, unit);
   const changes = form.decimalsPicked ? {} : { decimals };
-  if (!sameFamily(form.unit, unit)) {
-    return { ...changes, coverageUnit, coveragePerCoat: null, coverageBasis: null };
+  for (const setting of emptiedByUnit(form, unit)) {
+    for (const { name } of figuresIn(setting, form)) changes[name] = null;
   }
-  const untouched = !form.coveragePerCoat && form.coverageUnit === UNITS[form.unit].coverageUnit;
-  return untouched ? { ...changes, coverageUnit } : changes;
+  if (isNewFamily) changes.coverageBasis = null;
+  if (isNewFamily || isBlank(form.kitSize)) changes.kitUnit = unit;
+  const isUntouched =
+    isBlank(form.coveragePerCoat) && form.coverageUnit === UNITS[form.unit].coverageUnit;
+  if (isNewFamily || isUntouched) changes.coverageUnit = coverageUnit;
+  return changes;
 }
 
 /** What follows from a new measure: 10 % never becomes 10 parts, so only a 0 is kept. */
-function followMeasure(form, name, measure) {
-  const typed = numberOf(name, form);
-  const isZero = typed !== null && (typed.trim() === '' || parseNumber(typed, '.').value === 0);
-  return {
-    [EXTRAS[name][measureOf(name, form)]]: null,
-    [EXTRAS[name][measure]]: isZero ? '0' : null,
-  };
-}
+const followMeasure = (form, name, measure) => ({
+  [EXTRAS[name][measureOf(name, form)]]: null,
+  [EXTRAS[name][measure]]: isZero(numberOf(name, form)) ? '0' : null,
+});
 
-const MEASURED = Object.entries({ ...MATERIAL_FIELDS, ...AMOUNT_FIELDS }).filter(
-  ([, field]) => field.unit,
-);
+const MEASURED = Object.entries(JOB_FIELDS).filter(([, field]) => field.unit);
 
 /** `next`, without the amounts that `form` had in another unit: 500 g never becomes 500 kg. */
 export function clearOtherUnits(form, next) {
-  const stale = MEASURED.filter(([name, { unit }]) => next[name] && unit(form) !== unit(next));
+  const stale = MEASURED.filter(
+    ([name, { unit, emptiedBy }]) =>
+      next[name] && (unit(form) !== unit(next) || form[emptiedBy] !== next[emptiedBy]),
+  );
   return { ...next, ...Object.fromEntries(stale.map(([name]) => [name, null])) };
 }
 
@@ -66,6 +81,7 @@ export function withChanges(form, changes) {
   const differs = (name) => name in changes && changes[name] !== form[name];
   if (differs('unit')) Object.assign(next, followUnit(form, changes.unit));
   if ('decimals' in changes) next.decimalsPicked = true;
+  if ('baseParts' in changes || 'hardenerParts' in changes) next.hasSampleRatio = false;
   for (const name of EXTRA_NAMES) {
     const { measure } = EXTRAS[name];
     if (differs(measure)) Object.assign(next, followMeasure(form, name, changes[measure]));

@@ -1,11 +1,8 @@
-import { INPUT_FIELDS } from '../fields/fields';
-import { isValid } from '../fields/kinds';
-import { MAX_TYPED_DECIMALS } from '../fields/limits';
-import { exact, shortDigits } from '../numbers/decimal';
+import { MAX_TYPED_DECIMALS, shortDigits } from '../numbers/decimal';
 import { toFigures } from './figures';
-import { scaleMix } from './mix';
+import { kitAmount } from './kits';
+import { oneCoat, scaleMix } from './mix';
 import { runningTotals } from './runningTotals';
-import { oneCoat } from './sideColumn';
 
 /**
  * How an Area job is mixed: `{ kits, batches }`. `kits` is how many the job takes, or null with
@@ -17,7 +14,7 @@ export function planBatches(mix, input) {
   if (input.kitSize === null)
     return { kits: null, batches: input.coats > 1 ? [{ mix: coat }] : [] };
 
-  const kitsPerCoat = coat.base.add(coat.hardener).div(exact(input.kitSize));
+  const kitsPerCoat = coat.base.add(coat.hardener).div(kitAmount(input));
   const kit = scaleMix(coat, kitsPerCoat.inverse());
   const whole = kitsPerCoat.floor();
   const rest = kitsPerCoat.sub(whole);
@@ -31,9 +28,6 @@ export function planBatches(mix, input) {
 }
 
 const toNumber = (value) => Number(shortDigits(value, MAX_TYPED_DECIMALS));
-
-/** Whether Total mode takes a batch of this size. */
-export const fitsTotalMode = (mix) => isValid(INPUT_FIELDS.totalAmount, toNumber(mix.grandTotal));
 
 /**
  * The shortest target total that shows the same figures as the batch. 28.035 kg at 79 : 21 with

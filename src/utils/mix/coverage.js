@@ -1,5 +1,5 @@
 import { exact } from '../numbers/decimal';
-import { AREA_UNITS, UNITS, convert, familyOf } from './units';
+import { AREA_UNITS, THICKNESS_UNITS, UNITS, convert, familyOf } from './units';
 
 /** A `spreads` unit is area per amount; the others are amount per area. */
 const COVERAGE_UNITS = {
@@ -15,6 +15,9 @@ const COVERAGE_UNITS = {
 
 /** What one coat usually takes, in grams or millilitres per m². */
 const USUAL = { weight: { least: 20, most: 3000 }, volume: { least: 20, most: 1000 } };
+
+/** The same for each mm of its thickness: from an unfilled resin to one that is mostly solvent. */
+const USUAL_PER_MM = { least: 900, most: 15000 };
 
 /** What a coverage counts: base + hardener only, or the whole mix. */
 export const COVERAGE_BASES = ['unthinned', 'ready'];
@@ -36,13 +39,26 @@ export function amountPerArea({ coveragePerCoat, coverageUnit, unit }) {
   return convert(quoted.spreads ? value.inverse() : value, quoted.unit, unit);
 }
 
+export const hasThickness = ({ coverageThickness }) => coverageThickness !== null;
+
+/** The same at the calculation's own `thickness`, if it has one. */
+export const amountPerCoat = (input) =>
+  input.thickness
+    ? amountPerArea(input).mul(exact(input.thickness)).div(exact(input.coverageThickness))
+    : amountPerArea(input);
+
 const perSquareMetre = (recipe) => amountPerArea(recipe).div(AREA_UNITS[areaUnitOf(recipe)].size);
+
+const isWithin = ({ least, most }, amount) => amount.gte(least) && amount.lte(most);
 
 /** False for 10.2 L/m², which is a coat 10 mm thick, and far more likely to be 10.2 m²/L. */
 export function isUsualCoverage(recipe) {
   const { family, size } = UNITS[recipe.unit];
   const amount = perSquareMetre(recipe).mul(size);
-  return amount.gte(USUAL[family].least) && amount.lte(USUAL[family].most);
+  if (isWithin(USUAL[family], amount)) return true;
+  if (!recipe.coverageThickness) return false;
+  const mm = exact(recipe.coverageThickness).mul(THICKNESS_UNITS[recipe.thicknessUnit].size);
+  return isWithin(USUAL_PER_MM, amount.div(mm));
 }
 
 /** The same coverage another way: in the material's unit per area, or as a spreading rate. */
@@ -54,10 +70,3 @@ export function convertCoverage(recipe) {
   const amount = amountPerArea({ ...recipe, unit: COVERAGE_UNITS[spreading].unit });
   return { value: amount.inverse(), unit: spreading };
 }
-
-/** Whether the same typed area takes the same amount: 250 g/m² and 4 m²/kg do. */
-export const sameCoverage = (a, b) =>
-  a.coveragePerCoat !== null &&
-  b.coveragePerCoat !== null &&
-  areaUnitOf(a) === areaUnitOf(b) &&
-  amountPerArea(a).equals(amountPerArea(b));

@@ -1,7 +1,7 @@
 import { withMark } from '../numbers/decimal';
 import { strings } from '../words/strings';
 import { leadingText, toFigures } from './figures';
-import { AMOUNTS, byAmount } from './mix';
+import { byAmount, oneCoat } from './mix';
 import { runningTotals } from './runningTotals';
 import { familyOf } from './units';
 
@@ -14,26 +14,22 @@ function runningTexts(mix, input, mark) {
   });
 }
 
-export const oneCoat = (mix, { coats }) => byAmount((name) => mix[name].div(coats));
-
 function perCoatTexts(mix, input, mark) {
   const figures = toFigures(oneCoat(mix, input), input);
-  const needsUnits = AMOUNTS.some((name) => figures[name].finer);
-  return byAmount((name) => {
-    if (mix[name].equals(0)) return '';
-    const figure = figures[name];
-    return needsUnits ? leadingText(figure, input.unit, mark) : withMark(figure.rounded, mark);
-  });
+  return byAmount((name) =>
+    mix[name].equals(0) ? '' : leadingText(figures[name], input.unit, mark),
+  );
 }
 
 /**
- * The column beside the amounts. Its texts carry a unit wherever that could be in doubt, and are
- * empty for a component that the recipe lacks.
+ * The column beside the amounts: `running` readings, or one coat's amounts. A reading carries a
+ * unit where that is not the amounts' own. A component that the recipe lacks has an empty text.
  */
 export const sideColumn = (mix, input, mark) =>
   input.coats > 1
-    ? { heading: strings.card.perCoat, texts: perCoatTexts(mix, input, mark) }
+    ? { running: false, heading: strings.card.perCoat, texts: perCoatTexts(mix, input, mark) }
     : {
+        running: true,
         heading: strings.card.running[familyOf(input.unit)],
         texts: runningTexts(mix, input, mark),
       };

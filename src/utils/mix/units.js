@@ -27,10 +27,22 @@ export const AREA_UNITS = {
   'ft²': { size: new Fraction('0.09290304'), field: 'areaFt2' },
 };
 
+/** The units of a coat's thickness. `size` is exact, in mm; the limits are 5 µm and 50 mm. */
+export const THICKNESS_UNITS = {
+  mm: { size: 1, min: 0.005, max: 50 },
+  µm: { size: new Fraction('0.001'), min: 5, max: 50000 },
+  mil: { size: new Fraction('0.0254'), min: 0.197, max: 1968.5 },
+};
+
 export const UNIT_NAMES = Object.keys(UNITS);
 
 export const familyOf = (unit) => UNITS[unit].family;
 export const sameFamily = (a, b) => familyOf(a) === familyOf(b);
+
+const UNITS_BY_FAMILY = { weight: [], volume: [] };
+for (const name of UNIT_NAMES) UNITS_BY_FAMILY[familyOf(name)].push(name);
+
+export const unitsLike = (unit) => UNITS_BY_FAMILY[familyOf(unit)];
 
 /** An exact amount in another unit of its family. */
 export const convert = (amount, from, to) => amount.mul(UNITS[from].size).div(UNITS[to].size);

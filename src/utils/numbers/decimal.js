@@ -1,7 +1,9 @@
 import Fraction from 'fraction.js';
-import { MAX_TYPED_DECIMALS } from '../fields/limits';
 
 // "Digits" here are a decimal string with "." as its mark, and no grouping or exponent.
+
+/** With amounts up to a million this keeps 15 significant digits, which a JSON number holds. */
+export const MAX_TYPED_DECIMALS = 8;
 
 const trimZeros = (digits) => (digits.includes('.') ? digits.replace(/\.?0*$/, '') : digits);
 const digitsOf = (typedNumber) => trimZeros(typedNumber.toFixed(MAX_TYPED_DECIMALS));

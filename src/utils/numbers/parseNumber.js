@@ -1,5 +1,4 @@
-import { MAX_TYPED_DECIMALS } from '../fields/limits';
-import { isTypable } from './decimal';
+import { MAX_TYPED_DECIMALS, isTypable } from './decimal';
 
 // Listed one by one because Unicode normalisation would also turn "5²" into 52.
 const FOREIGN_DIGIT = /[０-９٠-٩۰-۹]/g;

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { INPUT_FIELDS } from '../fields/fields';
 import { convertCoverage } from '../mix/coverage';
 import { amountFieldOf, isByArea } from '../mix/modes';
-import { EXTRA_NAMES, extrasIn, measureOf, numberOf } from '../mix/recipe';
+import { extrasIn, measureOf, numberOf } from '../mix/recipe';
 import { familyOf } from '../mix/units';
 import { formatNumber, threeDigits, withMark } from '../numbers/decimal';
 import { isolate } from './isolate';
@@ -25,15 +25,29 @@ export function describeRecentMoment(iso) {
 export const describeMeasure = (unit) => words.family[familyOf(unit)];
 
 const ownName = (name, { additiveName }) =>
-  name === 'additive' && additiveName && isolate(additiveName);
+  name === 'additive' && additiveName?.trim() && isolate(additiveName.trim());
 
 export const amountLabel = (name, recipe) => ownName(name, recipe) || strings.amounts[name];
 
 /** "thinner", "additive" or "Sand". */
 export const extraName = (name, recipe) => ownName(name, recipe) || words.extras[name];
 
+const isAdditive = (name) => name === 'additivePct' || name === 'additiveParts';
+
+/** A field's label. The additive's is its own name, if it has one. */
+export const fieldLabel = (name, recipe) =>
+  (isAdditive(name) && ownName('additive', recipe)) || strings.fields[name];
+
+/** The same within a sentence. */
+export const fieldNoun = (name, recipe) =>
+  isAdditive(name) ? extraName('additive', recipe) : strings.fields[name].toLowerCase();
+
+/** The unit that follows a calculation's field, which holds this text. */
+export const suffixOf = (name, input, text) =>
+  name === 'kits' ? words.kits(text) : INPUT_FIELDS[name].unit(input);
+
 /** Thinner in parts is written as data sheets do, as the third figure of the ratio. */
-const isInRatio = (name, recipe) =>
+export const isInRatio = (name, recipe) =>
   name === 'thinner' && recipe.thinnerParts > 0 && recipe.hardenerParts > 0 && recipe.baseParts > 0;
 
 /** "2 : 1" or "4 : 1 : 1". */
@@ -47,7 +61,7 @@ export function describeParts(recipe, mark) {
 }
 
 /** "5 % thinner", "12 parts Sand" or "no thinner". */
-function describeExtra(name, recipe, mark) {
+export function describeExtra(name, recipe, mark) {
   const [number, measure] = [numberOf(name, recipe), measureOf(name, recipe)];
   if (number === null) return null;
   if (number === 0) return words.none(extraName(name, recipe));
@@ -63,69 +77,33 @@ const listedExtras = (recipe) => extrasIn(recipe).filter((name) => !isInRatio(na
 export const describeExtras = (recipe, mark) =>
   joinPhrases(...listedExtras(recipe).map((name) => describeExtra(name, recipe, mark)));
 
-/**
- * A whole recipe as `{ text, changed }` phrases. `changed` names the components that differ from
- * the material's; one that has been left out is then said to be.
- */
-export function recipePhrases(recipe, mark, changed = []) {
-  const parts = describeParts(recipe, mark);
-  const ratio = {
-    text: parts && `${parts} ${describeMeasure(recipe.unit)}`,
-    changed: changed.some((name) => !EXTRA_NAMES.includes(name) || isInRatio(name, recipe)),
-  };
-  const extras = EXTRA_NAMES.filter(
-    (name) => !isInRatio(name, recipe) && (numberOf(name, recipe) > 0 || changed.includes(name)),
-  ).map((name) => ({ text: describeExtra(name, recipe, mark), changed: changed.includes(name) }));
-  return [ratio, ...extras].filter(({ text }) => text);
+/** A typed number of a calculation with its unit, such as "3.3 kg" or "2 kits"; null if it is empty. */
+export function describeTyped(name, input, mark) {
+  if (input[name] === null) return null;
+  const number = formatNumber(input[name], mark);
+  return `${number} ${suffixOf(name, input, number)}`;
 }
 
-export const describeRecipe = (recipe, mark) =>
-  joinPhrases(...recipePhrases(recipe, mark).map(({ text }) => text));
+export const describeArea = (input, mark) =>
+  isByArea(input) ? describeTyped(amountFieldOf(input), input, mark) : null;
 
-export const describeCoverageValue = ({ coveragePerCoat, coverageUnit }, mark) =>
-  coveragePerCoat && `${formatNumber(coveragePerCoat, mark)} ${coverageUnit}`;
+export const describeThickness = ({ coverageThickness, thicknessUnit }, mark) =>
+  coverageThickness && `${formatNumber(coverageThickness, mark)} ${thicknessUnit}`;
+
+/** "0.3 kg/m²", or "1.9 kg/m² at 1 mm". */
+export function describeCoverageValue(recipe, mark) {
+  if (recipe.coveragePerCoat === null) return null;
+  const rate = `${formatNumber(recipe.coveragePerCoat, mark)} ${recipe.coverageUnit}`;
+  return recipe.coverageThickness ? words.at(rate, describeThickness(recipe, mark)) : rate;
+}
 
 export function describeConvertedCoverage(recipe, mark) {
   const { value, unit } = convertCoverage(recipe);
   return `${withMark(threeDigits(value), mark)} ${unit}`;
 }
 
-/** A phrase about a coverage, and what that counts, if it makes a difference and is known. */
-export const withBasis = (phrase, recipe) =>
-  extrasIn(recipe).length > 0 && recipe.coverageBasis
-    ? `${phrase} ${words.basis[recipe.coverageBasis]}`
-    : phrase;
-
-export const describeKitSize = ({ kitSize, unit }, mark) =>
-  `${formatNumber(kitSize, mark)} ${unit}`;
+export const describeKitSize = ({ kitSize, kitUnit }, mark) =>
+  `${formatNumber(kitSize, mark)} ${kitUnit}`;
 
 export const describeKit = (recipe, mark) =>
   recipe.kitSize && words.kit(describeKitSize(recipe, mark));
-
-/** The number that a calculation started from, with its unit. */
-function describeAmount(input, mark) {
-  const name = amountFieldOf(input);
-  return `${formatNumber(input[name], mark)} ${INPUT_FIELDS[name].unit(input)}`;
-}
-
-export const describeArea = (input, mark) => (isByArea(input) ? describeAmount(input, mark) : null);
-
-/** All that went into a calculation, as lines. */
-export function describeInput(input, mark) {
-  const mode = strings.modes[input.mode];
-  const amount = describeAmount(input, mark);
-  const inPercent = extrasIn(input).some((name) => measureOf(name, input) === '%');
-  const recipe = [describeRecipe(input, mark), ...(inPercent ? [words.percentOf] : [])];
-  if (!isByArea(input)) {
-    return [...recipe, words.start(mode, strings.fields[amountFieldOf(input)], amount)];
-  }
-  const coverage = words.coverage(
-    describeCoverageValue(input, mark),
-    describeConvertedCoverage(input, mark),
-  );
-  return [
-    ...recipe,
-    words.startByArea(mode, amount, input.coats, formatNumber(input.wastePct, mark)),
-    withBasis(coverage, input),
-  ];
-}

@@ -1,10 +1,19 @@
 import { planBatches } from '../mix/batches';
-import { areaUnitOf } from '../mix/coverage';
+import { areaUnitOf, hasThickness } from '../mix/coverage';
 import { leadingText, toFigure } from '../mix/figures';
-import { areaCovered } from '../mix/mix';
+import { kitAmount } from '../mix/kits';
+import { COMPONENTS, areaCovered, scaleMix } from '../mix/mix';
 import { isByArea } from '../mix/modes';
+import { numberOf, sharesOf } from '../mix/recipe';
+import { UNITS } from '../mix/units';
 import { threeDigits, withMark } from '../numbers/decimal';
-import { describeKitSize } from './describe';
+import {
+  amountLabel,
+  describeCoverageValue,
+  describeKit,
+  describeKitSize,
+  describeTyped,
+} from './describe';
 import { strings } from './strings';
 
 // What a result means for the job. Without a `mix`, a sentence has a dash for its figure.
@@ -14,26 +23,57 @@ const words = strings.plan;
 export const describeTotal = (mix, recipe, mark) =>
   leadingText(toFigure(mix.grandTotal, recipe), recipe.unit, mark);
 
-export function describeCovers(mix, input, mark) {
+/** It names the thickness that it used, or the coverage. A `changed` coverage is always named. */
+export function describeCovers(mix, input, mark, changed) {
   const area = mix ? withMark(threeDigits(areaCovered(mix, input)), mark) : strings.noAmount;
-  return strings.describe.covers(`${area} ${areaUnitOf(input)}`);
+  const thickness = describeTyped(
+    'thickness',
+    { ...input, thickness: input.thickness ?? input.coverageThickness },
+    mark,
+  );
+  const coverage = (changed || !hasThickness(input)) && describeCoverageValue(input, mark);
+  return strings.describe.covers(`${area} ${areaUnitOf(input)}`, thickness, coverage);
 }
 
-/** `{ kits, batches }`: a sentence, or null without kits, and each batch's `mix` and `text`. */
+/** What a recipe takes for one kit, or for a round amount: `{ title, amounts }`. */
+export function describePreview(recipe, mark) {
+  const { preview } = strings.editor;
+  const { unit, kitSize } = recipe;
+  if (COMPONENTS.some((name) => numberOf(name, recipe) === null)) {
+    return { title: preview.waiting, amounts: [] };
+  }
+  const round = UNITS[unit].smaller ? 10 : 100;
+  const mix = scaleMix(sharesOf(recipe), kitSize ? kitAmount(recipe) : round);
+  return {
+    title: kitSize ? preview.kit(describeKit(recipe, mark)) : preview.round(`${round} ${unit}`),
+    amounts: COMPONENTS.filter((name) => mix[name].gt(0)).map((name) => ({
+      name,
+      label: amountLabel(name, recipe),
+      amount: leadingText(toFigure(mix[name], recipe), unit, mark),
+    })),
+  };
+}
+
+function describeBatch({ times, mix }, input, mark) {
+  const total = describeTotal(mix, input, mark);
+  if (times) return { title: words.whole(times), amount: words.each(total, times) };
+  return { title: input.kitSize ? words.rest : words.oneCoat, amount: total };
+}
+
+/** `{ kits, batches }`: a sentence, or null without kits, and each batch with a `title` and `amount`. */
 export function describePlan(mix, input, mark) {
   const { kits = strings.noAmount, batches = [] } = mix ? planBatches(mix, input) : {};
   return {
     kits: input.kitSize && words.kits(kits, describeKitSize(input, mark)),
-    batches: batches.map((batch) => {
-      const total = describeTotal(batch.mix, input, mark);
-      return { mix: batch.mix, text: batch.times ? words.whole(batch.times, total) : total };
-    }),
+    batches: batches.map((batch) => ({ ...batch, ...describeBatch(batch, input, mark) })),
   };
 }
 
+export const countsKits = (input) => isByArea(input) && input.kitSize !== null;
+
 /** The kits and their batches in one line; null if the calculation counts no kits. */
 export function describeKits(mix, input, mark) {
-  if (!isByArea(input) || !input.kitSize) return null;
+  if (!countsKits(input)) return null;
   const { kits, batches } = describePlan(mix, input, mark);
-  return `${kits} ${words.mix(input.coats)} ${words.batches(batches.map(({ text }) => text))}.`;
+  return `${kits} ${words.mix(input.coats)} ${words.batches(batches)}.`;
 }

@@ -1,12 +1,7 @@
 import { BACKED_UP } from '../backup/backupFormat';
 import { formatNumber } from '../numbers/decimal';
-import {
-  describeCoverageValue,
-  describeKit,
-  describeRecipe,
-  joinPhrases,
-  withBasis,
-} from './describe';
+import { describeCoverageValue, describeKit, joinPhrases } from './describe';
+import { describeRecipe } from './describeSettings';
 import { isolate } from './isolate';
 import { strings } from './strings';
 
@@ -19,7 +14,7 @@ function recipeLine(material, other, mark) {
   return joinPhrases(
     describeRecipe(material, mark),
     differs('unit', 'decimals') && words.unit(material.unit, material.decimals),
-    coverage && withBasis(coverage, material),
+    coverage,
     describeKit(material, mark),
     differs('defaultCoats', 'defaultWastePct') &&
       words.coats(material.defaultCoats, formatNumber(material.defaultWastePct, mark)),

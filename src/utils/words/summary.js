@@ -1,10 +1,13 @@
 import { finerText, leadingText, roundedText, toFigures } from '../mix/figures';
-import { AMOUNTS, calculateMix } from '../mix/mix';
-import { oneCoat } from '../mix/sideColumn';
-import { amountLabel, describeInput, describeMoment, joinPhrases } from './describe';
-import { describeKits } from './describePlan';
+import { calculateMix, oneCoat, pouringOrder } from '../mix/mix';
+import { amountLabel, describeMoment, joinPhrases } from './describe';
+import { describeInput } from './describeInput';
+import { countsKits, describeKits, describePlan } from './describePlan';
+import { describeSettings } from './describeSettings';
 import { isolate } from './isolate';
 import { strings } from './strings';
+
+const inOrder = (input) => [...pouringOrder(input), 'grandTotal'];
 
 /** The figures to tell, each set with its `heading`: with several coats, all of them and one. */
 function figureSets(input, figures, mix) {
@@ -15,6 +18,13 @@ function figureSets(input, figures, mix) {
   ];
 }
 
+/** The same for each batch of a job that is mixed by the kit. */
+const batchSets = (input, mix, mark) =>
+  describePlan(mix, input, mark).batches.map((batch) => ({
+    heading: batch.times > 1 ? strings.plan.eachOf(batch.title) : batch.title,
+    figures: toFigures(batch.mix, input),
+  }));
+
 function amountLine(name, figure, { unit, additiveName }, mark) {
   const finer = finerText(figure, unit, mark);
   const rounded = roundedText(figure, unit, mark);
@@ -22,22 +32,25 @@ function amountLine(name, figure, { unit, additiveName }, mark) {
   return `${label}: ${finer ? strings.share.finer(finer, rounded) : rounded}`;
 }
 
-/** The text for the share sheet, from a record or from the like parts of a calculation. */
+/** The text for the share sheet, from a record, or from a calculation with its `changed` settings. */
 export function summaryText(record, mark) {
-  const { projectName = '', colorCode = '', createdAt, materialName, inputs } = record;
+  const { projectName = '', colorCode = '', createdAt, materialName, inputs, changed } = record;
   const mix = calculateMix(inputs);
+  const linesOf = ({ heading, figures }) => [
+    heading,
+    ...inOrder(inputs).map((name) => amountLine(name, figures[name], inputs, mark)),
+  ];
   return [
     [
       joinPhrases(isolate(projectName), isolate(colorCode)),
       createdAt && describeMoment(createdAt),
       isolate(materialName),
       ...describeInput(inputs, mark),
+      changed?.length > 0 && strings.share.changed(describeSettings(changed, inputs, mark)),
     ],
-    ...figureSets(inputs, record.figures, mix).map(({ heading, figures }) => [
-      heading,
-      ...AMOUNTS.map((name) => amountLine(name, figures[name], inputs, mark)),
-    ]),
+    ...figureSets(inputs, record.figures, mix).map(linesOf),
     [describeKits(mix, inputs, mark)],
+    ...(countsKits(inputs) ? batchSets(inputs, mix, mark).map(linesOf) : []),
     [strings.disclaimer],
   ]
     .map((lines) => lines.filter(Boolean).join('\n'))
@@ -48,9 +61,11 @@ export function summaryText(record, mark) {
 /** What a screen reader says of a result. */
 export function spokenSummary({ input, figures, mix }, mark) {
   const sets = figureSets(input, figures, mix).map((set) => {
-    const amounts = AMOUNTS.map(
-      (name) => `${amountLabel(name, input)} ${leadingText(set.figures[name], input.unit, mark)}`,
-    ).join('; ');
+    const amounts = inOrder(input)
+      .map(
+        (name) => `${amountLabel(name, input)} ${leadingText(set.figures[name], input.unit, mark)}`,
+      )
+      .join('; ');
     return set.heading ? `${set.heading}: ${amounts}` : amounts;
   });
   return [...sets, describeKits(mix, input, mark)].filter(Boolean).join('. ');

@@ -4,7 +4,6 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { contained } from '../../../components/screen/contained';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { changeForm, useCalculator } from '../../../stores/calculator';
-import { INPUT_FIELDS } from '../../../utils/fields/fields';
 import {
   CLEAR_WIDTH,
   FIELD_PADDING,
@@ -12,16 +11,22 @@ import {
   suffixWidth,
 } from '../../../utils/look/fieldLayout';
 import { fonts } from '../../../utils/look/fonts';
-import { TOUCH_SIZE } from '../../../utils/look/theme';
+import { TOUCH_SIZE, space } from '../../../utils/look/theme';
+import { isByKits } from '../../../utils/mix/modes';
+import { suffixOf } from '../../../utils/words/describe';
 import { strings } from '../../../utils/words/strings';
 import { BoundField } from '../../common/form/BoundField';
 
-/** Never larger than the amounts on the card. */
-const SIZES = {
-  roomy: { text: 28, height: 56 },
-  tight: { text: 22, height: TOUCH_SIZE },
-  compact: { text: 18, height: TOUCH_SIZE },
-};
+/** The text is never larger than the amounts on the card. */
+const SIZES = { usual: { text: 28, box: TOUCH_SIZE + space.s }, compact: { text: 20, box: 0 } };
+
+const sizesFor = (compact) => SIZES[compact ? 'compact' : 'usual'];
+
+/** The height of the amount's row. */
+export const amountHeight = (compact) => sizesFor(compact).box;
+
+const selectKitsLabel = ({ form, input }) =>
+  isByKits(input) ? strings.form.kitsOf(`${form.kitSize} ${form.kitUnit}`) : null;
 
 function ClearButton({ name, input }) {
   const hasText = useCalculator(({ form }) => Boolean(form[name]));
@@ -43,13 +48,13 @@ function ClearButton({ name, input }) {
 }
 
 /** The one large field. It keeps its width, and sets a long number smaller, so that nothing moves. */
-export function AmountInput({ name, density }) {
+export function AmountInput({ name, compact }) {
   const input = useRef(null);
   const [boxWidth, setBoxWidth] = useState(Infinity);
   const fontScale = useFontScale();
-  const { text, height } = SIZES[density];
-  const largest = Math.round((text * (fontScale + 1)) / 2);
-  const suffix = useCalculator(({ form }) => INPUT_FIELDS[name].unit(form));
+  const largest = Math.round((sizesFor(compact).text * (fontScale + 1)) / 2);
+  const suffix = useCalculator(({ form }) => suffixOf(name, form, form[name]));
+  const label = useCalculator(selectKitsLabel);
   const room = boxWidth - 2 * FIELD_PADDING - 2 - CLEAR_WIDTH - suffixWidth(suffix) * fontScale;
   const fontSize = useCalculator(({ form }) => sizeToShow(form[name] || '0', room, largest));
 
@@ -57,6 +62,7 @@ export function AmountInput({ name, density }) {
     <BoundField
       ref={input}
       name={name}
+      label={label}
       suffix={suffix}
       width={150}
       grow={4}
@@ -65,7 +71,6 @@ export function AmountInput({ name, density }) {
         nativeEvent.layout.width > 0 && setBoxWidth(nativeEvent.layout.width)
       }
       allowFontScaling={false}
-      boxStyle={{ height: 2 + Math.max(height, Math.ceil(1.2 * largest) + 8) }}
       style={[contained, styles.input, { fontSize }]}
     />
   );

@@ -1,22 +1,24 @@
 import { memo } from 'react';
 import { useCalculator } from '../../../stores/calculator';
+import { CUSTOM } from '../../../utils/forms/recipeForm';
 import { isByArea } from '../../../utils/mix/modes';
-import { useIsCustom } from '../binding';
-import { AmountFields } from './AmountFields';
+import { AmountRow } from './AmountRow';
 import { AreaFields } from './AreaFields';
 import { CustomRecipe } from './CustomRecipe';
 import { ModeSelector } from './ModeSelector';
 import { Notices } from './Notices';
 import { PresetRecipe } from './PresetRecipe';
 
-export const CalculatorForm = memo(function CalculatorForm({ density, width }) {
+export const CalculatorForm = memo(function CalculatorForm({ compact, width }) {
   const byArea = useCalculator(({ form }) => isByArea(form));
+  const isCustom = useCalculator(({ material }) => material === CUSTOM);
   return (
     <>
       <Notices />
       <ModeSelector />
-      {byArea ? <AreaFields density={density} /> : <AmountFields density={density} width={width} />}
-      {useIsCustom() ? <CustomRecipe /> : <PresetRecipe />}
+      <AmountRow compact={compact} width={width} />
+      {byArea && <AreaFields />}
+      {isCustom ? <CustomRecipe /> : <PresetRecipe />}
     </>
   );
 });

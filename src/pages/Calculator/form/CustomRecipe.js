@@ -1,36 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { FieldRow, useRowCell } from '../../../components/fields/FieldRow';
+import { LinkFace } from '../../../components/Select/faces';
+import { useMaterials } from '../../../stores/materials';
 import { strings } from '../../../utils/words/strings';
 import { Choice } from '../../common/form/Choice';
 import { ExtraFields, RatioFields } from '../../common/form/RatioFields';
+import { LinkRow } from './LinkRow';
 
-function SaveAsMaterial() {
-  const navigation = useNavigation();
-  return (
-    <View style={useRowCell(160)}>
-      <Button
-        testID="save-as-material"
-        variant="plain"
-        icon="add"
-        label={strings.calculator.saveAsMaterial}
-        onPress={() => navigation.navigate('MaterialEditor', { fromCustom: true })}
-      />
-    </View>
-  );
-}
+const words = strings.calculator;
 
-/** Custom's whole recipe, and the way to keep it. */
+/** Custom's whole recipe, the way to keep it, and the way to Materials while there are none. */
 export function CustomRecipe() {
+  const navigation = useNavigation();
+  const hasNone = useMaterials(({ status, rows }) => status === 'ready' && rows.length === 0);
   return (
     <>
       <RatioFields />
       <ExtraFields />
-      <FieldRow>
-        <Choice name="decimals" labelled />
-        <SaveAsMaterial />
-      </FieldRow>
+      <LinkRow>
+        <Choice name="decimals" face={LinkFace} labelOf={strings.describe.decimals} />
+        <Button
+          testID="save-as-material"
+          variant="link"
+          label={words.saveAsMaterial}
+          onPress={() => navigation.navigate('MaterialEditor', { fromCalculator: true })}
+        />
+        {hasNone && (
+          <Button
+            testID="materials-link"
+            variant="link"
+            label={words.materials}
+            spokenLabel={words.addMaterials}
+            onPress={() => navigation.navigate('Materials')}
+          />
+        )}
+      </LinkRow>
     </>
   );
 }

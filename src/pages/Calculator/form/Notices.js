@@ -10,42 +10,52 @@ import { Question } from '../../../components/fields/Question';
 import {
   dismissNotice,
   keepChanges,
-  restoreShares,
   returnToOwnCustom,
+  takeBack,
   useCalculator,
 } from '../../../stores/calculator';
 import { useMaterials } from '../../../stores/materials';
 import { openData } from '../../../stores/startup';
+import { settingsIn } from '../../../utils/calculator/changes';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
-import { recipePhrases } from '../../../utils/words/describe';
+import { describeMeasure } from '../../../utils/words/describe';
+import { describeSettings } from '../../../utils/words/describeSettings';
+import { isolate } from '../../../utils/words/isolate';
 import { strings } from '../../../utils/words/strings';
+import { DamageNotice } from '../../common/backup/DamageNotice';
 import { RetryButton } from '../../common/page/RetryButton';
 
 const words = strings.calculator;
 
-const selectKeepLabel = ({ input, changed }) =>
-  words.away.keep(
-    recipePhrases(input, decimalMark, changed)
-      .filter((phrase) => phrase.changed)
-      .map(({ text }) => text),
-  );
+const selectKeepLabel = ({ form, stale }) =>
+  words.away.keep(describeSettings(stale, settingsIn(form, decimalMark), decimalMark));
 
 function KeepQuestion() {
+  const number = useCalculator(({ stale }) => stale.length);
   return (
-    <Question testID="away-question" text={words.away.question}>
+    <Question testID="away-question" anchor="stale" text={words.away.question(number)}>
       <ButtonRow>
         <Button testID="away-keep" label={useCalculator(selectKeepLabel)} onPress={keepChanges} />
-        <Button testID="away-drop" label={words.away.drop} onPress={() => restoreShares()} />
+        <Button
+          testID="away-drop"
+          label={words.away.drop}
+          onPress={() => takeBack(useCalculator.getState().stale)}
+        />
       </ButtonRow>
     </Question>
   );
 }
 
-function CalculationNotice({ text }) {
+/** Null once a material that was missing is back. */
+function describeNotice({ reason, id, name }, byId) {
+  const material = byId.get(id);
+  const isAboutMissing = reason === 'deleted' || reason === 'unreadable';
+  if (isAboutMissing === Boolean(material)) return null;
+  return words.notices[reason](isolate(name), material && describeMeasure(material.unit));
+}
+
+function CalculationNotice({ text, borrowed }) {
   const view = useRef(null);
-  const borrowed = useCalculator(
-    ({ material, ownCustom }) => material === CUSTOM && ownCustom !== null,
-  );
   useKeptInView(view, true, false);
   return (
     <View ref={view} collapsable={false} testID="calculator-notice">
@@ -67,8 +77,12 @@ function CalculationNotice({ text }) {
 
 /** What the user has to know or answer before trusting the calculation. */
 export function Notices() {
-  const { status, unreadable } = useMaterials();
-  const notice = useCalculator((state) => state.notice);
+  const { status, byId } = useMaterials();
+  const reason = useCalculator(({ notice }) => notice && describeNotice(notice, byId));
+  const borrowed = useCalculator(
+    ({ material, ownCustom }) => material === CUSTOM && ownCustom !== null,
+  );
+  const notice = borrowed ? words.ownKept(reason ?? words.ofRecord) : reason;
   const asksToKeep = useCalculator((state) => state.asksToKeep);
   return (
     <>
@@ -77,8 +91,8 @@ export function Notices() {
           <RetryButton variant="plain" onRetry={openData} />
         </Notice>
       )}
-      {unreadable > 0 && <Notice text={strings.materials.unreadable(unreadable)} />}
-      {notice && <CalculationNotice key={notice} text={notice} />}
+      <DamageNotice name="materials" />
+      {notice && <CalculationNotice key={notice} text={notice} borrowed={borrowed} />}
       {asksToKeep && <KeepQuestion />}
     </>
   );

@@ -1,81 +1,54 @@
 import { StyleSheet, View } from 'react-native';
-import { decimalMark } from '../../../api/locale';
 import { FieldRow } from '../../../components/fields/FieldRow';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
-import { restoreShares, useCalculator } from '../../../stores/calculator';
+import { useCalculator } from '../../../stores/calculator';
 import { space } from '../../../utils/look/theme';
-import { COMPONENTS } from '../../../utils/mix/mix';
-import { EXTRAS, measureOf, numberOf, shareField } from '../../../utils/mix/recipe';
-import { formatNumber } from '../../../utils/numbers/decimal';
+import { measureOf, shareField } from '../../../utils/mix/recipe';
 import { amountLabel } from '../../../utils/words/describe';
 import { strings } from '../../../utils/words/strings';
 import { FieldInput, Fields } from '../../common/form/Field';
-import { useExtraFields } from '../../common/form/RatioFields';
-import { RestoreButtons } from './RestoreButtons';
-
-const words = strings.describe;
+import { RATIO, useExtraFields } from '../../common/form/RatioFields';
+import { Changes } from './Changes';
 
 /** Four across from 360 dp, and otherwise two by two. */
 const WIDTH = 76;
-const PAIRS = [COMPONENTS.slice(0, 2), COMPONENTS.slice(2)];
+const PAIR_WIDTH = 2 * WIDTH + space.s;
+
+/** An additive with a longer name gets a wider field, so that its label takes few lines. */
 const SHORT_LABEL = 10;
 
-function ShareInput({ component }) {
-  const name = useCalculator(({ form }) => shareField(component, form));
-  const marked = useCalculator(({ changed }) => changed.includes(component));
+function ExtraInput({ extra }) {
+  const name = useCalculator(({ form }) => shareField(extra, form));
   const suffix = useCalculator(({ form }) =>
-    component in EXTRAS ? words.measure(measureOf(component, form), form[name]) : undefined,
+    strings.describe.measure(measureOf(extra, form), form[name]),
   );
-  const own = useCalculator(({ input }) => amountLabel(component, input));
-  const label = component === 'base' || own.length > SHORT_LABEL ? strings.fields[name] : own;
-  const spokenLabel = component === 'additive' ? own : strings.fields[name];
-  return (
-    <FieldInput
-      name={name}
-      label={label}
-      spokenLabel={spokenLabel}
-      suffix={suffix}
-      width={WIDTH}
-      marked={marked}
-    />
-  );
-}
-
-function shareText(component, material) {
-  const number = formatNumber(numberOf(component, material), decimalMark);
-  return component in EXTRAS ? words.quantity(number, measureOf(component, material)) : number;
+  const isLong = useCalculator(({ form }) => amountLabel(extra, form).length > SHORT_LABEL);
+  return <FieldInput name={name} suffix={suffix} width={isLong ? PAIR_WIDTH : WIDTH} />;
 }
 
 /** A material's shares in one row, to change for this calculation only, and its notes. */
 export function PresetRecipe() {
-  const material = useCalculator((state) => state.material);
-  const changed = useCalculator((state) => state.changed.join());
-  const names = ['baseParts', 'hardenerParts', ...useExtraFields()];
-  const changes = COMPONENTS.flatMap((component, i) =>
-    changed.includes(component) ? [[names[i], shareText(component, material)]] : [],
-  );
-
+  const notes = useCalculator(({ material }) => material.notes.trim());
+  const isLong = useCalculator(({ form }) => amountLabel('additive', form).length > SHORT_LABEL);
   return (
     <>
-      <Fields names={names}>
-        {PAIRS.map((pair) => (
-          <FieldRow key={pair[0]} width={2 * WIDTH + space.s}>
-            {pair.map((component) => (
-              <ShareInput key={component} component={component} />
-            ))}
-          </FieldRow>
-        ))}
+      <Fields names={[...RATIO, ...useExtraFields()]}>
+        <FieldRow width={PAIR_WIDTH}>
+          <FieldInput name="baseParts" width={WIDTH} />
+          <FieldInput name="hardenerParts" shownLabel={strings.amounts.hardener} width={WIDTH} />
+        </FieldRow>
+        <FieldRow width={isLong ? 2 * PAIR_WIDTH : PAIR_WIDTH}>
+          <ExtraInput extra="thinner" />
+          <ExtraInput extra="additive" />
+        </FieldRow>
       </Fields>
-      <RestoreButtons
-        changes={Object.fromEntries(changes)}
-        onRestore={(name) => restoreShares([COMPONENTS[names.indexOf(name)]])}
-      />
-      {material.notes.trim() !== '' && (
+      <Changes />
+      {notes !== '' && (
         <View style={styles.notes}>
           <Icon name="notes" tone="muted" size={20} />
           <Text testID="preset-notes" variant="small" style={styles.text}>
-            {material.notes.trim()}
+            {notes}
           </Text>
         </View>
       )}

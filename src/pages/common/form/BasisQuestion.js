@@ -1,62 +1,95 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
 import { Answers } from '../../../components/fields/Answers';
 import { Question } from '../../../components/fields/Question';
+import { Text } from '../../../components/text/Text';
+import { space } from '../../../utils/look/theme';
+import { basisForOf } from '../../../utils/mix/basis';
 import { COVERAGE_BASES } from '../../../utils/mix/coverage';
 import { extrasIn } from '../../../utils/mix/recipe';
 import { extraName } from '../../../utils/words/describe';
 import { strings } from '../../../utils/words/strings';
-import { useForm, useFormState, useFormValue } from './FormContext';
-import { useTyping } from './typing';
+import { useForm, useFormState } from './FormContext';
+import { endTyping, useSettled } from './typing';
 
 const words = strings.form.basis;
 
-/** A value that stands still while the user types, so that nothing flickers between two keys. */
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  const typing = useTyping((typedIn) => value !== settled && typedIn !== null);
-  if (!typing && value !== settled) setSettled(value);
-  return typing ? settled : value;
+/** As text, so that only a different question renders again. Null if there is nothing to ask. */
+function questionIn(recipe) {
+  const extras = recipe.coveragePerCoat === null ? [] : extrasIn(recipe);
+  const names = extras.map((name) => extraName(name, recipe));
+  const question = { names, basisFor: basisForOf(recipe), answer: recipe.coverageBasis };
+  return JSON.stringify(extras.length > 0 ? question : null);
 }
 
 /**
- * What the coverage counts. It is asked of a recipe with thinner or additive, and `always` offered
- * in the editor. `selectValues` finds the recipe in the form's state, `outcomes` are each answer's
- * total, and `isDue` says that a result waits only for this.
+ * What the coverage counts, for a recipe with thinner or additive. Once answered, it is one line.
+ * `selectValues` finds the recipe in the form's state, `outcomes` are each answer's total, and
+ * `isDue` says that a result waits only for this.
  */
-export function BasisQuestion({ selectValues, always, outcomes, isDue = true }) {
+export function BasisQuestion({ selectValues, outcomes, isDue = true, marked }) {
   const { change, idPrefix } = useForm();
-  const basis = useFormValue('coverageBasis');
-  const hasCoverage = useSettled(
-    useFormState((state) => selectValues(state).coveragePerCoat !== null),
-  );
-  const extras = useSettled(useFormState((state) => extrasIn(selectValues(state)).join()));
-  const additiveName = useSettled(useFormState((state) => selectValues(state).additiveName));
+  const [reopened, setReopened] = useState(false);
+  const asked = JSON.parse(useSettled(useFormState((state) => questionIn(selectValues(state)))));
   const due = useSettled(isDue);
-  if (!hasCoverage || !(extras || always)) return null;
+  if (!asked) return null;
 
-  const names = extras && extras.split(',').map((name) => extraName(name, { additiveName }));
-  const question = extras ? words.question(names) : words.optional;
+  const { names, basisFor, answer } = asked;
+  if (answer && !reopened) {
+    return (
+      <View style={styles.answered}>
+        <Text
+          testID={`${idPrefix}-coverage-answer`}
+          variant={marked ? 'label' : 'small'}
+          tone={marked ? 'notice' : undefined}
+          style={styles.answer}
+        >
+          {words.answered[answer](names)}
+        </Text>
+        <Button
+          testID={`${idPrefix}-coverage-change`}
+          variant="link"
+          label={words.change}
+          spokenLabel={words.spokenChange}
+          onPress={() => setReopened(true)}
+        />
+      </View>
+    );
+  }
+
+  function onAnswer(coverageBasis) {
+    endTyping();
+    change({ coverageBasis, basisFor });
+    setReopened(false);
+  }
+
   // Data sheets usually leave thinner out, but count a filler in.
-  const labels = { ...words, ...(extras === 'thinner' && { unthinned: words.unthinnedAsUsual }) };
-  const open = basis === null && extras !== '';
+  const labels = { ...words, ...(basisFor === 'thinner' && { unthinned: words.unthinnedAsUsual }) };
   return (
     <Question
       testID={`${idPrefix}-coverage-question`}
-      text={question}
-      open={open}
-      blocks={open && due}
+      anchor="coverageBasis"
+      text={words.question(names)}
+      blocks={reopened || due}
     >
       <Answers
-        label={question}
+        label={words.question(names)}
         options={COVERAGE_BASES.map((value) => ({
           value,
           label: labels[value],
           outcome: outcomes?.[value],
           testID: `${idPrefix}-coverage-${value}`,
         }))}
-        value={basis}
-        onChange={(coverageBasis) => change({ coverageBasis })}
+        value={answer}
+        onChange={onAnswer}
       />
     </Question>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's target takes the gaps above and below, so that the line stays near its field.
+  answered: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.m },
+  answer: { flexShrink: 1, paddingVertical: space.m },
+});

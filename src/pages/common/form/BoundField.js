@@ -1,18 +1,21 @@
 import { useMemo } from 'react';
-import { useKeeper } from '../../../components/fields/FormScroll';
 import { NumberInput } from '../../../components/fields/NumberInput';
 import { TextField } from '../../../components/fields/TextField';
 import { WordsInput } from '../../../components/fields/WordsInput';
-import { strings } from '../../../utils/words/strings';
-import { useForm, useFormState, useTestID } from './FormContext';
+import { testIDOf, useFieldLabel, useForm, useFormState } from './FormContext';
 import { noteKey, noteLeaving, useMessage } from './typing';
 
-/** A TextField bound to the enclosing form's field `name`. Its message is shown by FieldMessage. */
-export function BoundField({ name, ...props }) {
-  const { fields, store, change } = useForm();
+/**
+ * A TextField bound to the enclosing form's field `name`. Its message is shown by FieldMessage.
+ * `label` replaces the field's own, and `shownLabel` replaces it for the eye only.
+ */
+export function BoundField({ name, label, shownLabel, ...props }) {
+  const form = useForm();
+  const { fields, store, change, isMarked } = form;
   const { kind, multiline } = fields[name];
-  const keeper = useKeeper();
-  const testID = useTestID(name);
+  const testID = testIDOf(form, name);
+  const ownLabel = useFieldLabel(name);
+  const marked = useFormState((state) => isMarked?.(state, name));
   const message = useMessage(name);
   const locked = useFormState((state) => state.locked === true);
   // The input follows its own text, so the rest of the field renders only when its message changes.
@@ -22,8 +25,7 @@ export function BoundField({ name, ...props }) {
   );
 
   function onChangeText(text) {
-    noteKey(testID);
-    keeper.noteTyping();
+    noteKey();
     change({ [name]: text });
   }
 
@@ -33,7 +35,10 @@ export function BoundField({ name, ...props }) {
       source={source}
       onChangeText={onChangeText}
       testID={testID}
-      label={strings.fields[name]}
+      anchor={name}
+      label={shownLabel ?? label ?? ownLabel}
+      spokenLabel={label ?? ownLabel}
+      marked={marked}
       multiline={multiline}
       readOnly={locked}
       error={message?.error}

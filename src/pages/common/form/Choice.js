@@ -1,36 +1,47 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { PickerField } from '../../../components/Select/PickerField';
 import { Select } from '../../../components/Select/Select';
 import { optionsFor } from '../../../utils/fields/kinds';
 import { strings } from '../../../utils/words/strings';
-import { useForm, useFormState, useFormValue, useTestID } from './FormContext';
+import { testIDOf, useForm, useFormState } from './FormContext';
 
 /**
- * A picker bound to a field of the enclosing form: under its label, or just a `face`. `labels`
- * name its options, if their values do not. `onPick` takes over from changing the form.
+ * A picker bound to a field of the enclosing form: under its label, or just a `face`.
+ * `selectOptions` finds fewer options than the field's own, and `onPick` takes over from changing
+ * the form.
  */
-export function Choice({ name, labels, labelled, onPick, ...props }) {
-  const { fields, change } = useForm();
-  const values = useFormState(({ form }) => optionsFor(fields[name], form));
-  const options = useMemo(
-    () =>
-      values.map((value) => ({ value: String(value), label: labels?.[value] ?? String(value) })),
-    [values, labels],
+export function Choice({
+  name,
+  labelled,
+  selectOptions,
+  labelOf = strings.optionLabel,
+  onPick,
+  ...props
+}) {
+  const form = useForm();
+  const values = useFormState(
+    useShallow((state) => selectOptions?.(state) ?? optionsFor(form.fields[name], state.form)),
   );
+  const options = useMemo(
+    () => values.map((value) => ({ value: String(value), label: labelOf(value) })),
+    [values, labelOf],
+  );
+  const chosen = useFormState(({ readings }) => readings[name].value);
   const Picker = labelled ? Select : PickerField;
 
   function onChange(picked) {
     const value = values.find((each) => String(each) === picked);
     if (onPick) onPick(value);
-    else change({ [name]: value });
+    else form.change({ [name]: value });
   }
 
   return (
     <Picker
-      testID={useTestID(name)}
+      testID={testIDOf(form, name)}
       label={strings.fields[name]}
       options={options}
-      value={String(useFormValue(name))}
+      value={String(chosen)}
       onChange={onChange}
       {...props}
     />

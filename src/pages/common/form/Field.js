@@ -23,10 +23,12 @@ export function FieldInput({ name, width = 120, endWidth = 0, suffix: ownSuffix,
 }
 
 /** Fields in a row, over their messages and a hint. Give `children` to lay the inputs out yourself. */
-export function Fields({ names, hint, children }) {
+export function Fields({ names, hint, height, children }) {
   return (
     <View style={controlStyles.field}>
-      <FieldRow>{children ?? names.map((name) => <FieldInput key={name} name={name} />)}</FieldRow>
+      <FieldRow height={height}>
+        {children ?? names.map((name) => <FieldInput key={name} name={name} />)}
+      </FieldRow>
       {names.map((name) => (
         <FieldMessage key={name} name={name} named={names.length > 1} />
       ))}

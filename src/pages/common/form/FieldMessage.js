@@ -7,8 +7,7 @@ import { controlStyles } from '../../../components/fields/controlStyles';
 import { useKeptInView } from '../../../components/fields/FormScroll';
 import { Question } from '../../../components/fields/Question';
 import { Text } from '../../../components/text/Text';
-import { strings } from '../../../utils/words/strings';
-import { useForm, useTestID } from './FormContext';
+import { testIDOf, useFieldLabel, useForm } from './FormContext';
 import { useMessage } from './typing';
 
 function Fault({ label, text, id, children }) {
@@ -29,8 +28,9 @@ function Fault({ label, text, id, children }) {
 
 /** A field's error or question, with its answers. Under a row of fields, an error is `named`. */
 export function FieldMessage({ name, named }) {
-  const { change } = useForm();
-  const testID = useTestID(name);
+  const form = useForm();
+  const testID = testIDOf(form, name);
+  const label = useFieldLabel(name);
   const message = useMessage(name);
   if (!message) return null;
 
@@ -43,17 +43,17 @@ export function FieldMessage({ name, named }) {
           testID={`${testID}-${answer.id ?? 'reading'}`}
           label={answer.label}
           spokenLabel={answer.spokenLabel}
-          onPress={() => change(answer.changes)}
+          onPress={() => form.change(answer.changes)}
         />
       ))}
     </ButtonRow>
   );
   return message.asks ? (
-    <Question id={id} testID={id} text={message.error}>
+    <Question anchor={name} id={id} testID={id} text={message.error}>
       {answers}
     </Question>
   ) : (
-    <Fault id={id} label={named && strings.fields[name]} text={message.error}>
+    <Fault id={id} label={named && label} text={message.error}>
       {answers}
     </Fault>
   );

@@ -1,10 +1,12 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { fieldLabel } from '../../../utils/words/describe';
 
 /**
  * The one way to bind a field: by its name, inside a form. The value is
  * `{ fields, store, change, idPrefix }`, where `fields` is the form's table, `change(changes)`
- * edits it, and the store holds its `form`, their `readings`, and whether it is `locked`.
+ * edits it, and the store holds its `form`, their `readings`, and whether it is `locked`. The
+ * calculator's also has `isMarked(state, name)` and `selectUnits(state)`.
  */
 export const FormContext = createContext(null);
 
@@ -17,7 +19,7 @@ export const useFormValue = (name) => useFormState(({ form }) => form[name]);
 
 const kebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 
-export function useTestID(name) {
-  const { fields, idPrefix } = useForm();
-  return `${idPrefix}-${fields[name].id ?? kebabCase(name)}`;
-}
+export const testIDOf = ({ fields, idPrefix }, name) =>
+  `${idPrefix}-${fields[name].id ?? kebabCase(name)}`;
+
+export const useFieldLabel = (name) => useFormState(({ form }) => fieldLabel(name, form));

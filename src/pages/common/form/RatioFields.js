@@ -1,45 +1,32 @@
-import { UnitFace } from '../../../components/Select/faces';
-import { EXTRAS, EXTRA_NAMES, measureOf, shareField } from '../../../utils/mix/recipe';
-import { describeMeasure } from '../../../utils/words/describe';
+import { useShallow } from 'zustand/shallow';
+import { EXTRAS, EXTRA_NAMES, shareField } from '../../../utils/mix/recipe';
 import { strings } from '../../../utils/words/strings';
-import { Choice } from './Choice';
 import { FieldInput, Fields } from './Field';
-import { useFormState, useFormValue } from './FormContext';
+import { useFormState } from './FormContext';
+import { InputWithUnit } from './InputWithUnit';
 
-const words = strings.form;
-const RATIO = ['baseParts', 'hardenerParts'];
-const END_WIDTH = { '%': 48, parts: 70 };
+export const RATIO = ['baseParts', 'hardenerParts'];
 
 /** The names of the fields that hold thinner and additive, in their present measures. */
 export const useExtraFields = () =>
-  useFormState(({ form }) => EXTRA_NAMES.map((name) => shareField(name, form)).join()).split(',');
+  useFormState(useShallow(({ form }) => EXTRA_NAMES.map((name) => shareField(name, form))));
 
 export function RatioFields() {
-  const measure = describeMeasure(useFormValue('unit'));
-  const single = useFormState(({ readings }) => readings.hardenerParts.value === 0);
   return (
-    <Fields names={RATIO} hint={(single ? words.singleComponent : words.ratioHint)(measure)} />
-  );
-}
-
-function ExtraInput({ extra }) {
-  const measure = useFormState(({ form }) => measureOf(extra, form));
-  return (
-    <FieldInput
-      name={EXTRAS[extra][measure]}
-      suffix={measure}
-      endWidth={END_WIDTH[measure]}
-      end={<Choice name={EXTRAS[extra].measure} face={UnitFace} />}
-    />
+    <Fields names={RATIO}>
+      <FieldInput name="baseParts" />
+      <FieldInput name="hardenerParts" shownLabel={strings.form.hardenerOrNone} />
+    </Fields>
   );
 }
 
 /** Thinner and additive, each in % or in parts. */
-export function ExtraFields() {
+export function ExtraFields({ hint }) {
+  const names = useExtraFields();
   return (
-    <Fields names={useExtraFields()} hint={words.extrasHint}>
-      {EXTRA_NAMES.map((extra) => (
-        <ExtraInput key={extra} extra={extra} />
+    <Fields names={names} hint={hint}>
+      {EXTRA_NAMES.map((extra, i) => (
+        <InputWithUnit key={extra} name={names[i]} unit={EXTRAS[extra].measure} />
       ))}
     </Fields>
   );

@@ -1,31 +1,38 @@
+import { useState } from 'react';
 import { create } from 'zustand';
 import { afterPause } from '../../../utils/work/afterPause';
-import { useFormState, useTestID } from './FormContext';
+import { useFormState } from './FormContext';
 
 /** Longer than the gap between two keys of one number. */
 const PAUSE_MS = 700;
 /** The tap that leaves a field must have landed before a message moves anything. */
 const LEAVE_MS = 150;
 
-/** The test ID of the field that is being typed in, or null after a pause. */
-export const useTyping = create(() => null);
+const useIsTyping = create(() => false);
 
-const settle = () => useTyping.setState(null);
-const pause = afterPause(PAUSE_MS, settle);
-const leaving = afterPause(LEAVE_MS, settle);
+export const endTyping = () => useIsTyping.setState(false);
+const pause = afterPause(PAUSE_MS, endTyping);
+const leaving = afterPause(LEAVE_MS, endTyping);
 
-export function noteKey(testID) {
-  useTyping.setState(testID);
+export function noteKey() {
+  useIsTyping.setState(true);
   leaving.cancel();
   pause.touch();
 }
 
 export const noteLeaving = () => pause.cancel() && leaving.touch();
 
-/** A field's Reading while it has a message to show. One that `waits` is held back during typing. */
+/** A value that stands still while the user types, so that nothing flickers between two keys. */
+export function useSettled(value) {
+  const [settled, setSettled] = useState(value);
+  const isHeld = useIsTyping((isTyping) => isTyping && value !== settled);
+  if (!isHeld && value !== settled) setSettled(value);
+  return isHeld ? settled : value;
+}
+
+/** A field's Reading while it has a message to show. A new one that `waits` is held back during typing. */
 export function useMessage(name) {
-  const testID = useTestID(name);
   const reading = useFormState(({ readings }) => (readings[name]?.error ? readings[name] : null));
-  const held = useTyping((typedIn) => Boolean(reading?.waits) && typedIn === testID);
-  return held ? null : reading;
+  const settled = useSettled(reading?.error);
+  return reading?.waits && settled !== reading.error ? null : reading;
 }

@@ -3,12 +3,12 @@ import { createStore, useStore } from 'zustand';
 import { decimalMark } from '../../../api/locale';
 import { isEdited, readForm } from '../../../utils/forms/form';
 
-function createForm({ fields, start, idPrefix, read, apply }) {
+function createForm({ fields, start, form = start, idPrefix, read, apply }) {
   const stateFor = (form) => ({
     form,
     ...(read ? read(form) : readForm(fields, form, decimalMark)),
   });
-  const store = createStore(() => ({ ...stateFor(start), start, locked: false }));
+  const store = createStore(() => ({ ...stateFor(form), start, locked: false }));
   return {
     fields,
     idPrefix,
@@ -37,7 +37,8 @@ function createForm({ fields, start, idPrefix, read, apply }) {
 
 /**
  * A form that lives as long as its page. `setUp()` gives its table of `fields`, the form to `start`
- * with and an `idPrefix`; and, if it has rules of its own, how to `read` it and `apply` changes.
+ * with and an `idPrefix`; a `form` if it opens already edited; and, if it has rules of its own, how
+ * to `read` it and `apply` changes.
  * Returns the `binding` for FormContext, and what a Save button needs to know.
  */
 export function useLocalForm(setUp) {

@@ -5,37 +5,42 @@ export const calculator = {
     title: 'Calculator',
     material: 'Material',
     mode: 'Start from',
-    addMaterial: 'Add materials',
+    materials: 'Materials',
+    addMaterials: 'Add materials',
     materialsFailed: 'Materials could not be loaded. Custom still works.',
     needsCoverage: 'Set coverage in the material',
-    wasteOnTop: (coverage) => `${coverage}. Waste is on top.`,
     reset: 'Reset',
     saveAsRecord: 'Save as record',
     saveAsMaterial: 'Save as material',
+    saveToMaterial: 'Save to material',
+    backTo: (phrases) => `Back to ${list(phrases)}`,
     ownCustom: 'Use mine',
 
+    /** What a step that can be undone says of the typed work that it took away. */
+    dropped: (phrases) => `Cleared ${list(phrases)}`,
+
     away: {
-      question: 'This change is over an hour old.',
-      keep: (changes) => `Keep ${changes.length > 0 ? list(changes) : 'what I typed'}`,
+      question: (number) =>
+        `${number > 1 ? 'These changes are' : 'This change is'} over an hour old.`,
+      keep: (changes) => `Keep ${list(changes)}`,
       drop: 'Use the material’s',
     },
 
-    /** Why the calculation is not as the user left it, or as its record was. */
+    /** By reason: why the calculation is not as the user left it, or as its record was. */
     notices: {
-      custom: (reason) => `This is Custom, as ${reason}.`,
-      deleted: (name) => `“${name}” has been deleted`,
-      unreadable: (name) => `“${name}” could not be loaded`,
-      otherUnit: (name) => `“${name}” now has another unit`,
-      otherCoverage: (name) => `“${name}” now has another coverage`,
-      ofRecord: 'This is the record’s recipe.',
-      ownKept: (notice) => `${notice} Your own Custom recipe is kept.`,
-      family: (name, measure) =>
+      deleted: (name) => `This is Custom, as “${name}” has been deleted.`,
+      unreadable: (name) => `This is Custom, as “${name}” could not be loaded.`,
+      otherFamily: (name, measure) => `This is Custom, as “${name}” is now mixed ${measure}.`,
+      noCoverage: (name) => `This is Custom, as “${name}” no longer has a coverage.`,
+      newFamily: (name, measure) =>
         `“${name}” is now mixed ${measure}, so the values that you had typed for it were dropped.`,
     },
+    ofRecord: 'This is the record’s recipe.',
+    ownKept: (notice) => `${notice} Your own Custom recipe is kept.`,
   },
 
   outcomes: {
     remember: { failed: 'Could not remember this calculation', minor: true },
-    reset: { done: 'Calculator reset' },
+    undo: {},
   },
 };

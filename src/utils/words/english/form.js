@@ -4,9 +4,11 @@ const fields = {
   totalAmount: 'Target total',
   baseAmount: 'Base amount',
   hardenerAmount: 'Hardener amount',
+  kits: 'Kits',
   given: 'I have',
   areaM2: 'Area',
   areaFt2: 'Area',
+  thickness: 'Thickness per coat',
   coats: 'Coats',
   wastePct: 'Waste',
   baseParts: 'Base parts',
@@ -20,10 +22,13 @@ const fields = {
   additiveName: 'Additive name',
   coveragePerCoat: 'Coverage per coat',
   coverageUnit: 'Coverage unit',
+  coverageThickness: 'Thickness',
+  thicknessUnit: 'Thickness unit',
   unit: 'Unit',
   decimals: 'Decimals',
   name: 'Name',
   kitSize: 'Kit size',
+  kitUnit: 'Kit unit',
   defaultCoats: 'Default coats',
   defaultWastePct: 'Default waste',
   notes: 'Notes',
@@ -31,28 +36,54 @@ const fields = {
   colorCode: 'Colour or code',
 };
 
+/** A gallon is a fifth more in Britain, so wherever a unit is chosen it says whose it is. */
+const OPTIONS = {
+  gal: 'US gal',
+  'fl oz': 'US fl oz',
+  'ft²/gal': 'ft²/US gal',
+  base: 'Base',
+  hardener: 'Hardener',
+  kits: 'Kits',
+};
+
 export const form = {
   fields,
+  optionLabel: (value) => OPTIONS[value] ?? String(value),
+
+  /** The settings that are not named after one field. */
+  settings: {
+    ratio: 'Ratio',
+    thinner: 'Thinner',
+    additive: 'Additive',
+    coverage: 'Coverage',
+    coverageBasis: 'Answer about the coverage',
+    kit: 'Kit size',
+  },
 
   form: {
     clear: (label) => `Clear ${label.toLowerCase()}`,
-    ratioHint: (measure) => `The data sheet’s ratio ${measure}. For no hardener, type 0.`,
-    singleComponent: (measure) => `Single-component, measured ${measure}.`,
+    hardenerOrNone: 'Hardener parts (0 for none)',
     extrasHint: '% is of base + hardener. Parts are as in 4 : 1 : 1.',
-    coverageHint: 'As the data sheet prints it. Area mode needs it.',
+    coverageHint: 'As the data sheet prints it. For “per mm”, type 1 mm.',
+    coverageAt: (thickness) => `Coverage at ${thickness}`,
+    kitsOf: (size) => `Kits of ${size}`,
     converted: (coverage) => `That is ${coverage}.`,
-    restore: (label, value) => `Restore ${label.toLowerCase()} to ${value}`,
     use: (value) => `Use ${value}`,
     basis: {
       question: (extras) => `Does this coverage count the ${list(extras)}?`,
-      optional: 'If you add thinner, does this coverage count it?',
       unthinned: 'No: base + hardener',
       unthinnedAsUsual: 'No: base + hardener (most data sheets)',
       ready: 'Yes: the whole mix',
+      answered: {
+        unthinned: () => 'The coverage is of base + hardener.',
+        ready: (extras) => `The coverage counts the ${list(extras)}.`,
+      },
+      change: 'Change',
+      spokenChange: 'Change what the coverage counts',
     },
-    confirmMeasure: (measure, from, to, dropsCoverage) => ({
+    confirmMeasure: (measure, from, to, emptied) => ({
       title: `Mix ${measure}?`,
-      body: `A product’s ratios by weight and by volume differ. Confirm the ratio ${measure} against the data sheet${dropsCoverage ? ', and enter the coverage again' : ''}.`,
+      body: `A product’s figures by weight and by volume differ. This empties the ${list(emptied)}, for you to enter ${measure} from the data sheet.`,
       yes: `Change to ${to}`,
       no: `Keep ${from}`,
     }),
@@ -65,8 +96,10 @@ export const form = {
     format: (mark) => `Type one number, such as 2${mark}5, with no letters or unit.`,
     /** By field, where its range would not say enough. */
     missing: { hardenerParts: 'Enter the parts, or 0 for no hardener.' },
+    kitRatio: (ratio) => `A kit holds ${ratio}, so it cannot be mixed at another ratio.`,
+    lacksCoverage: 'Enter the coverage at that thickness, or empty the thickness.',
     nameReserved: '“Custom” is the calculator’s own. Choose another name.',
-    range: ({ min, positive, max, whole }) => {
+    range: ({ positive, whole }, min, max) => {
       if (whole) return `Enter a whole number, ${min} to ${max}.`;
       return positive ? `Enter more than 0, up to ${max}.` : `Enter ${min} to ${max}.`;
     },
@@ -78,23 +111,26 @@ export const form = {
 
   obstacle: {
     answer: 'Answer the question',
-    enter: (label) => `Enter ${label.toLowerCase()}`,
-    fix: (label) => `Fix ${label.toLowerCase()}`,
+    enter: (noun) => `Enter ${noun}`,
+    enterRatio: (measure) => `Enter the ratio ${measure}`,
+    fix: (noun) => `Fix ${noun}`,
+    kitRatio: 'A kit holds another ratio',
     toSave: (obstacle) => `${obstacle} to save.`,
   },
 
   editor: {
     newTitle: 'New material',
     editTitle: 'Edit material',
-    groups: {
-      ratio: 'Mixing ratio',
-      extras: 'Thinner and additive',
-      area: 'Coverage',
-      more: 'Kit and notes',
-    },
-    optional: 'Optional',
-    wasteHint: 'Waste is added on top.',
+    groups: { ratio: (measure) => `Mixing ratio ${measure}`, area: 'Coverage' },
+    optional: (label) => `${label} (optional)`,
+    atThickness: 'At a thickness of',
+    areaHint: 'Area mode needs a coverage. Waste is added on top.',
     kitHint: 'A kit is base + hardener, as sold.',
+    preview: {
+      kit: (kit) => `One ${kit} takes`,
+      round: (amount) => `${amount} of base + hardener takes`,
+      waiting: 'The amounts show here once the recipe is whole.',
+    },
     confirmRevive: (name) => ({
       title: `“${name}” has been deleted`,
       body: 'It was deleted elsewhere while you were editing it. Save it again as you have it here?',
@@ -102,8 +138,6 @@ export const form = {
       no: 'Not now',
     }),
   },
-
-  outcomes: { clearKit: { done: 'The kit size was in another unit. Type it again.' } },
 
   refusals: {
     materialGone: 'It has been deleted elsewhere.',

@@ -8,6 +8,8 @@ const amounts = {
   grandTotal: 'Total',
 };
 
+const basis = { unthinned: 'of base + hardener', ready: 'of the whole mix' };
+
 const measure = (name, number) => (name === 'parts' && number === '1' ? 'part' : name);
 
 export const mix = {
@@ -28,24 +30,41 @@ export const mix = {
     none: (extra) => `no ${extra}`,
     toBase: (phrase, baseParts) => `${phrase} to ${baseParts} of base`,
     percentOf: 'Percentages are of base + hardener.',
-    basis: { unthinned: 'of base + hardener', ready: 'of the whole mix' },
+    basis,
     coverage: (typed, converted) => `Coverage per coat: ${typed} (${converted})`,
+    coverageOf: (answer) => `a coverage ${basis[answer]}`,
+    at: (what, condition) => `${what} at ${condition}`,
     kit: (size) => `${size} kit`,
+    kits: (number) => (number === '1' ? 'kit' : 'kits'),
+    noKit: 'no kit size',
+    inUnit: (unit) => `amounts in ${unit}`,
+    decimals: (number) => count(number, 'decimal'),
+    coats: (number) => count(number, 'coat'),
+    waste: (percent) => `${percent} % waste`,
+    the: (noun) => `the ${noun}`,
+    notSet: 'Not set',
     start: (mode, label, amount) => `${mode} mode: ${label.toLowerCase()} ${amount}`,
-    startByArea: (mode, area, coats, waste) =>
-      `${mode} mode: ${area}, ${count(coats, 'coat')}, ${waste} % waste on top`,
-    covers: (area) => `Covers ${area} in one coat, before waste.`,
+    startByKits: (mode, kits, size) => `${mode} mode: ${kits} of ${size}`,
+    startByArea: (mode, area, coats, thickness, waste) =>
+      `${mode} mode: ${area}, ${count(coats, 'coat')}${thickness ? ` of ${thickness}` : ''}, ${waste} % waste on top`,
+    covers: (area, thickness, coverage) =>
+      `One coat covers ${area} at ${[thickness, coverage].filter(Boolean).join(', from ')}, before waste.`,
   },
 
   plan: {
     kits: (kits, size) => `The job takes ${count(kits, 'kit')} of ${size}.`,
     otherRatio: 'Kits are not counted while the ratio differs from the material’s.',
-    mix: (coats) => (coats > 1 ? 'For each coat, mix:' : 'Mix:'),
-    batches: list,
+    inCustom: 'A saved material can also count kits.',
+    mix: (coats) => (coats > 1 ? 'Each coat:' : 'Mix:'),
     none: 'No batch yet',
-    whole: (times, amount) => `${times} × ${amount}`,
-    rest: (amount) => `and ${amount}`,
-    open: (batch) => `Open ${batch} in Total`,
+    whole: (times) => count(times, 'whole kit'),
+    each: (amount, times) => (times > 1 ? `${amount} each` : amount),
+    eachOf: (kits) => `Each of the ${kits}`,
+    rest: 'The rest',
+    oneCoat: 'One coat',
+    batches: (batches) =>
+      list(batches.map(({ title, amount }) => `${title.toLowerCase()} (${amount})`)),
+    open: (title, amount) => `${title}, ${amount}. Show its amounts`,
   },
 
   card: {
@@ -62,6 +81,7 @@ export const mix = {
   share: {
     label: (name, additiveName) =>
       name === 'additive' && additiveName ? `${amounts[name]} (${additiveName})` : amounts[name],
+    changed: (phrases) => `Changed for this mix: ${list(phrases)}`,
     finer: (finer, rounded) => `${finer} (rounds to ${rounded})`,
   },
 };

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { decimalMark } from '../../../api/locale';
+import { Button } from '../../../components/buttons/Button';
+import { takeBack, useCalculator } from '../../../stores/calculator';
+import { waysBack } from '../../../utils/calculator/changes';
+import { settingsOf } from '../../../utils/fields/settings';
+import { describeSettings } from '../../../utils/words/describeSettings';
+import { strings } from '../../../utils/words/strings';
+import { testIDOf } from '../../common/form/FormContext';
+import { BINDING } from '../binding';
+import { LinkRow } from './LinkRow';
+
+const words = strings.calculator;
+
+/** As text, so that only different changes render again. */
+const selectWays = (state) => JSON.stringify(waysBack(state, decimalMark));
+
+/** The way back from each of today's changes, and the way to make them last. */
+export function Changes() {
+  const navigation = useNavigation();
+  const material = useCalculator((state) => state.material);
+  const ways = JSON.parse(useCalculator(selectWays));
+  if (ways.length === 0) return null;
+  return (
+    <LinkRow>
+      {ways.map(({ settings, field }) => (
+        <Button
+          key={settings[0]}
+          testID={`${testIDOf(BINDING, field)}-restore`}
+          variant="link"
+          icon="undo"
+          label={words.backTo(describeSettings(settings, settingsOf(material), decimalMark))}
+          onPress={() => takeBack(settings)}
+        />
+      ))}
+      <Button
+        testID="save-to-material"
+        variant="link"
+        label={words.saveToMaterial}
+        onPress={() =>
+          navigation.navigate('MaterialEditor', { id: material.id, fromCalculator: true })
+        }
+      />
+    </LinkRow>
+  );
+}

@@ -1,0 +1,93 @@
+import { SETTING_FIELDS } from '../fields/fields';
+import {
+  differences,
+  pickForMaterial,
+  pickSettings,
+  SETTINGS,
+  SETTING_NAMES,
+  settingsOf,
+  shaping,
+  withLinked,
+} from '../fields/settings';
+import { readField } from '../forms/form';
+import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
+import { answerHolds, basisForOf } from '../mix/basis';
+import { blankForm } from './calculatorForm';
+
+// A calculation is a material and today's changes to it.
+
+/** The values of a form's settings, whichever mode it is in. One that cannot be read is null. */
+export function settingsIn(form, mark) {
+  const values = { basisFor: form.basisFor, kitRatio: form.kitRatio };
+  for (const name in SETTING_FIELDS) {
+    values[name] = readField(SETTING_FIELDS[name], name, form, mark).value;
+  }
+  return values;
+}
+
+/** To answer a question that the material leaves open is no change to the material. */
+const overrules = (today, material) =>
+  material.coverageBasis !== null &&
+  today.coverageBasis !== material.coverageBasis &&
+  answerHolds(basisForOf(material), today);
+
+/** The settings in which a calculation differs from its material. */
+export function changesIn({ form, material }, mark) {
+  if (material === CUSTOM) return [];
+  const today = settingsIn(form, mark);
+  return differences(today, settingsOf(material)).filter(
+    (setting) => setting !== 'coverageBasis' || overrules(today, material),
+  );
+}
+
+/** A setting's first number that must be filled and differs, or else its nearest field. */
+function leadingField(setting, today, own) {
+  const typed = SETTINGS[setting].filter(({ name }) => name in SETTING_FIELDS);
+  const numbers = typed.filter(({ kind, optional }) => kind === 'number' && !optional);
+  const differing = numbers.find(({ name }) => today[name] !== own[name]);
+  return (differing ?? numbers[0] ?? typed[typed.length - 1]).name;
+}
+
+/** These changed settings, with those that have to go back together with them. */
+const goingBackWith = ({ form, material }, settings, mark) =>
+  withLinked(settings, settingsIn(form, mark), settingsOf(material));
+
+/**
+ * The ways back from the `changed` settings: the `settings` that one tap takes back together, and
+ * the `field` that stands for them.
+ */
+export function waysBack(calculation, mark) {
+  const { changed, form, material } = calculation;
+  const ways = new Map();
+  for (const setting of changed) {
+    const settings = goingBackWith(calculation, [setting], mark).filter((each) =>
+      changed.includes(each),
+    );
+    const field = leadingField(settings[0], settingsIn(form, mark), settingsOf(material));
+    ways.set(settings[0], { settings, field });
+  }
+  return [...ways.values()];
+}
+
+/** The form with these settings as the material has them. */
+export function takenBack(calculation, settings, mark) {
+  const { form, material } = calculation;
+  const own = blankForm(material, form.mode, mark);
+  const next = { ...form, ...pickSettings(goingBackWith(calculation, settings, mark), own) };
+  // An answer that was given for a component goes with that component.
+  const isAnsweredAgain =
+    answerHolds(own.basisFor, settingsIn(next, mark)) &&
+    !overrules(settingsIn(form, mark), material);
+  return clearOtherUnits(form, {
+    ...next,
+    ...(isAnsweredAgain && pickSettings(['coverageBasis'], own)),
+  });
+}
+
+/** An editor's `form`, with those settings of a calculation that are on its screen. */
+export const withSettingsOnScreen = (editorForm, { form, input }) => ({
+  ...withChanges(editorForm, { unit: form.unit }),
+  ...pickForMaterial(shaping(SETTING_NAMES, input), form),
+  decimals: input.decimals,
+  decimalsPicked: form.decimalsPicked,
+});

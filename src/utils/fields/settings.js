@@ -1,0 +1,89 @@
+import { EXTRA_NAMES, measureOf } from '../mix/recipe';
+import { sameFamily } from '../mix/units';
+import { SETTING_FIELDS, UNTYPED_FIELDS } from './fields';
+
+// The one place that says how two recipes differ. A setting is one or more fields that mean
+// something only together, such as a coverage's figure and its unit.
+
+/** Each setting's fields, as `{ name, ...entry }`. */
+export const SETTINGS = {};
+for (const [name, field] of Object.entries({ ...SETTING_FIELDS, ...UNTYPED_FIELDS })) {
+  (SETTINGS[field.setting ?? name] ??= []).push({ name, ...field });
+}
+
+export const SETTING_NAMES = Object.keys(SETTINGS);
+
+export const shapesAmounts = ({ shapesIf }, input) => shapesIf?.(input) ?? true;
+
+/** Those of `settings` that shape the amounts of this calculation, and so are on its screen. */
+export const shaping = (settings, input) =>
+  settings.filter((setting) => SETTINGS[setting].some((field) => shapesAmounts(field, input)));
+
+/** The fields of one setting that differ. No thinner is the same in % and in parts. */
+function differingFields(setting, a, b) {
+  const numbers = SETTINGS[setting].filter(({ kind }) => kind === 'number');
+  const figureOf = (recipe) => numbers.reduce((found, { name }) => found ?? recipe[name], null);
+  const isAbsent = numbers.length > 0 && !figureOf(a) && figureOf(a) === figureOf(b);
+  return SETTINGS[setting].filter(
+    ({ name, kind }) => (!isAbsent || kind === 'text') && (a[name] ?? null) !== (b[name] ?? null),
+  );
+}
+
+/** The names of the settings in which two sets of values differ. */
+export const differences = (a, b) =>
+  SETTING_NAMES.filter((setting) => differingFields(setting, a, b).length > 0);
+
+/**
+ * The settings that `target` has to take from `source` along with these. Parts are on the ratio's
+ * scale: where 4 : 1 : 1 becomes 100 : 25, a thinner of 1 part cannot stay. Nor can a kit that holds
+ * another ratio.
+ */
+export function withLinked(settings, target, source) {
+  if (differingFields('ratio', target, source).length === 0) return settings;
+  const onItsScale = [
+    'ratio',
+    ...EXTRA_NAMES.filter((name) => [target, source].some((of) => measureOf(name, of) === 'parts')),
+    ...(target.kitRatio ? ['kit'] : []),
+  ];
+  if (!settings.some((setting) => onItsScale.includes(setting))) return settings;
+  return SETTING_NAMES.filter((each) => settings.includes(each) || onItsScale.includes(each));
+}
+
+/** Which of its own changes a `copy` keeps, when what it copied is edited from `before` to `after`. */
+export function keptThroughEdit(before, after, copy) {
+  if (!sameFamily(before.unit, after.unit)) return [];
+  const edited = withLinked(differences(before, after), copy, after);
+  return differences(before, copy).filter((setting) => !edited.includes(setting));
+}
+
+function pickNames(settings, source, nameOf, newNameOf) {
+  const picked = {};
+  for (const field of settings.flatMap((setting) => SETTINGS[setting])) {
+    if (nameOf(field) in source) picked[newNameOf(field)] = source[nameOf(field)];
+    if (field.along in source) picked[field.along] = source[field.along];
+  }
+  return picked;
+}
+
+const inCalculation = ({ name }) => name;
+const inMaterial = ({ name, onMaterial }) => onMaterial ?? name;
+
+/** The part of a calculation, or of its form, that holds these settings. */
+export const pickSettings = (settings, source) =>
+  pickNames(settings, source, inCalculation, inCalculation);
+
+/** The same under a material's names, such as `defaultCoats` for `coats`. */
+export const pickForMaterial = (settings, source) =>
+  pickNames(settings, source, inCalculation, inMaterial);
+
+/** A material's settings under a calculation's names. */
+export const settingsOf = (material) =>
+  pickNames(SETTING_NAMES, material, inMaterial, inCalculation);
+
+export const recipeDifferences = (a, b) => differences(settingsOf(a), settingsOf(b));
+
+/** `material` with the whole recipe of `other`, or with just these `settings` of it. */
+export const withRecipeOf = (material, other, settings = SETTING_NAMES) => ({
+  ...material,
+  ...pickNames(settings, other, inMaterial, inMaterial),
+});

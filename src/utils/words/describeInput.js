@@ -1,0 +1,48 @@
+import { amountFieldOf, isByArea, isByKits } from '../mix/modes';
+import { extrasIn, measureOf } from '../mix/recipe';
+import { formatNumber } from '../numbers/decimal';
+import {
+  describeConvertedCoverage,
+  describeCoverageValue,
+  describeKitSize,
+  describeTyped,
+} from './describe';
+import { describeRecipe } from './describeSettings';
+import { strings } from './strings';
+
+const words = strings.describe;
+
+function describeStart(input, mark) {
+  const mode = strings.modes[input.mode];
+  const name = amountFieldOf(input);
+  const amount = describeTyped(name, input, mark);
+  if (isByKits(input)) return words.startByKits(mode, amount, describeKitSize(input, mark));
+  if (!isByArea(input)) return words.start(mode, strings.fields[name], amount);
+  const thickness = describeTyped('thickness', input, mark);
+  return words.startByArea(
+    mode,
+    amount,
+    input.coats,
+    thickness,
+    formatNumber(input.wastePct, mark),
+  );
+}
+
+function describeCoverage(input, mark) {
+  const phrase = words.coverage(
+    describeCoverageValue(input, mark),
+    describeConvertedCoverage(input, mark),
+  );
+  return extrasIn(input).length > 0 ? `${phrase} ${words.basis[input.coverageBasis]}` : phrase;
+}
+
+/** All that went into a calculation, as lines. */
+export function describeInput(input, mark) {
+  const inPercent = extrasIn(input).some((name) => measureOf(name, input) === '%');
+  return [
+    describeRecipe(input, mark),
+    inPercent && words.percentOf,
+    describeStart(input, mark),
+    isByArea(input) && describeCoverage(input, mark),
+  ].filter(Boolean);
+}

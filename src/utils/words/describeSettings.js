@@ -1,0 +1,102 @@
+import { SETTINGS, recipeDifferences, settingsOf, shaping } from '../fields/settings';
+import { fromKitRatio } from '../mix/kits';
+import { EXTRA_NAMES, numberOf } from '../mix/recipe';
+import { formatNumber } from '../numbers/decimal';
+import {
+  describeCoverageValue,
+  describeExtra,
+  describeKit,
+  describeMeasure,
+  describeParts,
+  extraName,
+  isInRatio,
+  joinPhrases,
+} from './describe';
+import { strings } from './strings';
+
+// Words for the settings of fields/settings.js. One without a phrase of its own gets a plain one.
+
+const words = strings.describe;
+
+export const settingLabel = (setting) => strings.settings[setting] ?? strings.fields[setting];
+
+/** "ratio", "kit size" or "Sand", for within a sentence. */
+export const settingNoun = (setting, recipe) =>
+  EXTRA_NAMES.includes(setting) ? extraName(setting, recipe) : settingLabel(setting).toLowerCase();
+
+function describeKitAndRatio(recipe, mark) {
+  const kit = describeKit(recipe, mark) ?? words.noKit;
+  if (!recipe.kitRatio) return kit;
+  return words.at(kit, describeParts(fromKitRatio(recipe.kitRatio), mark));
+}
+
+const PHRASES = {
+  unit: ({ unit }) => words.inUnit(strings.optionLabel(unit)),
+  decimals: ({ decimals }) => words.decimals(decimals),
+  ratio: describeParts,
+  thinner: (recipe, mark) => describeExtra('thinner', recipe, mark),
+  additive: (recipe, mark) => describeExtra('additive', recipe, mark),
+  coverage: describeCoverageValue,
+  coverageBasis: ({ coverageBasis }) => coverageBasis && words.coverageOf(coverageBasis),
+  kit: describeKitAndRatio,
+  coats: ({ coats }) => coats && words.coats(coats),
+  wastePct: ({ wastePct }, mark) => wastePct !== null && words.waste(formatNumber(wastePct, mark)),
+};
+
+function plainPhrase(setting, recipe, mark) {
+  const values = SETTINGS[setting]
+    .filter(({ name }) => recipe[name] !== null)
+    .flatMap(({ name, kind, unit }) => [
+      kind === 'number' ? formatNumber(recipe[name], mark) : recipe[name],
+      ...(unit ? [unit(recipe)] : []),
+    ]);
+  return values.length > 0 && [settingNoun(setting, recipe), ...values].join(' ');
+}
+
+/** "4 : 1", "5 % thinner" or "3 coats". Null if the recipe has no value for it. */
+export const describeSetting = (setting, recipe, mark) =>
+  (PHRASES[setting] ? PHRASES[setting](recipe, mark) : plainPhrase(setting, recipe, mark)) || null;
+
+/** A phrase for each of these settings. Thinner in parts is said once, in the ratio. */
+export const describeSettings = (settings, recipe, mark) =>
+  settings
+    .filter((setting) => !(isInRatio(setting, recipe) && settings.includes('ratio')))
+    .map(
+      (setting) =>
+        describeSetting(setting, recipe, mark) ?? words.the(settingNoun(setting, recipe)),
+    );
+
+/** How two materials' recipes differ, as `{ label, texts }` with a text for each. */
+export const describeDifferences = (a, b, mark) =>
+  recipeDifferences(a, b).map((setting) => ({
+    label: settingLabel(setting),
+    texts: [a, b].map((of) => describeSetting(setting, settingsOf(of), mark) ?? words.notSet),
+  }));
+
+/**
+ * A recipe as `{ text, changed }` phrases: its ratio, what is added, and every other setting that
+ * is `changed` from the material's or is said nowhere else.
+ */
+export function recipePhrases(input, mark, changed = []) {
+  const parts = describeParts(input, mark);
+  const ratio = {
+    text: parts && `${parts} ${describeMeasure(input.unit)}`,
+    changed: changed.some((setting) => setting === 'ratio' || isInRatio(setting, input)),
+  };
+  const isListed = (setting) => {
+    if (setting === 'ratio' || isInRatio(setting, input)) return false;
+    if (changed.includes(setting)) return true;
+    if (EXTRA_NAMES.includes(setting)) return numberOf(setting, input) > 0;
+    return !PHRASES[setting] && shaping([setting], input).length > 0;
+  };
+  const others = Object.keys(SETTINGS)
+    .filter(isListed)
+    .map((setting) => ({
+      text: describeSetting(setting, input, mark),
+      changed: changed.includes(setting),
+    }));
+  return [ratio, ...others].filter(({ text }) => text);
+}
+
+export const describeRecipe = (input, mark) =>
+  joinPhrases(...recipePhrases(input, mark).map(({ text }) => text));
