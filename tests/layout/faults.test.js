@@ -1,16 +1,18 @@
 /** @jest-environment ./tests/layout/engine/environment.cjs */
 
 import { render, screen } from '@testing-library/react-native';
-import { Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, TextInput, View } from 'react-native';
 import { Text } from '../../src/components/text/Text';
 import { typography } from '../../src/utils/look/theme';
 import { faults } from './engine/faults';
-import { focus, settle } from './engine/native';
+import { focus, focusedElement, settle, takeMoves } from './engine/native';
 
 // Each kind of fault is found on a screen that is made to have it.
 
+const page = (content) => <View style={{ flex: 1, paddingTop: 100 }}>{content}</View>;
+
 async function lay(content) {
-  render(<View style={{ flex: 1, paddingTop: 100 }}>{content}</View>);
+  render(page(content));
   await settle();
 }
 
@@ -51,4 +53,86 @@ test('the keyboard covers the focused field', async () => {
   expect(faults()).toEqual([]);
   await focus(screen.getByTestId('a'));
   expect(faults()).toContain('“a” is out of view');
+});
+
+describe('the focused input', () => {
+  const input = (testID, key) => <TextInput key={key} testID={testID} style={typography.input} />;
+  const within = (props, content = input('a')) => <View {...props}>{content}</View>;
+  const underHeader = (style) => both(<View testID="header" style={style} />, input('a'));
+  const inSheet = (style) => within({ style }, <Modal testID="sheet">{page(input('a'))}</Modal>);
+  const keyed = (...names) => names.map((name) => input(name, name));
+
+  /** What has moved, and which input has the focus afterwards. */
+  async function change(before, after) {
+    await lay(before);
+    await focus(screen.getByTestId('a'));
+    screen.update(page(after));
+    await settle();
+    return [takeMoves().map(({ fault }) => fault), focusedElement()?.props.testID];
+  }
+
+  test.each([
+    { style: { zIndex: 0 } },
+    { style: { opacity: 0.9 } },
+    { style: { overflow: 'hidden' } },
+    { style: { transform: [{ translateY: 1 }] } },
+    { style: { pointerEvents: 'none' } },
+    { 'aria-hidden': true },
+    { onTouchStart() {} },
+  ])('is moved when a view around it gains %o', async (props) => {
+    expect(await change(within({}), within(props))).toEqual([
+      ['“a” is in a view that was flattened and is a stacking context'],
+      undefined,
+    ]);
+  });
+
+  test.each([
+    { style: { backgroundColor: 'red' } },
+    { style: { borderTopWidth: 0 } },
+    { testID: 'b' },
+  ])('is reported when a view around it loses %o', async (props) => {
+    const [moves] = await change(within(props), within({}));
+    expect(moves).toEqual(['“a” is in a view that was a native view and is flattened']);
+  });
+
+  test.each([
+    ['a header before it gains a zIndex', underHeader(), underHeader({ zIndex: 1 }), 'header'],
+    ['it changes places with another', keyed('b', 'a'), keyed('a', 'b'), 'b'],
+  ])('is re-inserted when %s', async (name, before, after, other) => {
+    expect(await change(before, after)).toEqual([
+      [`“a” is re-inserted, as “${other}” now comes after it`],
+      undefined,
+    ]);
+  });
+
+  test('goes with its sheet', async () => {
+    const why = 'is in a view that was flattened and is a stacking context';
+    expect(await change(inSheet(), inSheet({ opacity: 0.9 }))).toEqual([
+      [`“sheet” ${why}`, `“a” ${why}`],
+      undefined,
+    ]);
+  });
+
+  test('is unmounted by a new key, and Android hands its focus on', async () => {
+    expect(await change([input('b', 1), input('a', 2)], [input('b', 1), input('a', 3)])).toEqual([
+      ['“a” is unmounted'],
+      Platform.OS === 'android' ? 'b' : undefined,
+    ]);
+  });
+
+  test.each([
+    [
+      'a header keeps its zIndex',
+      underHeader({ zIndex: 1 }),
+      underHeader({ zIndex: 1, height: 9 }),
+    ],
+    ['a sibling comes before it', keyed('a'), keyed('b', 'a')],
+    [
+      'a view that is never flattened changes',
+      within({ collapsable: false }),
+      within({ collapsable: false, style: { opacity: 0.9 } }),
+    ],
+  ])('stays when %s', async (name, before, after) => {
+    expect(await change(before, after)).toEqual([[], 'a']);
+  });
 });

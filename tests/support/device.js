@@ -48,11 +48,10 @@ export const PHONES = {
   },
 }[Platform.OS];
 
-export const useDevice = create(() => ({}));
+export const useDevice = create(() => ({ covered: 0 }));
 
-/** Takes up one of PHONES one way round, with the keyboard down. A running app sees the change. */
+/** Takes up one of PHONES one way round. A running app sees the change, and a keyboard stays up. */
 export function hold({ width, height, keyboard, ...insets }, fontScale = 1) {
-  hideKeyboard();
   const window = { width, height, scale: 3, fontScale };
   act(() => {
     Dimensions.set({ window, screen: window });
@@ -62,6 +61,7 @@ export function hold({ width, height, keyboard, ...insets }, fontScale = 1) {
       keyboardHeight: keyboard,
     });
   });
+  if (useDevice.getState().covered > 0) showKeyboard();
 }
 
 /** iOS tells before and after the keyboard moves, and Android only after. */
@@ -81,7 +81,9 @@ function moveKeyboard(verb, height, tenses) {
 export const showKeyboard = (tenses = TENSES) =>
   moveKeyboard('Show', useDevice.getState().keyboardHeight, tenses);
 
-export const hideKeyboard = (tenses = TENSES) => moveKeyboard('Hide', 0, tenses);
+export function hideKeyboard(tenses = TENSES) {
+  if (useDevice.getState().covered > 0) moveKeyboard('Hide', 0, tenses);
+}
 
 /** Sends one of AppState's events to all who still listen for it. */
 export function tellAppState(event, ...args) {

@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
 import { NativeModules, TextInput } from 'react-native';
-import { PHONES, hold } from './device';
+import { PHONES, hideKeyboard, hold } from './device';
 import { DeviceFault, loggedFaults } from './deviceFault';
 import { engine } from './memoryEngine';
 import { phone } from './phone';
@@ -48,6 +48,7 @@ beforeEach(() => {
   loggedFaults.length = 0;
   engine.reset();
   phone.reset();
+  hideKeyboard();
   hold(PHONES.usual.upright);
 });
 

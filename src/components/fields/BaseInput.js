@@ -1,5 +1,6 @@
 import { useId, useImperativeHandle, useLayoutEffect, useRef } from 'react';
-import { Keyboard, Platform, StyleSheet, Text, TextInput } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput } from 'react-native';
+import { Text } from '../text/Text';
 
 const ANDROID = Platform.OS === 'android';
 

@@ -5,8 +5,8 @@ import { nodeWith } from './style';
 import { measurerOf } from './text';
 
 // Lays the rendered tree out. A box is a native view: `{ element, type, props, parent, children,
-// ancestors, layout, frame, inner }`. `layout` is in its parent. `frame`, and `inner` within its padding, are
-// in its window before any scrolling.
+// ancestors, layout, frame, inner }`. `layout` is in its parent. `frame`, and `inner` within its
+// padding, are in its window before any scrolling.
 
 const { Yoga } = globalThis.layoutTools;
 
@@ -18,6 +18,7 @@ const BUILT_IN = {
     flexDirection: horizontal ? 'row' : 'column',
     overflow: 'scroll',
   }),
+  Modal: () => ({ position: 'absolute' }),
   ActivityIndicator: () => ({ width: 36, height: 36 }),
   TextInput: (props, style) =>
     Platform.OS === 'android' && style.padding === undefined
@@ -55,12 +56,22 @@ function styleOf({ type, props }, parent) {
   return { ...BUILT_IN[type]?.(props, style), ...style };
 }
 
-/** Null for a page or tab that another covers. A Modal is put off, to `sheets`. */
+export const textOf = ({ runs, children }) =>
+  runs ? runs.map(({ text }) => text).join('') : children.map(textOf).join(' ');
+
+export const nameOf = (box) =>
+  `“${(box.props.testID ?? box.props['aria-label'] ?? textOf(box)).trim().slice(0, 30)}”`;
+
+/** Null for a page or tab that another covers. What a Modal holds is put off, to `sheets`. */
 function build(element, parent, sheets) {
   const { type, props } = element;
   const style = styleOf(element, parent);
   if (props.activityState === 0 || style.display === 'none') return null;
   const box = { element, type, props, style, parent, children: [], node: nodeWith(style) };
+  if (type === 'Modal') {
+    sheets.push(element);
+    return box;
+  }
   if (type === 'Text' || type === 'TextInput') {
     box.runs = runsOf(element);
     const wraps = type === 'Text' || props.multiline;
@@ -78,8 +89,7 @@ function build(element, parent, sheets) {
 
 function fill(box, sheets) {
   for (const child of hostsIn(box.element)) {
-    if (child.type === 'Modal') sheets.push(child);
-    const inner = child.type !== 'Modal' && build(child, box, sheets);
+    const inner = build(child, box, sheets);
     if (inner) box.node.insertChild(inner.node, box.children.push(inner) - 1);
   }
   return box;

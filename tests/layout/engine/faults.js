@@ -1,5 +1,6 @@
 import { TOUCH_SIZE } from '../../../src/utils/look/theme';
 import { useDevice } from '../../support/device';
+import { nameOf, textOf } from './boxes';
 import { focusedElement, frontBoxes, offsetOf } from './native';
 
 // What a user would see to be wrong with the front window, as sentences.
@@ -21,10 +22,6 @@ const isWhole = (part, whole) =>
   widthOf(part) > widthOf(whole) - SLACK && heightOf(part) > heightOf(whole) - SLACK;
 
 const scrolls = ({ type }) => type === 'RCTScrollView';
-const textOf = ({ runs, children }) =>
-  runs ? runs.map(({ text }) => text).join('') : children.map(textOf).join(' ');
-const nameOf = (box) =>
-  `“${(box.props.testID ?? box.props['aria-label'] ?? textOf(box)).trim().slice(0, 30)}”`;
 
 /** Where a rectangle of a box is on the screen, less what is scrolled away or clipped. */
 export function shown(box, rect = box.frame) {
@@ -80,7 +77,7 @@ function textFaults(box) {
 /** Of a field of several lines, the first must show. */
 function focusFault(boxes) {
   const box = boxes.find(({ element }) => element === focusedElement());
-  if (!box) return focusedElement() && 'the focused field has gone';
+  if (!box) return focusedElement() && 'the focused field is behind a sheet';
   const line = { ...box.frame, bottom: box.inner.top + box.measure(Infinity).height };
   return !inView(box, box.props.multiline ? line : box.frame) && `${nameOf(box)} is out of view`;
 }
