@@ -31,9 +31,7 @@ test(
     await openSite(app);
     await app.enter({ 'records-search': 'primer' });
     await showing(app, 'records-project', 'Warehouse B').click();
-    await expect(app.get('records-totals')).toHaveText(
-      'Totals of these 2 recordsFloor primer36.0136 kg',
-    );
+    await expect(app.get('records-totals')).toHaveText('MixedFloor primer 2 mixes36.0136 kg');
     await doubleTap(app, 'records-export');
     await expect.poll(() => downloads.length).toBe(1);
     const rows = parse(await readFile(await downloads[0].path()), { bom: true, columns: true });

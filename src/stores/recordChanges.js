@@ -1,10 +1,8 @@
 import { storage } from '../api/storage';
-import { entryMaker, withEntry, without } from '../utils/records/entries';
-import { NO_JOBS_HINT, hintsAfterSaving, latestJobs } from '../utils/records/hints';
-import { jobKey } from '../utils/records/jobs';
+import { Entry, withEntry, without } from '../utils/records/entries';
+import { hintsAfterSaving } from '../utils/records/hints';
 import { createRecord, recordText } from '../utils/records/record';
 import { strings } from '../utils/words/strings';
-import { jobsOfAllRecords } from './jobs';
 import { withProgress } from './progress';
 import { changeEntries } from './records';
 import { attempt, reportFailure, reportSuccess } from './toasts';
@@ -12,7 +10,7 @@ import { attempt, reportFailure, reportSuccess } from './toasts';
 // Each action resolves to whether it worked.
 
 function showSaved(record) {
-  const entry = entryMaker()(record);
+  const entry = new Entry(record);
   changeEntries((entries) => withEntry(entries, entry), entry);
 }
 
@@ -27,8 +25,7 @@ export const addRecord = (id, text, mix) =>
     const record = createRecord({ ...mix, id, text, now: new Date().toISOString() });
     await storage.transaction(async ({ put, settings, putSettings }) => {
       await put('records', record);
-      const jobs = latestJobs(settings) ?? (await jobsOfAllRecords());
-      await putSettings(hintsAfterSaving(record, settings, jobs));
+      await putSettings(hintsAfterSaving(record, settings));
     });
     showSaved(record);
   });
@@ -37,16 +34,16 @@ export const addRecord = (id, text, mix) =>
  * Stores the fields of `text` that differ from `record`. Another browser tab may have changed the
  * others, which stay, or deleted the record: then it is stored only if `evenIfDeleted`.
  */
-async function storeText({ get, put, putSettings }, record, text, evenIfDeleted) {
+async function storeText({ get, put }, record, text, evenIfDeleted) {
   const stored = await get('records', record.id);
   if (!stored && !evenIfDeleted) return null;
   const changes = Object.entries(recordText(text)).filter(
     ([name, value]) => value !== record[name],
   );
+  if (stored && changes.every(([name, value]) => value === stored[name])) return stored;
   const updatedAt = new Date().toISOString();
   const edited = { ...(stored ?? record), ...Object.fromEntries(changes), updatedAt };
   await put('records', edited);
-  if (!stored || jobKey(stored) !== jobKey(edited)) await putSettings(NO_JOBS_HINT);
   return edited;
 }
 
@@ -73,11 +70,8 @@ export async function editRecord(record, text, { onDeleted, evenIfDeleted } = {}
 export async function deleteRecords(ids) {
   const action = ids.length === 1 ? 'deleteRecord' : 'deleteRecords';
   const deleted = await attempt(action, async () => {
-    await withProgress('deleteRecords', (onProgress) =>
-      storage.transaction(async ({ removeMany, putSettings }) => {
-        await removeMany('records', ids, onProgress);
-        await putSettings(NO_JOBS_HINT);
-      }),
+    await withProgress('deleteRecords', () =>
+      storage.transaction(({ removeMany }) => removeMany('records', ids)),
     );
     showDeleted(ids);
   });

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { NO_FILTER, filterShowing, narrow } from '../utils/records/narrow';
+import { NO_FILTER, changesToShow, narrow } from '../utils/records/narrow';
 import { withProgress } from './progress';
 import { useRecords } from './records';
 
@@ -27,18 +27,13 @@ const looksTheSame = (a, b) =>
   sameItems(a.projects, b.projects, ({ key }) => key) &&
   sameItems(a.matches, b.matches);
 
-let latestRun = 0;
-
 export async function refreshListing() {
-  const run = (latestRun += 1);
-  const isWanted = () => run === latestRun;
   const { filter } = getState();
   const { status, entries, saved } = useRecords.getState();
-  const found = await withProgress('searchRecords', (onProgress) =>
-    narrow(entries, filter, Date.now(), { isWanted, onProgress }),
-  );
+  const found = await withProgress('searchRecords', () => narrow(entries, filter, Date.now()));
+  if (!found) return;
   const listing = { ...found, filter, all: status === 'ready', saved };
-  if (isWanted() && !looksTheSame(listing, getState().listing)) setState({ listing });
+  if (!looksTheSame(listing, getState().listing)) setState({ listing });
 }
 
 export function setFilter(changes) {
@@ -46,9 +41,10 @@ export function setFilter(changes) {
   return refreshListing();
 }
 
-useRecords.subscribe(({ saved }, previous) => {
-  if (saved && saved !== previous.saved) {
-    setState(({ filter }) => ({ filter: filterShowing(saved, filter, Date.now()) }));
-  }
-  refreshListing();
+// No filter hides what has just been saved, or stays out of sight when the last record has gone.
+useRecords.subscribe(async ({ listed, status, entries, saved }, previous) => {
+  if (!listed) return;
+  if (status === 'ready' && entries.length === 0) setFilter(NO_FILTER);
+  else if (!saved || saved === previous.saved) refreshListing();
+  else setFilter(await changesToShow(saved, entries, getState().filter, Date.now()));
 });

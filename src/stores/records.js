@@ -1,24 +1,29 @@
 import { create } from 'zustand';
 import { logError } from '../api/log';
 import { storage } from '../api/storage';
-import { entryMaker, newestFirst } from '../utils/records/entries';
+import { Entry, newestFirst } from '../utils/records/entries';
 import { newestRecordIds } from '../utils/records/hints';
-import { inGroups, inTurns } from '../utils/work/inTurns';
 import { sortInTurns } from '../utils/work/sortInTurns';
-import { stage, withProgress } from './progress';
+import { withProgress } from './progress';
 import { clearToast, reportFailure } from './toasts';
 
 /**
- * `status` is 'unread', 'loading', 'ready' or 'failed'. `entries` are newest first. They are read
- * only when needed, so that starting the app and saving a record cost the same however many exist.
- * `missed` holds the changes made since the read under way began. `saved` is the latest save.
+ * Records are read only when needed, so that starting the app and saving a record cost the same
+ * however many exist.
+ *
+ * - `status` is 'unread', 'newest' (only those are read), 'loading', 'ready' or 'failed'.
+ * - `entries` are newest first, and `saved` is the one that was saved last.
+ * - `listed` says that the Records page has asked for them.
+ * - `missed` holds the changes made since the read under way began.
  */
 export const useRecords = create(() => ({
   status: 'unread',
   entries: [],
   unreadable: 0,
-  missed: null,
+  newDamage: [],
   saved: null,
+  listed: false,
+  missed: null,
 }));
 
 const { getState, setState } = useRecords;
@@ -31,52 +36,71 @@ export function changeEntries(change, saved = getState().saved) {
   setState({ entries: change(getState().entries), saved });
 }
 
+const toEntry = (record) => new Entry(record);
+
 async function readNewest({ get, settings }) {
   const records = [];
   for (const id of newestRecordIds(settings)) records.push(await get('records', id));
-  return records.filter(Boolean).sort(newestFirst).map(entryMaker());
+  return records.filter(Boolean).sort(newestFirst).map(toEntry);
 }
 
-async function readAll(onProgress) {
-  const { rows, unreadable } = await storage.getAll('records', stage(onProgress, 0, 0.75));
-  const toEntry = entryMaker();
-  const entries = [];
-  const step = (group) => entries.push(...group.map(toEntry));
-  // Made in the order in which a search goes through them, they lie side by side in memory.
-  await inTurns(
-    inGroups(await sortInTurns(rows, newestFirst), 50),
-    step,
-    stage(onProgress, 0.75, 1),
-  );
-  return { entries, unreadable };
+/** Null if it has ended early, as it no longer `isWanted()`. */
+async function readAll(isWanted) {
+  const stored = await storage.getAll('records', { isWanted });
+  if (!stored) return null;
+  const { rows, unreadable, newDamage } = stored;
+  return { entries: (await sortInTurns(rows, newestFirst)).map(toEntry), unreadable, newDamage };
 }
 
+/** Shows the newest few at once, and the whole list when it has been read. Ends an earlier read. */
 async function read(onFailure) {
   const missed = [];
-  // A later read takes over from this one.
-  const isLatest = () => getState().missed === missed;
+  const isWanted = () => getState().missed === missed;
   const caughtUp = (entries) => missed.reduce((changed, change) => change(changed), entries);
-  const wasRead = getState().status === 'ready';
+  const hasNewest = ['newest', 'ready'].includes(getState().status);
   setState({ status: 'loading', missed });
   try {
-    if (!wasRead) {
+    if (!hasNewest) {
       const newest = await storage.transaction(readNewest);
-      if (!isLatest()) return;
+      if (!isWanted()) return;
       setState({ entries: caughtUp(newest) });
     }
-    const { entries, unreadable } = await withProgress('loadRecords', readAll);
-    if (!isLatest()) return;
-    setState({ status: 'ready', entries: caughtUp(entries), unreadable, missed: null });
+    const all = await withProgress('loadRecords', () => readAll(isWanted));
+    if (!isWanted()) return;
+    setState({ ...all, status: 'ready', entries: caughtUp(all.entries), missed: null });
     clearToast('loadRecords');
   } catch (error) {
-    if (!isLatest()) return;
-    setState({ status: 'failed', entries: [], missed: null });
+    if (!isWanted()) return;
+    setState({ status: 'failed', missed: null });
     onFailure('loadRecords', error);
   }
 }
 
-/** Shows the newest few at once, and the whole list when it has been read. */
-export const loadRecords = () => read(reportFailure);
+/** Reads all records for the Records page. */
+export function loadRecords() {
+  setState({ listed: true });
+  return read(reportFailure);
+}
 
-/** For what can do without the records: reads them once, and tells the user of no failure. */
-export const loadRecordsQuietly = () => getState().status === 'unread' && read(logError);
+/** For after a restore. Unless the records are on show, they are read when they are next needed. */
+export const reloadRecords = async () =>
+  getState().listed ? loadRecords() : setState(useRecords.getInitialState());
+
+// The save sheet's offers are only a help, so the user hears of no failure to read for them.
+
+export async function loadNewestQuietly() {
+  const isNeeded = () => ['unread', 'newest'].includes(getState().status);
+  try {
+    const entries = isNeeded() && (await storage.transaction(readNewest));
+    if (isNeeded()) setState({ status: 'newest', entries });
+  } catch (error) {
+    logError('loadRecords', error);
+  }
+}
+
+export const loadRestQuietly = () => getState().status === 'newest' && read(logError);
+
+export function stopQuietLoad() {
+  const { status, listed } = getState();
+  if (status === 'loading' && !listed) setState({ status: 'newest', missed: null });
+}

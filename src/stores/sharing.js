@@ -19,9 +19,9 @@ export function shareMix(mix) {
 /** Resolves to whether the file was written. `useProgress` has how far 'exportCsv' has come. */
 export const exportRecords = (records) =>
   attempt('exportCsv', async () => {
-    const file = await withProgress('exportCsv', (onProgress) =>
+    const file = await withProgress('exportCsv', () =>
       createFile(csvFileName(new Date()), 'text/csv', (append) =>
-        writeCsv(records, decimalMark, append, onProgress),
+        writeCsv(records, decimalMark, append),
       ),
     );
     clearToast('share');

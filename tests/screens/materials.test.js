@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   button,
   choose,
@@ -15,6 +15,7 @@ import {
   texts,
   type,
 } from '../support/app';
+import { backupOf, restoreFrom } from '../support/backups';
 import { material } from '../support/sampleData';
 
 const primer = material(0, { name: 'Primer 10', coveragePerCoat: 0.5 });
@@ -35,6 +36,22 @@ test('the list is sorted and searchable', () => {
   expect(names()).toEqual(['Époxy']);
   type({ 'Search materials': 'zinc' });
   expect(screen.getByText('No materials match')).toBeVisible();
+});
+
+test('a search that is too long is refused', () => {
+  type({ 'Search materials': 'a'.repeat(6000) });
+  expect(screen.getByRole('alert')).toHaveTextContent(/at most 200 characters/);
+});
+
+test('a search does not outlive the last material, to hide what is restored', async () => {
+  const backup = await act(() => backupOf());
+  await launch({ materials: [primer] });
+  await openTab('Materials');
+  type({ 'Search materials': 'primer' });
+  await tap('Delete Primer 10');
+  await tap('Delete');
+  await act(() => restoreFrom(backup));
+  expect(names()).toEqual(['Époxy', 'Primer 2', 'Primer 10']);
 });
 
 test('every field is saved, once for a double tap, and reopens as typed', async () => {

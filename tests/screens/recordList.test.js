@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 import {
   button,
+  editMaterial,
   field,
   launch,
   openTab,
@@ -16,10 +17,11 @@ import {
   type,
   wait,
 } from '../support/app';
+import { backupOf, restoreFrom } from '../support/backups';
 import { engine } from '../support/memoryEngine';
 import { phone } from '../support/phone';
-import { record, times } from '../support/sampleData';
-import { sampleSite } from '../support/sampleSite';
+import { material, record, times } from '../support/sampleData';
+import { dated, primer, sampleSite } from '../support/sampleSite';
 
 const search = async (query) => {
   type({ 'Search records': query });
@@ -68,14 +70,16 @@ describe('narrowing', () => {
     expect(text('records-totals')).toBeNull();
     await tap('Warehouse B');
     expect(text('records-totals')).toBe(
-      'Totals of these 5 recordsFloor topcoat59.54 kgFloor primer36.0136 kg' +
-        'Worked out by areaFloor topcoat113.40 kg',
+      'MixedFloor topcoat 2 mixes59.54 kgFloor primer 2 mixes36.0136 kg' +
+        'Worked out by areaFloor topcoat 1 estimate113.40 kg',
     );
   });
 
   test('a period narrows the list, and Today ends at midnight', async () => {
     await pick('Period', 'November 2026');
     expect(rows()).toEqual([expect.stringMatching(/^Plot 15/)]);
+    await pick('Period', 'Yesterday');
+    expect(rows()).toHaveLength(4);
     await pick('Period', 'Today');
     expect(rows()).toHaveLength(3);
     jest.setSystemTime(new Date(2027, 0, 6, 23, 58, 30));
@@ -89,6 +93,27 @@ describe('narrowing', () => {
     await pick('Period', 'November 2026');
     for (const name of ['Select', 'Select all', 'Delete', 'Delete']) await tap(name);
     expect([picked('Period'), rows()]).toEqual(['November 2026', []]);
+  });
+
+  test('a search that is too long is refused, and lists nothing to export', async () => {
+    await search('a'.repeat(6000));
+    expect(screen.getByRole('alert')).toHaveTextContent(/at most 200 characters/);
+    expect(button('Export CSV')).toBeDisabled();
+    await tap('Clear search');
+    expect([screen.queryByRole('alert'), rows().length]).toEqual([null, 8]);
+  });
+
+  test('no filter outlives the last record, to hide what is restored', async () => {
+    const backup = await act(() => backupOf({ records: [record(0, { projectName: 'Hall' })] }));
+    await launch({ records: [dated(record(1), Date.now())] });
+    await openTab('Records');
+    await search('project');
+    await pick('Period', 'Today');
+    await tap('Project 1');
+    for (const name of ['Select', 'Select all', 'Delete', 'Delete']) await tap(name);
+    await act(() => restoreFrom(backup));
+    await wait();
+    expect(rows()).toEqual([expect.stringMatching(/^Hall/)]);
   });
 
   test('a new record clears only the filters that would hide it', async () => {
@@ -117,9 +142,77 @@ describe('narrowing', () => {
   });
 });
 
+describe('totals', () => {
+  const job = (index, from, inputs) => record(index, { projectName: 'Hall' }, from, inputs);
+  async function totalsOf(records, materials = [primer]) {
+    await launch({ materials, records });
+    await openTab('Records');
+    await tap('Hall');
+    return text('records-totals');
+  }
+
+  test('a material has one line, whatever its units', async () => {
+    const records = [
+      job(0, primer, { totalAmount: 12 }),
+      job(1, primer, { totalAmount: 5.5 }),
+      job(2, { ...primer, unit: 'g', decimals: 1 }, { totalAmount: 750 }),
+    ];
+    expect(await totalsOf(records)).toBe('MixedFloor primer 3 mixes18.25 kg');
+    expect(await totalsOf([...records, job(3, { ...primer, unit: 'lb' })])).toBe(
+      'MixedFloor primer 4 mixes18.25 kg + 3.00 lb',
+    );
+  });
+
+  test('a material goes by its present name, and a namesake is another', async () => {
+    const gone = material(7, { name: primer.name });
+    await totalsOf([job(0, gone), job(1, { ...primer, name: 'Floor Primer' }), job(2, primer)]);
+    await editMaterial(primer.name, () => type({ Name: 'EP primer' }));
+    await openTab('Records');
+    expect(text('records-totals')).toBe(
+      'MixedEP primer 2 mixes6.00 kgFloor primer (deleted) 1 mix3.00 kg',
+    );
+  });
+
+  test('Custom has a line for each ratio', async () => {
+    const ratios = [
+      { baseParts: 100, hardenerParts: 50 },
+      { baseParts: 4, hardenerParts: 1 },
+      { baseParts: 2, hardenerParts: 1, thinnerPct: 5 },
+    ];
+    expect(await totalsOf(ratios.map((ratio, index) => job(index, undefined, ratio)))).toBe(
+      'MixedCustom 2 : 1 2 mixes6.00 kgCustom 4 : 1 1 mix3.00 kg',
+    );
+  });
+});
+
+describe('with a Plot 1', () => {
+  beforeEach(async () => {
+    const records = [
+      record(0, { projectName: 'Plot 1' }),
+      record(1, { projectName: 'Plot 7', notes: '14 °C' }),
+      record(2, { projectName: 'Plot 21', colorCode: 'RAL 1015' }),
+    ];
+    await launch({ records });
+    await openTab('Records');
+    await search('plot 1');
+  });
+
+  test('“plot 1” lists and totals no other plot for a 1 in its colour or notes', () => {
+    expect([rows().length, text('records-totals')]).toEqual([1, 'MixedCustom 2 : 1 1 mix3.00 kg']);
+  });
+
+  test('that search is cleared for a new record that has its words apart', async () => {
+    await openTab('Calculator');
+    type({ 'Target total': '3' });
+    await saveRecord({ 'Project name': 'Plot 8', Notes: '15 °C' });
+    await openTab('Records');
+    expect(rows()[0]).toMatch(/^Plot 8/);
+  });
+});
+
 test('long totals are folded, and open on a tap', async () => {
   await launch({
-    records: times(20, (index) => ({ ...record(index), materialName: `Paint ${index}` })),
+    records: times(20, (index) => record(index, {}, material(index, { name: `Paint ${index}` }))),
   });
   await openTab('Records');
   await search('project');
@@ -155,6 +248,17 @@ describe('Select', () => {
     expect((await stored('records')).map((row) => row.projectName)).toContain('North roof');
     expect(await stored('records')).toHaveLength(6);
     expect(button('Select')).toBeEnabled();
+  });
+
+  test('Select all and Select none keep the ticks made under another search', async () => {
+    await tap('Select all');
+    await search('');
+    expect(button('Export CSV (3)')).toBeEnabled();
+    await search('plot');
+    await tap('Select none');
+    await search('');
+    await tap('Export CSV (1)');
+    expect(exported()).toEqual(['North roof']);
   });
 
   test('keeps its ticks through a search, a failed export and a failed delete', async () => {

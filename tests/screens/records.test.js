@@ -17,6 +17,7 @@ import {
   type,
   wait,
 } from '../support/app';
+import { engine } from '../support/memoryEngine';
 import { phone } from '../support/phone';
 import { material, record, times } from '../support/sampleData';
 
@@ -30,6 +31,16 @@ async function openRoof(materials = [primer]) {
   await openTab('Records');
   await tapRecord('North roof');
 }
+
+test('a Save whose values equal the stored record writes nothing', async () => {
+  await openRoof();
+  type({ 'Project name': 'North roof ' });
+  const writes = jest.spyOn(engine, 'setMany');
+  await tap('Save');
+  expect(writes).not.toHaveBeenCalled();
+  expect([text('toast'), screen.queryByText(/^Text edited/)]).toEqual(['Record saved', null]);
+  writes.mockRestore();
+});
 
 describe('the Save as record sheet', () => {
   beforeEach(async () => {

@@ -23,12 +23,12 @@ function renderContent(label, endIcon, chosen) {
 }
 
 /** A choice that is made with one tap. A long label wraps. */
-export function Chip({ label, spokenLabel, chosen, endIcon, style, ...props }) {
+export function Chip({ label, spokenLabel, chosen, endIcon, ...props }) {
   return (
     <Tappable
       role="button"
       aria-label={spokenLabel}
-      style={({ pressed }) => [chipStyle(chosen, pressed), style]}
+      style={({ pressed }) => chipStyle(chosen, pressed)}
       {...props}
     >
       {renderContent(label, endIcon, chosen)}

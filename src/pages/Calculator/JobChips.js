@@ -1,12 +1,20 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/buttons/Chip';
 import { space } from '../../utils/look/theme';
-import { jobKey, jobOf } from '../../utils/records/jobs';
+import { NO_JOB, findJobs, jobKey } from '../../utils/records/jobs';
 import { joinPhrases } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
 import { useForm, useFormValue } from '../common/form/FormContext';
-import { useJobs } from './useJobs';
+import { useOffer } from './useOffer';
+
+function useJobs({ projectName, colorCode }) {
+  const find = useCallback(
+    (entries) => findJobs({ projectName, colorCode }, entries),
+    [colorCode, projectName],
+  );
+  return useOffer(find).found ?? [];
+}
 
 /** The latest projects with their colours, or those that match what is typed. A tap fills in both. */
 export function JobChips() {
@@ -16,13 +24,13 @@ export function JobChips() {
   const present = jobKey({ projectName, colorCode });
 
   // What was filled in is no search: the others stay on offer, in case it was the wrong one.
-  const [filled, setFilled] = useState({ key: present, query: '' });
-  const query = present === filled.key ? filled.query : `${projectName} ${colorCode}`;
-  const jobs = useJobs(query);
+  const [filled, setFilled] = useState({ key: present, typed: NO_JOB });
+  const typed = present === filled.key ? filled.typed : { projectName, colorCode };
+  const jobs = useJobs(typed);
 
   function fill(job) {
-    setFilled({ key: jobKey(job), query });
-    change(jobOf(job));
+    setFilled({ key: jobKey(job), typed });
+    change(job);
   }
 
   if (jobs.length === 0) return null;

@@ -1,23 +1,30 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { newId } from '../../api/ids';
+import { decimalMark } from '../../api/locale';
 import { Button } from '../../components/buttons/Button';
 import { SaveBar } from '../../components/buttons/SaveBar';
 import { LiveText } from '../../components/feedback/LiveText';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { ConfirmButtons } from '../../components/sheets/ConfirmButtons';
 import { Sheet, SheetTitle } from '../../components/sheets/Sheet';
+import { Text } from '../../components/text/Text';
 import { currentMix, forgetJob, useCalculator } from '../../stores/calculator';
 import { addRecord } from '../../stores/recordChanges';
 import { RECORD_FIELDS } from '../../utils/fields/fields';
 import { defaultsOf } from '../../utils/fields/kinds';
 import { space } from '../../utils/look/theme';
+import { leadingText } from '../../utils/mix/figures';
+import { joinPhrases } from '../../utils/words/describe';
+import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
 import { useCloseWarning } from '../common/form/useLeaveGuard';
 import { useLocalForm } from '../common/form/useLocalForm';
 import { SheetToast } from '../common/page/Toasts';
 import { RecordTextFields } from '../common/record/RecordTextFields';
 import { JobChips } from './JobChips';
+import { SameNotes } from './SameNotes';
+import { useRecordsForOffers } from './useOffer';
 
 const setUpForm = () => ({
   fields: RECORD_FIELDS,
@@ -32,6 +39,7 @@ export function SaveRecordSheet({ onClose }) {
   const [asking, setAsking] = useState(false);
   const firstInput = useRef(null);
   useCloseWarning(edited);
+  useRecordsForOffers(locked);
 
   async function save() {
     if (!(await binding.submit((values) => addRecord(id, values, mix)))) return;
@@ -47,6 +55,17 @@ export function SaveRecordSheet({ onClose }) {
   }
 
   const title = strings.calculator.saveAsRecord;
+  const heading = (
+    <View style={styles.heading}>
+      <SheetTitle>{title}</SheetTitle>
+      <Text testID="record-summary" variant="button" tone="muted" style={styles.summary}>
+        {joinPhrases(
+          isolate(mix.materialName),
+          leadingText(mix.figures.grandTotal, mix.inputs.unit, decimalMark),
+        )}
+      </Text>
+    </View>
+  );
   // The question is asked in place, as iOS cannot close two stacked sheets at once.
   const footer = asking ? (
     <>
@@ -73,10 +92,13 @@ export function SaveRecordSheet({ onClose }) {
 
   return (
     <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()} footer={footer}>
-      <FormScroll before={<SheetTitle>{title}</SheetTitle>}>
-        <RecordTextFields binding={binding} firstInput={firstInput}>
-          <JobChips />
-        </RecordTextFields>
+      <FormScroll before={heading}>
+        <RecordTextFields
+          binding={binding}
+          firstInput={firstInput}
+          afterProject={<JobChips />}
+          afterNotes={<SameNotes inputs={mix.inputs} />}
+        />
       </FormScroll>
       <SheetToast />
     </Sheet>
@@ -84,5 +106,12 @@ export function SaveRecordSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  summary: { flexShrink: 1, paddingHorizontal: space.m, paddingVertical: space.xs },
   question: { paddingHorizontal: space.m, paddingTop: space.s },
 });

@@ -54,21 +54,12 @@ export function Materials({ navigation }) {
   return (
     <Page
       title={words.title}
-      action={
-        <IconButton
-          testID="material-add"
-          icon="add"
-          tone="action"
-          label={words.add}
-          onPress={add}
-        />
-      }
+      action={<IconButton testID="material-add" icon="add" label={words.add} onPress={add} />}
     >
       <StoredList
         name="materials"
         status={state.status}
         isEmpty={state.rows.length === 0}
-        unreadable={state.unreadable}
         onRetry={openData}
         emptyAction={
           <>

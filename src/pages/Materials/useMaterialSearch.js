@@ -4,7 +4,7 @@ import { searchFor } from '../../utils/search/search';
 
 /**
  * The search box's `query`, and its `matches` among `rows`. `saved` is a new `{ id }` after each
- * save, and a query that would hide that material is cleared.
+ * save, and a query that would hide that material is cleared. So is one that has no rows left.
  */
 export function useMaterialSearch({ rows, lastSavedId }) {
   const [query, setQuery] = useState('');
@@ -17,7 +17,8 @@ export function useMaterialSearch({ rows, lastSavedId }) {
   const [seen, setSeen] = useState({ rows, saved: lastSavedId && { id: lastSavedId } });
   if (seen.rows !== rows) {
     setSeen({ rows, saved: lastSavedId && { id: lastSavedId } });
-    if (lastSavedId && !matches.some(({ id }) => id === lastSavedId)) setQuery('');
+    const hidesSaved = lastSavedId && !matches.some(({ id }) => id === lastSavedId);
+    if (hidesSaved || rows.length === 0) setQuery('');
   }
 
   return { query, setQuery, matches, saved: seen.saved };

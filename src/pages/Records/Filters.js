@@ -1,17 +1,24 @@
 import { memo, useLayoutEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, ChipFace } from '../../components/buttons/Chip';
-import { useContentWidth } from '../../components/screen/useContentWidth';
 import { PickerField } from '../../components/Select/PickerField';
 import { setFilter } from '../../stores/recordList';
 import { useRecords } from '../../stores/records';
-import { CONTENT_WIDTH, space } from '../../utils/look/theme';
-import { ALL_DATES, TODAY, monthStart, monthsOf } from '../../utils/records/periods';
+import { space } from '../../utils/look/theme';
+import { ALL_DATES, TODAY, YESTERDAY, monthStart, monthsOf } from '../../utils/records/periods';
+import { shorten } from '../../utils/words/shorten';
 import { strings } from '../../utils/words/strings';
 
 const words = strings.records;
 
-const NAMED_PERIODS = { [ALL_DATES]: words.allDates, [TODAY]: words.today };
+/** A longer name is shortened, as the chips stay one line high. */
+const CHIP_LETTERS = 32;
+
+const NAMED_PERIODS = {
+  [ALL_DATES]: words.allDates,
+  [TODAY]: words.today,
+  [YESTERDAY]: words.yesterday,
+};
 
 const optionFor = (value) => ({
   value,
@@ -20,7 +27,10 @@ const optionFor = (value) => ({
 
 const PeriodPicker = memo(function PeriodPicker({ period }) {
   const entries = useRecords((state) => state.entries);
-  const offered = useMemo(() => [ALL_DATES, TODAY, ...monthsOf(entries)].map(optionFor), [entries]);
+  const offered = useMemo(
+    () => [...Object.keys(NAMED_PERIODS), ...monthsOf(entries)].map(optionFor),
+    [entries],
+  );
   // The chosen month stays on offer when its last record has gone.
   const isOffered = offered.some(({ value }) => value === period);
   const options = isOffered ? offered : [...offered, optionFor(period)];
@@ -36,32 +46,27 @@ const PeriodPicker = memo(function PeriodPicker({ period }) {
   );
 });
 
-const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen, maxWidth }) {
+const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen }) {
   return (
     <Chip
       testID="records-project"
-      label={name}
-      spokenLabel={chosen ? words.onlyProject(name) : undefined}
+      label={shorten(name, CHIP_LETTERS)}
+      spokenLabel={chosen ? words.onlyProject(name) : name}
       chosen={chosen}
       endIcon={chosen ? 'close' : undefined}
-      style={{ maxWidth }}
       onPress={() => setFilter({ project: chosen ? null : { key, name } })}
     />
   );
 });
 
-/**
- * The period, and the projects on offer in one line, so that the rows do not jump with each key. A
- * chosen project wraps instead, to keep its cross in view.
- */
+/** The period, and the projects on offer in one line, so that the rows do not jump with each key. */
 export function Filters({ listing: { filter, projects } }) {
-  const width = Math.min(CONTENT_WIDTH, useContentWidth());
   const strip = useRef(null);
   const offset = useRef(0);
 
   // The likeliest project is the first.
   useLayoutEffect(() => {
-    if (offset.current > 0) strip.current.scrollTo({ x: 0, animated: false });
+    if (offset.current > 0 && !filter.project) strip.current.scrollTo({ x: 0, animated: false });
   }, [filter]);
 
   return (
@@ -71,28 +76,23 @@ export function Filters({ listing: { filter, projects } }) {
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.x;
       }}
+      // Keeps a chosen project's cross in view.
+      onContentSizeChange={() => filter.project && strip.current.scrollToEnd({ animated: false })}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={[styles.chips, filter.project && [styles.wrapped, { width }]]}
+      contentContainerStyle={styles.chips}
     >
       <PeriodPicker period={filter.period} />
       {(filter.project ? [filter.project] : projects).map(({ key, name }) => (
-        <ProjectChip
-          key={key}
-          projectKey={key}
-          name={name}
-          chosen={filter.project !== null}
-          maxWidth={width - 2 * space.m}
-        />
+        <ProjectChip key={key} projectKey={key} name={name} chosen={filter.project !== null} />
       ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.m, marginBottom: space.m },
+  strip: { flexGrow: 0 },
   chips: { alignItems: 'center', gap: space.s, paddingHorizontal: space.m },
-  wrapped: { flexWrap: 'wrap' },
 });

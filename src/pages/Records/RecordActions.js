@@ -49,7 +49,7 @@ export function RecordActions({ selection }) {
             testID="records-select-all"
             label={allTicked ? words.selectNone : words.selectAll}
             disabled={listed.length === 0 || deleting}
-            onPress={() => selection.tickOnly(allTicked ? NONE : listed)}
+            onPress={() => selection.setTicked(listed, !allTicked)}
           />
           <Button
             testID="records-delete"

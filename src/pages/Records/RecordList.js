@@ -3,6 +3,7 @@ import { Button } from '../../components/buttons/Button';
 import { SearchField } from '../../components/fields/SearchField';
 import { setFilter, useRecordList } from '../../stores/recordList';
 import { loadRecords, useRecords } from '../../stores/records';
+import { prepareSearch } from '../../utils/records/entries';
 import { NO_FILTER } from '../../utils/records/narrow';
 import { strings } from '../../utils/words/strings';
 import { StoredList } from '../common/list/StoredList';
@@ -20,6 +21,7 @@ function RecordSearch() {
       testID="records-search"
       label={words.search}
       value={query}
+      onFocus={() => prepareSearch(useRecords.getState().entries)}
       onChangeText={(text) => setFilter({ query: text })}
     />
   );
@@ -32,7 +34,7 @@ const SHOW_ALL = (
 
 /** The search, the filters, the totals and the rows. `ticks` is null outside selection mode. */
 export function RecordList({ ticks, onPress }) {
-  const { status, entries, unreadable } = useRecords();
+  const { status, entries } = useRecords();
   const listing = useRecordList((state) => state.listing);
 
   const renderRow = useCallback(
@@ -47,16 +49,11 @@ export function RecordList({ ticks, onPress }) {
       name="records"
       status={status === 'failed' || listing.all ? status : 'loading'}
       isEmpty={entries.length === 0}
-      unreadable={unreadable}
       onRetry={loadRecords}
       searchField={SEARCH_FIELD}
       noMatchAction={SHOW_ALL}
-      header={
-        <>
-          <Filters listing={listing} />
-          {listing.all && listing.totals.length > 0 && <Totals listing={listing} />}
-        </>
-      }
+      filters={<Filters listing={listing} />}
+      header={listing.all && listing.totals.length > 0 && <Totals listing={listing} />}
       matches={listing.matches}
       filter={listing.filter}
       saved={listing.saved}

@@ -1,15 +1,19 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { Button } from '../../components/buttons/Button';
 import { SplitLine } from '../../components/text/SplitLine';
 import { Text } from '../../components/text/Text';
+import { useMaterials } from '../../stores/materials';
 import { colors, radius, space } from '../../utils/look/theme';
+import { isByArea } from '../../utils/mix/modes';
 import { withMark } from '../../utils/numbers/decimal';
 import { ALL_DATES } from '../../utils/records/periods';
-import { readTotal } from '../../utils/records/totals';
+import { amountsOf } from '../../utils/records/totals';
+import { describeParts } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
+import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 import { amountProps } from './amountProps';
 
 const words = strings.records;
@@ -18,34 +22,56 @@ const words = strings.records;
 const LINES = { searching: { whole: 6, folded: 3 }, chosen: { whole: 12, folded: 6 } };
 const MORE_LINES = 50;
 
-function renderLine({ materialName, digits, unit }, index) {
-  const amount = `${withMark(digits, decimalMark)} ${unit}`;
+/** A material's present name, or else the one in its latest record. Custom's is its ratio. */
+function useLineName(record) {
+  const present = useMaterials(({ byId }) => byId.get(record.materialId)?.name);
+  const recorded = useRecordMaterialName(record);
+  if (record.materialId !== null) return present ? isolate(present) : recorded;
+  return `${recorded} ${describeParts({ ...record.inputs, thinnerParts: null }, decimalMark)}`;
+}
+
+const Line = memo(function Line({ record, records, amount }) {
+  const count = isByArea(record) ? words.estimates(records) : words.mixes(records);
+  const start = (
+    <>
+      {useLineName(record)} <Text variant="small">{count}</Text>
+    </>
+  );
+  return <SplitLine start={start} end={amount} endProps={amountProps(amount)} />;
+});
+
+function renderLine(line, index) {
+  const amount = amountsOf(line)
+    .map(({ digits, unit }) => `${withMark(digits, decimalMark)} ${unit}`)
+    .join(' + ');
+  return <Line key={index} record={line.record} records={line.records} amount={amount} />;
+}
+
+function renderGroup(heading, lines) {
+  if (lines.length === 0) return null;
   return (
-    <SplitLine
-      key={index}
-      start={isolate(materialName)}
-      end={amount}
-      endProps={amountProps(amount)}
-    />
+    <>
+      <Text variant="label">{heading}</Text>
+      {lines.map(renderLine)}
+    </>
   );
 }
 
-/** What the listed records add up to, by material and unit. */
-export function Totals({ listing: { filter, matches, totals } }) {
+/** What the listed records add up to, by material. */
+export function Totals({ listing: { filter, totals } }) {
   const [opened, setOpened] = useState(null);
   const onlySearching = !filter.project && filter.period === ALL_DATES;
   const { whole, folded } = onlySearching ? LINES.searching : LINES.chosen;
   const atFirst = totals.length <= whole ? whole : folded;
   const count = opened?.filter === filter ? opened.count : atFirst;
-  const shown = totals.slice(0, count).map(readTotal);
-  const byArea = shown.filter((total) => total.byArea);
+  const shown = totals.slice(0, count);
+  const mixed = shown.filter(({ record }) => !isByArea(record));
+  const byArea = shown.filter(({ record }) => isByArea(record));
 
   return (
     <View testID="records-totals" style={styles.box}>
-      <Text variant="label">{words.totals(matches.length)}</Text>
-      {shown.filter((total) => !total.byArea).map(renderLine)}
-      {byArea.length > 0 && <Text variant="label">{words.totalsByArea}</Text>}
-      {byArea.map(renderLine)}
+      {renderGroup(words.totalsMixed, mixed)}
+      {renderGroup(words.totalsByArea, byArea)}
       {totals.length > count && (
         <Button
           testID="records-more-totals"

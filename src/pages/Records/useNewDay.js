@@ -6,7 +6,8 @@ const MINUTE = 60000;
 
 /**
  * Calls `onNewDay` when the date changes. It looks each minute and on returning to the app, as one
- * timer set for midnight would miss sleep, a change of clock or a journey to another time zone.
+ * timer set for midnight would miss sleep or a change of clock. A phone's engine keeps the time
+ * zone that it started in, so a journey is followed only after a restart.
  */
 export function useNewDay(onNewDay) {
   useEffect(() => {

@@ -17,7 +17,13 @@ export function useSelection() {
   return {
     ticks,
     toggle,
-    tickOnly: (entries) => setTicks(new Set(entries.map(({ id }) => id))),
+    begin: () => setTicks(new Set()),
+    /** Ticks or unticks `entries`, and leaves the ticks of others as they are. */
+    setTicked(entries, ticked) {
+      const next = new Set(ticks);
+      for (const { id } of entries) next[ticked ? 'add' : 'delete'](id);
+      setTicks(next);
+    },
     end: () => setTicks(null),
   };
 }

@@ -28,7 +28,7 @@ export const csvDigits = ({ figures }, name) => figures[name].finer ?? figures[n
 const amountCell = (digits, mark) =>
   withMark(digits[digits.length - 4] === '.' ? `${digits}0` : digits, mark);
 
-/** As dayjs's `format()`, with which a large export takes a third longer: docs/speed-phone.md. */
+/** "2027-01-06T09:41:00+10:30". dayjs's `format()` gives the same, but slows a large export. */
 function withLocalOffset(iso) {
   const moment = new Date(iso);
   const offset = -moment.getTimezoneOffset() * 60000;
@@ -50,10 +50,10 @@ const toCells = (record, mark) => [
 const toLines = (rows) => Papa.unparse(rows, { quotes: true });
 
 /** Gives the file's text to `append`, piece by piece. `mark` is the decimal mark. */
-export async function writeCsv(records, mark, append, onProgress) {
+export async function writeCsv(records, mark, append) {
   await append(BYTE_ORDER_MARK + toLines([COLUMNS]));
   const step = (piece) => append(`\r\n${toLines(piece.map((record) => toCells(record, mark)))}`);
-  await inTurns(inGroups(records, RECORDS_PER_PIECE), step, onProgress);
+  await inTurns(inGroups(records, RECORDS_PER_PIECE), step);
 }
 
 export const fileStamp = (now) => dayjs(now).format('YYYYMMDD-HHmm');

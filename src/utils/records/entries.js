@@ -1,40 +1,71 @@
 import { nameKey } from '../materials/materialNames';
-import { fold } from '../search/fold';
-import { together } from '../search/search';
+import { fold, joinFolded } from '../search/fold';
+import { inTurns } from '../work/inTurns';
 import { summandOf } from './totals';
 
-/**
- * @typedef {object} Entry A record with all that a search needs of it, worked out once.
- * @property {string} id
- * @property {WorkRecord} record
- * @property {number} time When it was saved.
- * @property {{ key: string, text: string }} project `key` is equal for "Plot 1" and "plot  1".
- * @property {{ key: string, text: string }} colour
- * @property {string} text All that is searched, folded.
- * @property {Summand} summand
- */
+const names = new Map();
 
-/** Returns `toEntry(record)`. Names repeat, so each is worked on only once. */
-export function entryMaker() {
-  const names = new Map();
-  function named(name) {
-    if (!names.has(name)) names.set(name, { key: nameKey(name), text: fold(name) });
-    return names.get(name);
+/**
+ * A name's `key`, which is equal for "Plot 1" and "plot  1", and its folded `text`. Names repeat
+ * from record to record, so each is worked on only once.
+ */
+function named(name) {
+  if (!names.has(name)) names.set(name, { key: nameKey(name), text: fold(name) });
+  return names.get(name);
+}
+
+/** A record with what a search needs of it. Each part is worked out when it is first asked for. */
+export class Entry {
+  constructor(record) {
+    this.id = record.id;
+    this.record = record;
+    this.knownProject = null;
+    this.knownText = null;
+    this.knownSummand = null;
   }
-  return (record) => {
-    const project = named(record.projectName);
-    const colour = named(record.colorCode);
-    const material = named(record.materialName);
-    return {
-      id: record.id,
-      record,
-      time: Date.parse(record.createdAt),
-      project,
-      colour,
-      text: together(project.text, colour.text, material.text, fold(record.notes)),
-      summand: summandOf(record),
-    };
-  };
+
+  get project() {
+    return (this.knownProject ??= named(this.record.projectName));
+  }
+
+  get colour() {
+    return named(this.record.colorCode);
+  }
+
+  /** All that is searched, folded. */
+  get text() {
+    return (this.knownText ??= joinFolded([
+      this.project.text,
+      this.colour.text,
+      named(this.record.materialName).text,
+      fold(this.record.notes),
+    ]));
+  }
+
+  get summand() {
+    return (this.knownSummand ??= summandOf(this.record));
+  }
+}
+
+const projectNamesByList = new WeakMap();
+
+async function gatherProjectNames(entries) {
+  const texts = new Set();
+  await inTurns(entries, ({ project }) => texts.add(project.text));
+  return joinFolded([...texts]);
+}
+
+/** Resolves to every project's name as one folded text, in which a search looks for its phrases. */
+export function projectNamesOf(entries) {
+  if (!projectNamesByList.has(entries))
+    projectNamesByList.set(entries, gatherProjectNames(entries));
+  return projectNamesByList.get(entries);
+}
+
+/** Does ahead of time what the first key of a search would have to. */
+export async function prepareSearch(entries) {
+  await projectNamesOf(entries);
+  await inTurns(entries, (entry) => entry.text && entry.summand);
 }
 
 /** Orders records. The id settles a tie, so that the order never changes by itself. */

@@ -1,41 +1,57 @@
 import { nameKey } from '../materials/materialNames';
-import { fold } from '../search/fold';
-import { searchFor, together } from '../search/search';
-import { inGroups, inTurns } from '../work/inTurns';
+import { isByArea } from '../mix/modes';
+import { fold, joinFolded } from '../search/fold';
+import { searchFor } from '../search/search';
+import { inTurns } from '../work/inTurns';
+import { projectNamesOf } from './entries';
+import { materialKey } from './totals';
 
 // A job is the `{ projectName, colorCode }` of a record, which the next batch is likely to share.
+// The finders below take entries that are newest first, and resolve to what they have `found`, and
+// whether older entries could change that (`needsAll`).
 
-export const OFFERED_JOBS = 3;
+const OFFERED_JOBS = 3;
+
+export const NO_JOB = { projectName: '', colorCode: '' };
 
 export const jobOf = ({ projectName, colorCode }) => ({ projectName, colorCode });
 
-export const jobKey = (job) => together(nameKey(job.projectName), nameKey(job.colorCode));
+const keyOf = (projectKey, colourKey) => `${projectKey}\n${colourKey}`;
 
-/** The first few different jobs among records or jobs. */
-export function firstJobs(records) {
-  const jobs = new Map();
-  for (const record of records) {
-    if (jobs.size < OFFERED_JOBS && !jobs.has(jobKey(record)))
-      jobs.set(jobKey(record), jobOf(record));
-  }
-  return [...jobs.values()];
+export const jobKey = (job) => keyOf(nameKey(job.projectName), nameKey(job.colorCode));
+
+/** The latest few jobs that a `typed` one finds. Those of a project typed in full come first. */
+export async function findJobs(typed, entries) {
+  const queries = Object.values(typed).filter((query) => query.trim() !== '');
+  const names = queries.length > 0 ? await projectNamesOf(entries) : '';
+  const tests = queries.map((query) => searchFor(query, names));
+  const typedName = fold(typed.projectName).trim();
+  const [inFull, others] = [new Map(), new Map()];
+
+  await inTurns(entries, (entry) => {
+    const jobs = typedName && entry.project.text.trim() === typedName ? inFull : others;
+    if (jobs.size === OFFERED_JOBS) return;
+    const { project, colour, record } = entry;
+    const text = joinFolded([project.text, colour.text]);
+    if (!tests.every((finds) => finds(text))) return;
+    const key = keyOf(project.key, colour.key);
+    if (!jobs.has(key)) jobs.set(key, jobOf(record));
+  });
+
+  const found = [...inFull.values(), ...others.values()].slice(0, OFFERED_JOBS);
+  return { found, needsAll: queries.length > 0 || found.length < OFFERED_JOBS };
 }
 
-/** The latest few jobs that `query` finds: first among the `recent` ones, then in `entries`. */
-export async function findJobs(query, recent, entries, isWanted = () => true) {
-  const finds = searchFor(query);
-  const found = recent.filter((job) => finds(together(fold(job.projectName), fold(job.colorCode))));
-  const seen = new Set(found.map(jobKey));
-
-  await inTurns(inGroups(entries, 500), (group) => {
-    if (!isWanted()) return;
-    for (const { project, colour, record } of group) {
-      if (found.length >= OFFERED_JOBS) return;
-      if (!finds(together(project.text, colour.text))) continue;
-      const key = together(project.key, colour.key);
-      if (!seen.has(key)) found.push(jobOf(record));
-      seen.add(key);
-    }
+/** The notes of a project's last mix of the material in `inputs`. An Area estimate is no mix. */
+export async function findLastNotes(projectName, inputs, entries) {
+  const [project, material] = [nameKey(projectName), materialKey(inputs)];
+  if (project === '') return { found: '', needsAll: false };
+  let last = null;
+  await inTurns(entries, (entry) => {
+    if (last || entry.project.key !== project) return;
+    const { record } = entry;
+    const counts = !isByArea(record) || isByArea(inputs);
+    if (counts && materialKey(record.inputs) === material) last = record;
   });
-  return found;
+  return { found: last?.notes ?? '', needsAll: !last };
 }

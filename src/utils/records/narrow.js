@@ -1,5 +1,6 @@
-import { searchFor, wordsOf } from '../search/search';
-import { inGroups, inTurns } from '../work/inTurns';
+import { isSearch, searchFor } from '../search/search';
+import { inTurns } from '../work/inTurns';
+import { projectNamesOf } from './entries';
 import { ALL_DATES, entriesIn, spanOf } from './periods';
 import { projectPicker } from './projectPicker';
 import { addTo } from './totals';
@@ -7,45 +8,43 @@ import { addTo } from './totals';
 /** `project` is null, or the `{ key, name }` of the one project to list. */
 export const NO_FILTER = { query: '', project: null, period: ALL_DATES };
 
-const ENTRIES_PER_STEP = 500;
+/** Resolves to a test of folded text for `query`, or to null if it asks for nothing. */
+const searchIn = async (entries, query) =>
+  isSearch(query) ? searchFor(query, await projectNamesOf(entries)) : null;
 
-const isNarrowed = ({ query, project, period }) =>
-  wordsOf(query).length > 0 || project !== null || period !== ALL_DATES;
-
-/** `filter`, without those of its parts that would hide `entry`. */
-export function filterShowing(entry, filter, now) {
-  const { query, project, period } = filter;
-  const hiding = {
-    ...(!searchFor(query)(entry.text) && { query: '' }),
+/** The changes to `filter` that clear whichever of its parts hide one of `entries`. */
+export async function changesToShow(entry, entries, { query, project, period }, now) {
+  const finds = await searchIn(entries, query);
+  return {
+    ...(finds && !finds(entry.text) && { query: '' }),
     ...(project && project.key !== entry.project.key && { project: null }),
     ...(entriesIn([entry], spanOf(period, now)).length === 0 && { period: ALL_DATES }),
   };
-  return Object.keys(hiding).length > 0 ? { ...filter, ...hiding } : filter;
 }
+
+let latestCall = 0;
 
 /**
  * What `filter` leaves of `entries`: its `matches`, the `projects` to offer, and the `totals`,
- * latest first, if it narrows at all. The work ends early once `isWanted()` is false.
+ * latest first, if it narrows at all. Null if a later call has ended this one.
  */
-export async function narrow(entries, filter, now, { isWanted = () => true, onProgress } = {}) {
-  const finds = searchFor(filter.query);
-  const projects = projectPicker(filter.query);
-  const narrowed = isNarrowed(filter);
+export async function narrow(entries, { query, project, period }, now) {
+  const call = (latestCall += 1);
+  const isWanted = () => call === latestCall;
+  const finds = await searchIn(entries, query);
+  const projects = projectPicker(finds);
+  const isNarrowed = finds !== null || project !== null || period !== ALL_DATES;
   const totals = new Map();
   const matches = [];
 
-  function step(group) {
-    if (!isWanted()) return;
-    for (const entry of group) {
-      if (filter.project && entry.project.key !== filter.project.key) continue;
-      if (!finds(entry.text)) continue;
-      matches.push(entry);
-      projects.see(entry);
-      if (narrowed) addTo(totals, entry);
-    }
+  function step(entry) {
+    if (project && entry.project.key !== project.key) return;
+    if (finds && !finds(entry.text)) return;
+    matches.push(entry);
+    projects.consider(entry);
+    if (isNarrowed) addTo(totals, entry);
   }
 
-  const inPeriod = entriesIn(entries, spanOf(filter.period, now));
-  await inTurns(inGroups(inPeriod, ENTRIES_PER_STEP), step, onProgress);
+  if (!(await inTurns(entriesIn(entries, spanOf(period, now)), step, { isWanted }))) return null;
   return { matches, projects: projects.picked(), totals: [...totals.values()] };
 }

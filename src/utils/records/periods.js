@@ -1,25 +1,33 @@
 import dayjs from 'dayjs';
 
-// A period is ALL_DATES, TODAY or a month such as "2027-01". All are in the device's time zone.
+// A period is ALL_DATES, TODAY, YESTERDAY or a month such as "2027-01", in the device's time zone.
 
 export const ALL_DATES = 'all';
 export const TODAY = 'today';
+export const YESTERDAY = 'yesterday';
+
+const DAYS_AGO = { [TODAY]: 0, [YESTERDAY]: 1 };
 
 export const monthStart = (month) => dayjs(`${month}-01`);
 
 /** The period's first moment, and the first one after it. A day may have 23 or 25 hours. */
 export function spanOf(period, now) {
   if (period === ALL_DATES) return { from: -Infinity, to: Infinity };
-  const [moment, unit] = period === TODAY ? [dayjs(now), 'day'] : [monthStart(period), 'month'];
+  const [moment, unit] =
+    period in DAYS_AGO
+      ? [dayjs(now).subtract(DAYS_AGO[period], 'day'), 'day']
+      : [monthStart(period), 'month'];
   return { from: +moment.startOf(unit), to: +moment.add(1, unit).startOf(unit) };
 }
+
+const timeOf = ({ record }) => Date.parse(record.createdAt);
 
 /** Among entries that are newest first, the index of the first that is older than `time`. */
 function firstBefore(entries, time) {
   let [low, high] = [0, entries.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (entries[middle].time < time) high = middle;
+    if (timeOf(entries[middle]) < time) high = middle;
     else low = middle + 1;
   }
   return low;
@@ -32,7 +40,7 @@ export const entriesIn = (entries, { from, to }) =>
 export function monthsOf(entries) {
   const months = [];
   for (let index = 0; index < entries.length;) {
-    const start = dayjs(entries[index].time).startOf('month');
+    const start = dayjs(timeOf(entries[index])).startOf('month');
     months.push(start.format('YYYY-MM'));
     index = Math.max(index + 1, firstBefore(entries, +start));
   }

@@ -10,7 +10,7 @@ const SIGNS = /[®™©℠´]/g;
 const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670‘’ʼ]/g;
 
 // Letters whose accent or ligature Unicode does not split off.
-const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'oE', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
 // ASCII's own, Latin-1's, Arabic's, the general block, "−", and Chinese and Japanese marks.
 const PUNCTUATION = /[!-/:-@[-`{-~¡-¿×÷\u05be،؛؟٫٬۔\u2010-\u205e\u2212、。\u3008-\u301f・]+/g;
@@ -19,6 +19,7 @@ const plainLetters = (text) =>
   visibleText(text.replace(SIGNS, ''))
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/([aou])\u0308/g, '$1E')
     .replace(MARKS, '')
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16);
@@ -26,6 +27,7 @@ const plainLetters = (text) =>
 /**
  * A text as the search sees it: plain small letters, with " " between words and "-" for
  * punctuation inside one. "O’Neill, Sikafloor®-264" becomes "oneill sikafloor-264".
+ * A capital E is an e that may be left out: "Müller", "muEller", is written Mueller or Muller.
  */
 export function fold(text) {
   // On Android `normalize` is a call into Java, and does nothing for ASCII.
@@ -35,3 +37,6 @@ export function fold(text) {
     .replace(PUNCTUATION, '-')
     .replace(/-\s[\s-]*|\s[\s-]+|[^\S ]/g, ' ');
 }
+
+/** Several folded texts as one. No word is found across two of them. */
+export const joinFolded = (texts) => texts.join('\n');

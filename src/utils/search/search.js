@@ -1,65 +1,53 @@
 import { fold } from './fold';
+import { isDigit, wordPattern } from './wordPattern';
 
-// A typed word becomes a pattern over folded text. Folding leaves no sign that a pattern reads.
+/** In characters. An engine refuses a pattern that is made from thousands. */
+export const MAX_SEARCH_LENGTH = 200;
 
-const isDigit = (letter) => letter >= '0' && letter <= '9';
-const areDigits = (a, b) => isDigit(a) && isDigit(b);
-const isLatin = (letter) => letter >= 'a' && letter <= 'z';
+export const isTooLong = (query) => Array.from(query).length > MAX_SEARCH_LENGTH;
 
-const HIRAGANA_TO_KATAKANA = 0x60;
-
-function eitherKana(letter) {
-  const code = letter.charCodeAt(0);
-  const hiragana = code > 0x30a0 ? code - HIRAGANA_TO_KATAKANA : code;
-  if (hiragana < 0x3041 || hiragana > 0x3096) return letter;
-  return `[${String.fromCharCode(hiragana, hiragana + HIRAGANA_TO_KATAKANA)}]`;
-}
-
-/** All but the first letter, each after the gap that it may follow. */
-const restOf = (letters, mayCrossSpace) =>
-  letters
-    .map((letter, i) => {
-      if (i === 0 || letter === '-') return '';
-      return (mayCrossSpace(letters[i - 1], letter) ? '[ -]?' : '-?') + eitherKana(letter);
-    })
-    .join('');
-
-/**
- * "ral7035" finds "RAL 7035" and "topcoat" "Top coat". But "12" does not find "1 2nd coat", nor
- * "hero" "the roof". A number or a single letter has to start a word or a number.
- */
-function patternFor(word) {
-  const letters = Array.from(word);
-  const [first] = letters;
-  const spaced = restOf(letters, (a, b) => !areDigits(a, b));
-  // Looking behind only after the first letter lets the engine skip ahead to that.
-  if (isDigit(first)) return new RegExp(`${first}(?<!\\d.)${spaced}`);
-  if (!isLatin(first)) return new RegExp(eitherKana(first) + spaced);
-  const fromStart = `(?<![a-z].)${spaced}`;
-  if (!/^.-?[^\d-]/.test(word)) return new RegExp(first + fromStart);
-  const unspaced = restOf(letters, (a, b) => !areDigits(a, b) && !(isLatin(a) && isLatin(b)));
-  return new RegExp(`${first}(?:${unspaced}|${fromStart})`);
-}
-
-/** "north/roof" is also two words, but "2.5" is one number. */
-function testFor(word) {
-  const whole = patternFor(word);
-  const parts = word.split(/(?<!\d)-|-(?!\d)/).map(patternFor);
-  if (parts.length === 1) return (text) => whole.test(text);
-  return (text) => whole.test(text) || parts.every((part) => part.test(text));
-}
-
-export const wordsOf = (query) =>
+const wordsOf = (query) =>
   fold(query)
     .split(' ')
     .map((word) => word.replace(/^-+|-+$/g, ''))
     .filter(Boolean);
 
-/** Returns a test for whether a folded text holds every word of `query`, in any order. */
-export function searchFor(query) {
-  const tests = wordsOf(query).map(testFor);
+/** Whether a query asks for anything. Spaces and punctuation alone do not. */
+export const isSearch = (query) => isTooLong(query) || wordsOf(query).length > 0;
+
+const isWordAndNumber = (word, number) => !/\d/.test(word) && isDigit(number[0]);
+
+/** A pattern for two typed words, if they are a word and a number that stand so in `names`. */
+function phraseIn(names, first, second) {
+  if (!second || !(isWordAndNumber(first, second) || isWordAndNumber(second, first))) return null;
+  // From the start of a word, or "lot 1" would be taken for a part of Plot 1.
+  const phrase = wordPattern(first + second, { fromStart: true });
+  return phrase.test(names) ? phrase : null;
+}
+
+/** "north/roof" is also two words, but "2.5" is one number. */
+function wordTest(word, names) {
+  const whole = wordPattern(word);
+  const parts = word.split(/(?<!\d)-|-(?!\d)/);
+  if (parts.length === 1) return (text) => whole.test(text);
+  const hasParts = allOf(parts, names);
+  return (text) => whole.test(text) || hasParts(text);
+}
+
+function allOf(words, names) {
+  const tests = [];
+  for (let index = 0; index < words.length; index += 1) {
+    const phrase = phraseIn(names, words[index], words[index + 1]);
+    tests.push(phrase ? (text) => phrase.test(text) : wordTest(words[index], names));
+    if (phrase) index += 1;
+  }
   return tests.length === 1 ? tests[0] : (text) => tests.every((test) => test(text));
 }
 
-/** Several folded texts as one. No word is found across two of them. */
-export const together = (...texts) => texts.join('\n');
+/**
+ * Returns a test for whether a folded text holds every word of `query`, in any order. A word and a
+ * number that stand together in the folded `names` have to stand together in the text too. A query
+ * that is too long finds nothing.
+ */
+export const searchFor = (query, names = '') =>
+  isTooLong(query) ? () => false : allOf(wordsOf(query), names);

@@ -8,7 +8,7 @@ import { useRowPlaces } from './useRowPlaces';
 
 /**
  * How many screenfuls of rows exist at once while scrolling. At the top there is only one, as each
- * search draws them anew: with three, a change of filter costs over a quarter more.
+ * key of a search draws them anew.
  */
 const SCREENS = 5;
 
@@ -53,11 +53,7 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
       contentContainerStyle={listStyles.content}
       onLayout={onLayout}
       onScroll={onScroll}
-      ListHeaderComponent={
-        <View style={listStyles.header} onLayout={onHeaderLayout}>
-          {header}
-        </View>
-      }
+      ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
     />
@@ -66,5 +62,4 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
 
 export const listStyles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.m, paddingBottom: space.xs },
-  header: { paddingTop: space.s },
 });

@@ -1,23 +1,23 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ActionBar } from '../../../components/buttons/ActionBar';
-import { Notice } from '../../../components/feedback/Notice';
 import { Spinner } from '../../../components/feedback/Spinner';
 import { StateMessage } from '../../../components/feedback/StateMessage';
-import { space } from '../../../utils/look/theme';
+import { LOW_SCREEN, space } from '../../../utils/look/theme';
 import { strings } from '../../../utils/words/strings';
+import { DamageNotice } from '../backup/DamageNotice';
 import { RetryButton } from '../page/RetryButton';
 import { ListRows, listStyles } from './ListRows';
 
 /**
- * A stored collection in each of its states: loading, failed, empty, or a `searchField` above its
- * rows. `name` is 'materials' or 'records'. The remaining props go to ListRows.
+ * A stored collection in each of its states: loading, failed, empty, or its rows under a
+ * `searchField` and `filters` that stay in view. `name` is 'materials' or 'records'. The remaining props go to ListRows.
  */
 export function StoredList({
   name,
   status,
   isEmpty,
-  unreadable,
   searchField,
+  filters,
   header,
   emptyAction,
   noMatchAction,
@@ -25,12 +25,10 @@ export function StoredList({
   ...rowProps
 }) {
   const words = strings[name];
+  const { width, height } = useWindowDimensions();
+  const onItsSide = height < LOW_SCREEN && width > LOW_SCREEN;
   const loading = status === 'loading';
-  const notice = unreadable > 0 && (
-    <View style={styles.notice}>
-      <Notice text={words.unreadable(unreadable)} />
-    </View>
-  );
+  const notice = <DamageNotice name={name} style={styles.notice} />;
 
   if (loading && isEmpty) return <Spinner />;
   if (status === 'failed') {
@@ -57,7 +55,10 @@ export function StoredList({
   }
   return (
     <>
-      {searchField}
+      <View style={[styles.tools, onItsSide && styles.sideBySide]}>
+        <View style={onItsSide && styles.half}>{searchField}</View>
+        {filters && <View style={onItsSide && styles.half}>{filters}</View>}
+      </View>
       <ListRows
         {...rowProps}
         header={
@@ -79,4 +80,9 @@ export function StoredList({
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginBottom: space.s } });
+const styles = StyleSheet.create({
+  notice: { marginBottom: space.s },
+  tools: { rowGap: space.s, paddingVertical: space.s },
+  sideBySide: { flexDirection: 'row', paddingVertical: space.xs },
+  half: { flex: 1 },
+});

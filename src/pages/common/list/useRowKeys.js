@@ -4,7 +4,7 @@ const SCREENFUL = 16;
 
 /**
  * A list's `keyExtractor`. On a new `filter` the top rows take over the views of those that stood
- * there, which costs a fifth less than building new ones. The focus is then on the search or a
+ * there, which is quicker than building new ones. The focus is then on the search or a
  * chip. Through any other change, a save included, a view stays with its row.
  */
 export function useRowKeys(rows, filter, saved) {

@@ -2,14 +2,15 @@ import { StyleSheet } from 'react-native';
 import { Field } from '../form/Field';
 import { FormContext } from '../form/FormContext';
 
-/** A record's three text fields, for the `binding` of a form of RECORD_FIELDS. `children` follow the first. */
-export function RecordTextFields({ binding, firstInput, children }) {
+/** A record's three text fields, for the `binding` of a form of RECORD_FIELDS. */
+export function RecordTextFields({ binding, firstInput, afterProject, afterNotes }) {
   return (
     <FormContext value={binding}>
       <Field name="projectName" ref={firstInput} />
-      {children}
+      {afterProject}
       <Field name="colorCode" autoCorrect={false} />
       <Field name="notes" style={styles.notes} />
+      {afterNotes}
     </FormContext>
   );
 }

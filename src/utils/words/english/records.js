@@ -11,9 +11,11 @@ export const records = {
     period: 'Period',
     allDates: 'All dates',
     today: 'Today',
+    yesterday: 'Yesterday',
     onlyProject: (name) => `Only ${name}. Show all projects`,
-    totals: (number) =>
-      number === 1 ? 'Total of this record' : `Totals of these ${number} records`,
+    totalsMixed: 'Mixed',
+    mixes: (number) => (number === 1 ? '1 mix' : `${number} mixes`),
+    estimates: (number) => count(number, 'estimate'),
     totalsByArea: 'Worked out by area',
     moreTotals: (number) => `Show more totals (${number})`,
     showAll: 'Show all records',
@@ -34,11 +36,14 @@ export const records = {
     deletedMaterial: (name) => `${name} (deleted)`,
   },
 
+  search: { tooLong: (max) => `Too long to search for. Use at most ${max} characters.` },
+
   record: {
     title: 'Record',
     delete: 'Delete record',
     recalculate: 'Recalculate',
     required: 'Required total',
+    sameNotes: (notes) => `Same notes: ${notes}`,
     confirmSaveDeleted: {
       title: 'This record has been deleted',
       body: 'It was deleted elsewhere while it was open here. You can save it again, with what you typed.',
@@ -63,7 +68,7 @@ export const records = {
   outcomes: {
     saveRecord: { done: 'Record saved', failed: 'Could not save record' },
     deleteRecord: { failed: 'Could not delete record' },
-    deleteRecords: { failed: 'Could not delete the records. All are still there.' },
+    deleteRecords: { failed: 'Could not delete the records. All are still there' },
     loadRecords: { failed: 'Could not load records' },
   },
 

@@ -1,0 +1,36 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/buttons/Chip';
+import { findLastNotes } from '../../utils/records/jobs';
+import { visibleText } from '../../utils/words/invisible';
+import { isolate } from '../../utils/words/isolate';
+import { shorten } from '../../utils/words/shorten';
+import { strings } from '../../utils/words/strings';
+import { useForm, useFormState, useFormValue } from '../common/form/FormContext';
+import { useOffer } from './useOffer';
+
+const PREVIEW_LETTERS = 40;
+
+/** Offers the notes of the project's last mix of this material, as long as none have been typed. */
+export function SameNotes({ inputs }) {
+  const { change } = useForm();
+  const projectName = useFormValue('projectName') ?? '';
+  const hasNotes = useFormState(({ form }) => Boolean(form.notes?.trim()));
+  const { found: notes, isCurrent } = useOffer(
+    useCallback((entries) => findLastNotes(projectName, inputs, entries), [inputs, projectName]),
+  );
+
+  const preview = isCurrent && shorten(visibleText(notes), PREVIEW_LETTERS);
+  if (hasNotes || !preview) return null;
+  return (
+    <View style={styles.row}>
+      <Chip
+        testID="same-notes"
+        label={strings.record.sameNotes(isolate(preview))}
+        onPress={() => change({ notes })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import {
+  loadNewestQuietly,
+  loadRestQuietly,
+  stopQuietLoad,
+  useRecords,
+} from '../../stores/records';
+import { useFormState } from '../common/form/FormContext';
+
+/** Reads the newest records for the save sheet. Reading more ends with it, or when it is `saving`. */
+export function useRecordsForOffers(saving) {
+  useEffect(() => {
+    if (saving) return undefined;
+    loadNewestQuietly();
+    return stopQuietLoad;
+  }, [saving]);
+}
+
+/**
+ * What `find(entries)` has `found` among the records, and whether that `isCurrent` or came from an
+ * earlier `find`. The newest records usually settle it. The rest are read only if it `needsAll`.
+ */
+export function useOffer(find) {
+  const entries = useRecords((state) => state.entries);
+  const saving = useFormState((state) => state.locked);
+  const [offer, setOffer] = useState({});
+
+  useEffect(() => {
+    let wanted = !saving;
+    if (wanted) {
+      find(entries).then(({ found, needsAll }) => {
+        if (!wanted) return;
+        setOffer({ found, find });
+        if (needsAll) loadRestQuietly();
+      });
+    }
+    return () => {
+      wanted = false;
+    };
+  }, [entries, find, saving]);
+
+  return { found: offer.found, isCurrent: offer.find === find };
+}

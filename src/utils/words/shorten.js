@@ -1,0 +1,9 @@
+/** Cuts from the middle, as names of one product line or site differ at the end: "… RAL 7035". */
+export function shorten(name, room) {
+  const letters = Array.from(name);
+  if (letters.length <= room) return name;
+  const kept = room - 1;
+  const start = letters.slice(0, Math.ceil(kept / 2)).join('');
+  const end = letters.slice(-Math.floor(kept / 2)).join('');
+  return `${start.trimEnd()}…${end.trimStart()}`;
+}
