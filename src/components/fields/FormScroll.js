@@ -13,7 +13,6 @@ import { createAutoScroll } from './autoScroll';
 const AutoScrollContext = createContext(null);
 
 export const useAutoScroll = () => useContext(AutoScrollContext);
-export const useKeeper = useAutoScroll;
 
 /** While `active`, keeps a message in view. A `question` goes before the focused field. */
 export function useKeptInView(ref, active, question) {

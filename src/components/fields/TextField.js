@@ -31,7 +31,6 @@ export function TextField({
   grow,
   multiline,
   style,
-  boxStyle,
   onChangeText,
   onBlur,
   onBoxLayout,
@@ -66,7 +65,6 @@ export function TextField({
           height,
           marked && styles.marked,
           invalid && styles.invalid,
-          boxStyle,
         ]}
       >
         <BaseInput

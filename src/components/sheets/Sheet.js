@@ -6,6 +6,7 @@ import { unlessDoubleTap } from '../buttons/doubleTap';
 import { DoubleTapShield } from '../buttons/DoubleTapShield';
 import { useCramped, useKeyboardShown } from '../screen/useKeyboardShown';
 import { Text } from '../text/Text';
+import { countOpenSheet } from './openSheets';
 import { useShowProps } from './useShowProps';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -29,9 +30,11 @@ export function Sheet({ visible = true, title, onClose, onShow, onGone, footer, 
   const cramped = useCramped();
   const showProps = useShowProps(onShow);
 
-  // A keyboard that is already up would cover the sheet, which has not heard it open.
   useLayoutEffect(() => {
-    if (visible) Keyboard.dismiss();
+    if (!visible) return undefined;
+    // A keyboard that is already up would cover the sheet, which has not heard it open.
+    Keyboard.dismiss();
+    return countOpenSheet();
   }, [visible]);
 
   return (
