@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { About } from '../pages/About';
 import { Calculator } from '../pages/Calculator/Calculator';
+import { RestoreQuestion } from '../pages/common/backup/RestoreQuestion';
 import { MaterialEditor } from '../pages/MaterialEditor/MaterialEditor';
 import { Materials } from '../pages/Materials/Materials';
 import { Record } from '../pages/Record/Record';
@@ -49,6 +50,7 @@ export function Navigation() {
           <Stack.Screen name="About" component={About} />
         </Stack.Group>
       </Stack.Navigator>
+      <RestoreQuestion />
     </NavigationContainer>
   );
 }

@@ -1,22 +1,27 @@
+import { create } from 'zustand';
 import { chooseFile, readFile } from '../api/files/chosenFiles';
 import { createFile } from '../api/files/newFiles';
+import { keepAwake } from '../api/keepAwake';
 import { storage } from '../api/storage';
-import { rules } from '../api/storage/rules';
-import { BACKED_UP, backupFileName, writeBackup } from '../utils/backup/backupFormat';
-import { planRestore } from '../utils/backup/planRestore';
-import { checkBackup, parseBackup } from '../utils/backup/readBackup';
-import { MAX_BACKUP_MB } from '../utils/fields/limits';
+import { backupFileName, writeBackup } from '../utils/backup/backupFormat';
+import { checkBackup } from '../utils/backup/checkBackup';
+import { parseBackup } from '../utils/backup/parseBackup';
+import { planMaterials, planRecords, withBackupRecipes } from '../utils/backup/planRestore';
 import { NO_HINTS } from '../utils/records/hints';
+import { restoreQuestion } from '../utils/words/restoreQuestion';
+import { strings } from '../utils/words/strings';
 import { showMaterials } from './materials';
-import { stage, withProgress } from './progress';
-import { loadRecords } from './records';
-import { attempt, clearToast, reportFailure, reportSuccess } from './toasts';
+import { withProgress } from './progress';
+import { reloadRecords } from './records';
+import { clearToast, reportFailure, reportSuccess } from './toasts';
 
-/** Records are nearly all of the work, so progress is theirs. */
-const ofRecords = (name, onProgress) => (name === 'records' ? onProgress : undefined);
+/**
+ * Kept outside the pages, so that the work and its question outlast the page that began them.
+ * `question` is about the checked `backup`, which is large: no component may hold on to it.
+ */
+export const useBackup = create(() => ({ busy: false, question: null, backup: null }));
 
-const scanOf = (source, onProgress) => (name, visit) =>
-  source.scan(name, visit, ofRecords(name, onProgress));
+const { getState, setState } = useBackup;
 
 /** Resolves to what `work` does, or reports its failure and resolves to null. */
 function orReport(action, work) {
@@ -27,57 +32,101 @@ function orReport(action, work) {
   });
 }
 
+/** As `orReport`, one at a time and with the screen on: Android stops timers while it sleeps. */
+async function whileBusy(action, work) {
+  if (getState().busy) return null;
+  const release = keepAwake();
+  setState({ busy: true });
+  try {
+    return await orReport(action, work);
+  } finally {
+    release();
+    setState({ busy: false });
+  }
+}
+
+function writeFile(scan) {
+  const now = new Date();
+  return createFile(backupFileName(now), 'application/json', (append) =>
+    writeBackup({ version: storage.schemaVersion, now, scan }, append),
+  );
+}
+
 /** Writes every material and record to a file, and asks where to keep it. */
 export const backUp = () =>
-  orReport('backUp', async () => {
-    const now = new Date();
-    const file = await withProgress('backUp', (onProgress) =>
-      createFile(backupFileName(now), 'application/json', (append) =>
-        writeBackup(
-          { version: storage.schemaVersion, now, scan: scanOf(storage, onProgress) },
-          append,
-        ),
-      ),
-    );
-    if (await file.save()) reportSuccess('backUp');
+  whileBusy('backUp', async () => {
+    const file = await withProgress('backUp', () => storage.whileUnchanged(writeFile));
+    const outcome = await file.save();
+    if (outcome) reportSuccess('backUp', { text: strings.backup[outcome] });
   });
 
-/** Resolves to the file that the user chose, or to null. */
+/** Resolves to the file that the user chose, or to null. Not busy: a browser may never answer. */
 export const chooseBackup = () => orReport('restore', chooseFile);
+
+async function checkFile(file, upTo) {
+  upTo(0.4);
+  const parsed = await parseBackup((onText) => readFile(file, onText), storage.schemaVersion);
+  upTo(0.7);
+  const backup = await checkBackup(parsed, storage.rowReader);
+  const materials = await planMaterials(backup, storage.scan);
+  upTo(1);
+  return { backup, plan: { materials, records: await planRecords(backup, storage.scan) } };
+}
 
 /** Checks a whole file and changes nothing. Resolves to `{ backup, plan }`, or to null. */
 export const openBackup = (file) =>
-  orReport('restore', () =>
-    withProgress('openBackup', async (onProgress) => {
-      const readText = (onText) =>
-        readFile(file, MAX_BACKUP_MB * 1e6, onText, stage(onProgress, 0, 0.4));
-      const parsed = await parseBackup(readText, storage.schemaVersion);
-      const backup = await checkBackup(parsed, rules, stage(onProgress, 0.4, 0.7));
-      const scan = scanOf(storage, stage(onProgress, 0.7, 1));
-      return { backup, plan: await planRestore(backup, scan, rules) };
-    }),
-  );
+  whileBusy('restore', () => withProgress('openBackup', (upTo) => checkFile(file, upTo)));
 
-async function store(backup, transaction, onProgress) {
-  // Planned again, as the data may have changed while the question was open.
-  const plan = await planRestore(backup, scanOf(transaction, stage(onProgress, 0, 0.3)), rules);
-  for (const name of BACKED_UP) {
-    const rows = plan[name].changes.map(({ row }) => row);
-    await transaction.putMany(name, rows, ofRecords(name, stage(onProgress, 0.3, 1)));
-    await transaction.keepDamage(name, plan[name].damage);
-  }
-  if (plan.records.changes.length > 0) await transaction.putSettings(NO_HINTS);
+async function storePlan(transaction, name, plan, replaced = []) {
+  const updatedAt = new Date().toISOString();
+  const changed = [...plan.filled, ...replaced].map((row) => ({ ...row, updatedAt }));
+  const addedIds = plan.added.map(({ id }) => id);
+  await transaction.putMany(name, [...plan.added, ...changed]);
+  await transaction.markRecovered(name, plan.ownDamage, addedIds);
+  await transaction.keepDamage(name, plan.carriedDamage);
+}
+
+// Planned again, as the data may have changed while the question was open.
+async function storeBackup(transaction, backup, recipesToReplace, upTo) {
+  const materials = await planMaterials(backup, transaction.scan);
+  const replaced = recipesToReplace && withBackupRecipes(materials.recipes, recipesToReplace);
+  await storePlan(transaction, 'materials', materials, replaced);
+  upTo(0.3);
+  const records = await planRecords(backup, transaction.scan);
+  upTo(1);
+  await storePlan(transaction, 'records', records);
+  if (records.added.length > 0) await transaction.putSettings(NO_HINTS);
   return transaction.getAll('materials');
 }
 
-/** Stores all that is new in an opened backup, or nothing. Resolves to whether it did. */
-export async function restore(backup) {
-  const restored = await attempt('restore', async () => {
-    const materials = await withProgress('restore', (onProgress) =>
-      storage.transaction((transaction) => store(backup, transaction, onProgress)),
-    );
-    showMaterials(materials);
-  });
-  if (restored) await loadRecords();
-  return restored;
+/**
+ * Stores all that is new in a checked backup, or nothing, and resolves to whether it did.
+ * `recipesToReplace` are the question's `recipes`, if the user chose the backup's.
+ */
+export async function restore(backup, recipesToReplace) {
+  const materials = await whileBusy('restore', () =>
+    withProgress('restore', (upTo) =>
+      storage.transaction((rows) => storeBackup(rows, backup, recipesToReplace, upTo)),
+    ),
+  );
+  if (!materials) return false;
+  showMaterials(materials);
+  reportSuccess('restore');
+  await reloadRecords();
+  return true;
+}
+
+/** Lets the user choose a backup, checks it, and asks the `question`. */
+export async function askToRestore() {
+  const file = await chooseBackup();
+  const opened = file && (await openBackup(file));
+  if (opened) setState({ question: restoreQuestion(opened.plan), backup: opened.backup });
+}
+
+export const closeQuestion = () => setState({ question: null, backup: null });
+
+export function confirmRestore({ replaceRecipes }) {
+  const { question, backup } = getState();
+  closeQuestion();
+  if (question?.no) restore(backup, replaceRecipes ? question.recipes : undefined);
 }

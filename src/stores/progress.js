@@ -35,5 +35,3 @@ export async function withProgress(action, work) {
     show(undefined);
   }
 }
-
-export const stage = () => undefined;

@@ -1,5 +1,6 @@
 import { chooseBackup, openBackup, restore } from '../../src/stores/backup';
 import { useMaterials } from '../../src/stores/materials';
+import { loadRecords } from '../../src/stores/records';
 import { backupOf } from '../support/backups';
 import { engine } from '../support/memoryEngine';
 import { phone } from '../support/phone';
@@ -13,6 +14,13 @@ const START = storedValues({
   records: times(20, (index) => record(index)),
 });
 
+async function startWithListOpen() {
+  forgetState();
+  engine.reset(START);
+  await loadRecords();
+  engine.reset(START);
+}
+
 async function restoreChosen() {
   const opened = await openBackup(await chooseBackup());
   return opened !== null && restore(opened.backup);
@@ -24,15 +32,14 @@ test.each([
 ])('when the Nth engine call fails %s, a restore is whole or not at all', async (_, forGood) => {
   const data = { materials: times(3, material), records: times(60, (index) => record(index)) };
   phone.chosen = { contents: await backupOf(data, { 'damaged:records:7e:1': '[{"id":' }) };
-  engine.reset(START);
+  await startWithListOpen();
   expect(await restoreChosen()).toBe(true);
   const [after, callCount] = [engine.values, engine.calls.length];
   expect(after['count:records']).toBe('60');
 
   const outcomes = new Set();
   for (let n = 1; n <= callCount; n += 1) {
-    forgetState();
-    engine.reset(START);
+    await startWithListOpen();
     engine.failCall(n, forGood);
     const restored = await restoreChosen();
     outcomes.add(restored);

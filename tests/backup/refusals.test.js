@@ -56,6 +56,19 @@ test('a newer version’s file, whatever follows its version', () =>
     /newer version/,
   ));
 
+test('a newer version’s large file, with its version at the end', () => {
+  const { format, damaged, materials } = JSON.parse(file);
+  const records = times(400, (index) => record(index));
+  const sorted = { damaged, format, materials, records, version: storage.schemaVersion + 1 };
+  return expectRefused(JSON.stringify(sorted), /newer version/);
+});
+
+test.each([
+  ['a signature', () => `${file}\n--\nSent from my phone`],
+  ['a second backup', () => `${file}${file}`],
+  ['a word on its one line', () => `${edited()} end`],
+])('a backup followed by %s', (_, contents) => expectRefused(contents(), /text after the end/));
+
 test.each([
   { version: 0 },
   { records: undefined },

@@ -1,10 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { button, front, launch, openTab, tap, text, texts, wait } from '../support/app';
+import { bucketKey } from '../../src/api/storage/collections';
+import {
+  button,
+  front,
+  launch,
+  openTab,
+  stored,
+  tap,
+  text,
+  texts,
+  type,
+  wait,
+} from '../support/app';
 import { backupOf } from '../support/backups';
 import { DeviceFault } from '../support/deviceFault';
 import { engine } from '../support/memoryEngine';
 import { documents, phone } from '../support/phone';
-import { material, record } from '../support/sampleData';
+import { material, record, storedValues } from '../support/sampleData';
 
 const primer = material(0, { name: 'Primer' });
 const DATA = { materials: [primer, material(1)], records: [record(2, {}, primer)] };
@@ -59,27 +71,57 @@ test('an empty Materials list restores, and both lists show it at once', async (
   await openTab('Records');
   await openTab('Materials');
   await tap('Restore');
-  expect(front().getByText('Adds 2 materials and 1 record. Nothing is deleted.')).toBeVisible();
+  expect(text('restore-summary')).toBe('Adds 2 materials and 1 record. Your names and notes stay.');
   await tap('Restore');
   expect([text('toast'), texts('material-row').length]).toEqual(['Backup restored', 2]);
   await openTab('Records');
   expect(texts('record-row')).toEqual([expect.stringContaining('Project 2')]);
 });
 
-test('the question gives each changed recipe as old and new, and Cancel changes nothing', async () => {
-  const updatedAt = '2027-01-01T00:00:00.000Z';
-  const changed = { ...primer, baseParts: 4, thinnerPct: 5, kitSize: 30, updatedAt };
-  await choose({ materials: [changed, material(7, { name: 'Material 1' })] });
-  await openAbout(DATA);
-  const before = { ...engine.values };
-  await tap('Restore');
-  expect(front().getByText(/^Adds/).props.children.split('\n\n').sort()).toEqual([
-    'Adds 1 material. Updates 1 material. Nothing is deleted.',
-    'Primer\nOld: 2 : 1 by weight\nNew: 4 : 1 by weight · 5 % thinner · 30 kg kit',
-    '“Material 1” is added as “Material 1 (restored)”, as another material has its name.',
-  ]);
-  await tap('Cancel');
-  expect(engine.values).toEqual(before);
+describe('where recipes differ', () => {
+  const mistyped = {
+    ...primer,
+    baseParts: 40,
+    notes: 'Stir',
+    updatedAt: '2027-01-01T00:00:00.000Z',
+  };
+  const backedUp = { ...primer, baseParts: 4, thinnerPct: 5, notes: 'Shake' };
+
+  beforeEach(async () => {
+    await choose({ materials: [backedUp, material(7, { name: 'Material 1' })] });
+    await openAbout({ materials: [mistyped, material(1)] });
+    await tap('Restore');
+  });
+
+  test('the question sets them side by side, and Cancel changes nothing', async () => {
+    const before = { ...engine.values };
+    expect(text('restore-summary').split('\n')).toEqual([
+      'Adds 1 material. Your names and notes stay. The backup has other text in 1 field, which is left out.',
+      '“Material 1” is added as “Material 1 (restored)”, as its name is taken.',
+      '1 recipe differs:',
+    ]);
+    expect(texts('restore-recipe')).toEqual([
+      expect.stringMatching(
+        /^PrimerRatio on this phone40 : 1In the backup4 : 1Thinner on this phone.+In the backup5 %/,
+      ),
+    ]);
+    expect(screen.queryByTestId('confirm-yes')).toBeNull();
+    await tap('Cancel');
+    expect(engine.values).toEqual(before);
+  });
+
+  test.each([
+    ['Restore, and keep this phone’s', { baseParts: 40, thinnerPct: 0 }],
+    ['Restore, and use the backup’s', { baseParts: 4, thinnerPct: 5 }],
+  ])('“%s”', async (answer, recipe) => {
+    await tap(answer);
+    const materials = await stored('materials');
+    expect([text('toast'), materials.length]).toEqual(['Backup restored', 3]);
+    expect(materials.find(({ id }) => id === primer.id)).toMatchObject({
+      ...recipe,
+      notes: 'Stir',
+    });
+  });
 });
 
 test('a backup with nothing new says so', async () => {
@@ -103,4 +145,101 @@ test('slow work shows its progress after a second, and a failure frees the butto
   await wait(1000);
   expect(text('toast')).toBe('Could not restore');
   expect(button('Restore')).toBeEnabled();
+});
+
+/** Makes a native call take five seconds. */
+function slowDown(module, call) {
+  const real = module[call];
+  jest.spyOn(module, call).mockImplementation(async (...args) => {
+    await new Promise((resolve) => setTimeout(resolve, 5000));
+    return real(...args);
+  });
+}
+
+test('Back during the check still brings the question, and its outcome', async () => {
+  await choose(DATA);
+  await openAbout({});
+  slowDown(documents, 'keepLocalCopy');
+  await tap('Restore');
+  await tap('Back');
+  await wait(5000);
+  await tap('Restore');
+  expect([text('toast'), (await stored('records')).length]).toEqual(['Backup restored', 1]);
+});
+
+test('the question waits for a sheet that is being filled in', async () => {
+  await choose(DATA);
+  await openAbout({});
+  slowDown(documents, 'keepLocalCopy');
+  await tap('Restore');
+  await tap('Back');
+  type({ 'Target total': '3' });
+  await tap('Save as record');
+  await wait(5000);
+  expect(text('restore-summary')).toBeNull();
+  await tap('Cancel');
+  await wait();
+  expect(text('restore-summary')).toMatch(/^Adds 2 materials/);
+  await tap('Cancel');
+});
+
+test('the screen stays on for a backup and for the calculator, whichever ends first', async () => {
+  await openAbout(DATA);
+  expect(phone.awake).toBe(false);
+  slowDown(documents, 'saveDocuments');
+  await tap('Back up');
+  await tap('Back');
+  await openTab('Materials');
+  expect(phone.awake).toBe(true);
+  await wait(4000);
+  expect([phone.awake, text('toast')]).toEqual([false, 'Backup saved']);
+
+  await openTab('Calculator');
+  await tap('About');
+  await tap('Back up');
+  await tap('Back');
+  await wait(5000);
+  expect([phone.awake, phone.saved.length]).toEqual([true, 2]);
+});
+
+describe.each([
+  ['Materials', 'materials', '1 material could not be loaded', '2 materials could not be loaded'],
+  ['Records', 'records', '1 record could not be loaded', '2 records could not be loaded'],
+])('the notice of damage on %s', (tab, name, one, two) => {
+  const [row] = DATA[name];
+  const damaged = storedValues({ ...DATA, [name]: [{ ...row, createdAt: null }] });
+
+  async function start() {
+    await launch();
+    await openTab(tab);
+  }
+
+  test('goes once a backup has brought the row back', async () => {
+    await choose(DATA);
+    engine.reset(damaged);
+    await start();
+    expect(screen.getByText(one)).toBeVisible();
+    await openTab('Calculator');
+    await tap('About');
+    await tap('Restore');
+    await tap('Restore');
+    await tap('Back');
+    await openTab(tab);
+    expect(screen.queryByText(one)).toBeNull();
+  });
+
+  test('can be dismissed until there is new damage, and the data stays', async () => {
+    engine.reset(damaged);
+    await start();
+    await tap('Dismiss');
+    expect(screen.queryByText(one)).toBeNull();
+    await start();
+    expect(screen.queryByText(one)).toBeNull();
+    const key = bucketKey(name, row.id);
+    expect(engine.values[key]).toBe(damaged[key]);
+
+    engine.values[`damaged:${key}:1`] = 'garbage';
+    await start();
+    expect(screen.getByText(two)).toBeVisible();
+  });
 });

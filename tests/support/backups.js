@@ -18,7 +18,11 @@ export async function open(contents, size) {
   return openBackup(await chooseBackup());
 }
 
-export const restoreFrom = async (contents) => restore((await open(contents)).backup);
+/** Restores a file, and keeps this phone's recipes unless `replaceRecipes`. */
+export async function restoreFrom(contents, { replaceRecipes } = {}) {
+  const { backup, plan } = await open(contents);
+  return restore(backup, replaceRecipes ? plan.materials.recipes : undefined);
+}
 
 export const toast = () => useToasts.getState().toast?.text;
 

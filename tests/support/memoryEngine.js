@@ -26,6 +26,10 @@ export function createMemoryEngine(initial = {}) {
         return method === 'setMany';
       };
     },
+    /** Fails every write with `error`. */
+    failWrites(error) {
+      engine.shouldFail = (method) => method === 'setMany' && error;
+    },
     failReads() {
       engine.shouldFail = (method) => method !== 'setMany';
     },
@@ -55,7 +59,7 @@ export function createMemoryEngine(initial = {}) {
     const fails = engine.shouldFail(method);
     // Lets other callers in, as real storage does.
     await Promise.resolve();
-    if (fails) throw new DeviceFault(`${method} failed`);
+    if (fails) throw fails === true ? new DeviceFault(`${method} failed`) : fails;
     if (keys.length > MAX_KEYS_PER_CALL) throw new Error('too many SQL variables');
   }
 

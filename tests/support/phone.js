@@ -11,6 +11,8 @@ export const phone = {
     phone.folders = new Set();
     phone.files = new Map();
     phone.diskIsFull = false;
+    /** What writing to a file rejects with, if anything. */
+    phone.writeError = null;
     /** What the save dialog has written, as `{ name, contents }`. */
     phone.saved = [];
     /** What comes of the next save dialog: 'saves', 'cancels' or 'fails'. */
@@ -55,6 +57,7 @@ export const fileSystem = {
   async appendFile(path, text, encoding) {
     if (!phone.folders.has(parentOf(path))) throw new Error('ENOENT');
     if (phone.diskIsFull && text !== '') throw new DeviceFault('ENOSPC');
+    if (phone.writeError && text !== '') throw phone.writeError;
     const before = phone.files.get(path) ?? Buffer.alloc(0);
     phone.files.set(path, Buffer.concat([before, Buffer.from(text, encoding)]));
   },

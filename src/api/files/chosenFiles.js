@@ -1,5 +1,6 @@
 import { read, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { nameFullStorage } from '../fullStorage';
 import { createDecoder } from './base64';
 import { unlessCancelled } from './dialog';
 import { checkSize, readPieces } from './readPieces';
@@ -8,14 +9,14 @@ import { checkSize, readPieces } from './readPieces';
 export const chooseFile = () => unlessCancelled(pick());
 
 /** Gives a chosen file to `onText` piece by piece, as `readPieces` describes. */
-export async function readFile(file, maxBytes, onText, onProgress) {
+export async function readFile(file, onText) {
   // Judged before any copy is made, which on Android would fail for an empty file.
-  checkSize(file.size, maxBytes);
+  checkSize(file.size);
   const [copy] = await keepLocalCopy({
     files: [{ uri: file.uri, fileName: 'chosen' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status !== 'success') throw new Error(copy.copyError);
+  if (copy.status !== 'success') nameFullStorage(new Error(copy.copyError));
   const path = decodeURIComponent(copy.localUri);
   try {
     const source = {
@@ -24,7 +25,7 @@ export async function readFile(file, maxBytes, onText, onProgress) {
       read: (start, length) => read(path, length, start, 'base64'),
       decode: createDecoder(),
     };
-    await readPieces(source, maxBytes, onText, onProgress);
+    await readPieces(source, onText);
   } finally {
     // The copy has a folder of its own, in a cache that the system clears if this cannot.
     await unlink(path.slice(0, path.lastIndexOf('/'))).catch(() => {});

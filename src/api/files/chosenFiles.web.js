@@ -8,12 +8,12 @@ export const chooseFile = () =>
     input.click();
   });
 
-export function readFile(file, maxBytes, onText, onProgress) {
+export function readFile(file, onText) {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const source = {
     size: file.size,
     read: (start, length) => file.slice(start, start + length).arrayBuffer(),
     decode: (bytes) => decoder.decode(bytes, { stream: true }),
   };
-  return readPieces(source, maxBytes, onText, onProgress);
+  return readPieces(source, onText);
 }

@@ -8,6 +8,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
+import { nameFullStorage } from '../fullStorage';
 import { newId } from '../ids';
 import { toBase64 } from './base64';
 import { unlessCancelled } from './dialog';
@@ -38,27 +39,28 @@ async function fill(path, write) {
 
 /**
  * Makes a file from the pieces of text that `write(append)` gives. Resolves to two ways of handing
- * it over: `share()` through the share sheet, and `save()`, which resolves to whether it was saved.
+ * it over: `share()` through the share sheet, and `save()`, which resolves to 'saved', to null if
+ * the user cancelled, or in a browser to 'offered'.
  */
 export async function createFile(name, type, write) {
   await clearOldFiles();
   // A folder each, as two exports in one minute have the same name. Its name starts with its time.
   const folder = `${EXPORTS}/${Date.now()}-${newId()}`;
   const path = `${folder}/${name}`;
-  await mkdir(folder);
   try {
+    await mkdir(folder);
     await fill(path, write);
   } catch (error) {
     await remove(folder);
-    throw error;
+    nameFullStorage(error);
   }
 
   async function save() {
     const sourceUris = [encodeURI(`file://${path}`)];
     const saving = saveDocuments({ sourceUris, fileName: name, mimeType: type, copy: true });
-    const saved = await unlessCancelled(saving).finally(() => remove(folder));
-    if (saved?.error) throw new Error(saved.error);
-    return saved !== null;
+    const saved = await unlessCancelled(saving).catch(nameFullStorage).finally(() => remove(folder));
+    if (saved?.error) nameFullStorage(new Error(saved.error));
+    return saved && 'saved';
   }
 
   return { save, share: () => Share.open({ url: `file://${path}`, type, failOnCancel: false }) };

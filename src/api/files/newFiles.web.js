@@ -19,7 +19,8 @@ export async function createFile(name, type, write) {
     link.href = URL.createObjectURL(new Blob(pieces, { type }));
     setTimeout(() => URL.revokeObjectURL(link.href), RELEASE_AFTER_MS);
     link.click();
-    return true;
+    // A page never learns whether the user kept a download.
+    return 'offered';
   }
 
   return { save: download, share: download };

@@ -1,4 +1,4 @@
-import { parseJson } from '../../utils/work/parseJson';
+import { jsonTokens, parseJson } from '../../utils/work/parseJson';
 import { bucketKey, readRow } from './collections';
 
 /**
@@ -8,18 +8,15 @@ import { bucketKey, readRow } from './collections';
  *   parsing and serialising could alter one: 1e999 would come back as null.
  */
 
-const STRING_OR_PUNCTUATION = /"[^"\\]*(?:\\.[^"\\]*)*"|[[\]{},]/g;
-
-/** The source text of each item of a valid JSON array. */
+/** The source text of each item of a valid JSON array that is not empty. */
 function itemTexts(text) {
   const items = [];
-  let depth = 0;
-  let start = 0;
-  for (const { 0: token, index } of text.matchAll(STRING_OR_PUNCTUATION)) {
-    if (depth === 1 && (token === ',' || token === ']')) items.push(text.slice(start, index));
-    if (token === '[' || token === '{') depth += 1;
-    else if (token === ']' || token === '}') depth -= 1;
-    if (depth === 1 && (token === ',' || token === '[')) start = index + 1;
+  let start = text.indexOf('[') + 1;
+  for (const { token, depth, end } of jsonTokens(text)) {
+    if (depth === 0 || (depth === 1 && token === ',')) {
+      items.push(text.slice(start, end - 1));
+      start = end;
+    }
   }
   return items;
 }

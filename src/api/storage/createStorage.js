@@ -1,6 +1,6 @@
 import { Refusal } from '../../utils/Refusal';
 import { bucketText, parseBucket } from './bucket';
-import { COLLECTIONS, SETTINGS_ID, bucketPrefix } from './collections';
+import { COLLECTIONS, SETTINGS_ID, bucketPrefix, readRow } from './collections';
 import { openDraft } from './draft';
 import { exclusively } from './exclusively';
 import { upgradeFrom } from './migrations';
@@ -80,6 +80,11 @@ export function createStorage(engine, migrations) {
 
   return {
     schemaVersion,
+    /** A function from a row of an older `version` to one of today's, or to null if it is unreadable. */
+    rowReader(name, version) {
+      const upgrade = upgradeFrom(version, name, migrations);
+      return (item) => readRow(name, item, upgrade);
+    },
     transaction,
     getAll: (...args) => exclusively(checkVersion).then(() => getAll(reader, ...args)),
     scan: (...args) => exclusively(checkVersion).then(() => scan(reader, ...args)),

@@ -1,40 +1,24 @@
-import { inGroups } from '../../utils/work/inTurns';
+import { inPieces, isDamage } from '../../utils/backup/damage';
 import { parseJson } from '../../utils/work/parseJson';
-
-/**
- * @typedef {object} Damage Stored text that cannot be read.
- * @property {string} text
- * @property {number} count How many rows it appears to hold.
- */
 
 export const asidePrefix = (name) => `damaged:${name}:`;
 
 /** In place of a bucket's digits: the key holds a list of damage, not one damaged value. */
 const LIST = 'list';
 
-/** JSON takes at most six bytes for a character, so a piece fits a list, and a list a value. */
-const PIECE_LENGTH = 100000;
+/** Room for the longest piece of damage, and under 2 MB at three bytes for a character. */
 const LIST_LENGTH = 650000;
-
-export const isDamage = (item) =>
-  typeof item?.text === 'string' && Number.isSafeInteger(item.count) && item.count >= 0;
 
 export const damagedRow = (text) => ({ text, count: 1 });
 export const damagedValue = (text) => ({
   text,
-  count: Math.max(1, text.split('{"id":').length - 1),
+  count: Math.max(1, text.split('"id":').length - 1),
 });
 
 /** The damage under a key that starts with `asidePrefix`. */
 export function parseAside(name, key, text) {
   const list = key.startsWith(asidePrefix(name) + LIST) && parseJson(text);
   return Array.isArray(list) && list.every(isDamage) ? list : [damagedValue(text)];
-}
-
-/** The same damage, in pieces that can always be stored. The first one keeps the count. */
-export function inPieces({ text, count }) {
-  const [first = '', ...others] = inGroups(text, PIECE_LENGTH);
-  return [{ text: first, count }, ...others.map((piece) => ({ text: piece, count: 0 }))];
 }
 
 async function writeUnderFreeKey(draft, prefix, text) {

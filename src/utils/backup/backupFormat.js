@@ -9,10 +9,7 @@ export const BACKED_UP = ['materials', 'records'];
 
 export const backupFileName = (now) => `mix-backup-${fileStamp(now)}.json`;
 
-/**
- * Gives the file's text to `append`, piece by piece. `scan(collection, visit)` goes through what is
- * stored, as the storage's own does.
- */
+/** Gives the file's text to `append`, piece by piece. `scan` is the storage's. */
 export async function writeBackup({ version, now, scan }, append) {
   let separator;
   const addItems = (items) =>
@@ -37,8 +34,6 @@ export async function writeBackup({ version, now, scan }, append) {
       }),
     );
   }
-  await addList('damaged', async () => {
-    for (const items of damaged) await addItems(items);
-  });
+  await addList('damaged', () => addItems(damaged.flat()));
   await append('}\n');
 }

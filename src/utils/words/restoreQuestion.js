@@ -1,47 +1,37 @@
-import { BACKED_UP } from '../backup/backupFormat';
-import { formatNumber } from '../numbers/decimal';
-import { describeCoverageValue, describeKit, joinPhrases } from './describe';
-import { describeRecipe } from './describeSettings';
+import { visibleText } from './invisible';
 import { isolate } from './isolate';
 import { strings } from './strings';
 
 const words = strings.backup;
 
-/** All of a material that bears on an amount. Coats and waste only where they differ in `other`. */
-function recipeLine(material, other, mark) {
-  const coverage = describeCoverageValue(material, mark);
-  const differs = (...names) => names.some((name) => material[name] !== other[name]);
-  return joinPhrases(
-    describeRecipe(material, mark),
-    differs('unit', 'decimals') && words.unit(material.unit, material.decimals),
-    coverage,
-    describeKit(material, mark),
-    differs('defaultCoats', 'defaultWastePct') &&
-      words.coats(material.defaultCoats, formatNumber(material.defaultWastePct, mark)),
+const renamedLine = ({ from, to }) =>
+  visibleText(from) === '' ? words.named(isolate(to)) : words.renamed(isolate(from), isolate(to));
+
+const sentences = (...parts) => parts.filter(Boolean).join(' ');
+
+/**
+ * What to ask before a restore's plans are carried out: `{ title, paragraphs, recipes, yes, no }`.
+ * Without `no` there is nothing to restore.
+ */
+export function restoreQuestion({ materials, records }) {
+  const counted = (list, sentence) => {
+    const counts = [materials[list].length, records[list].length];
+    return counts.some(Boolean) && sentence(...counts);
+  };
+  const { recipes } = materials;
+  const gains = sentences(
+    counted('added', words.adds),
+    counted('filled', words.fills),
+    counted('carriedDamage', () => words.keepsDamage),
   );
-}
-
-function materialLines({ row, old, takenName }, mark) {
-  const name = isolate(row.name);
-  if (!old) return takenName ? [words.renamed(isolate(takenName), name)] : [];
-  const [before, after] = [recipeLine(old, row, mark), recipeLine(row, old, mark)];
-  const title = old.name === row.name ? name : words.newName(isolate(old.name), name);
-  return [before === after ? words.sameRecipe(title) : words.newRecipe(title, before, after)];
-}
-
-/** What to ask before a plan is carried out: all that it would add and update. */
-export function restoreQuestion(plan, mark) {
-  const tally = (amountOf) => BACKED_UP.map((name) => amountOf(plan[name]));
-  const updates = tally(({ changes }) => changes.filter(({ old }) => old).length);
-  const additions = tally(({ changes }) => changes.filter(({ old }) => !old).length);
-  const carriesDamage = BACKED_UP.some((name) => plan[name].damage.length > 0);
-  const summary = [
-    additions.some(Boolean) && words.adds(...additions),
-    updates.some(Boolean) && words.updates(...updates),
-    carriesDamage && words.keepsDamage,
-  ].filter(Boolean);
-  if (summary.length === 0) return words.nothingNew;
-  const details = plan.materials.changes.flatMap((change) => materialLines(change, mark));
-  const body = [[...summary, words.deletesNothing].join(' '), ...details].join('\n\n');
-  return { ...words.confirm, body };
+  const leftOut = materials.leftOut + records.leftOut;
+  const isNews = gains !== '' || recipes.length > 0;
+  const summary = sentences(
+    isNews ? gains : words.allHere,
+    (isNews || leftOut > 0) && words.textStays,
+    leftOut > 0 && words.leftOut(leftOut),
+  );
+  const paragraphs = [summary, ...materials.renamed.map(renamedLine)];
+  if (recipes.length > 0) paragraphs.push(words.recipesDiffer(recipes.length));
+  return { ...(isNews ? words.confirm : words.nothingNew), paragraphs, recipes };
 }

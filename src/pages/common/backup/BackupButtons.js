@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { useSinglePress } from '../../../components/buttons/useSinglePress';
 import { Text } from '../../../components/text/Text';
-import { backUp } from '../../../stores/backup';
+import { backUp, useBackup } from '../../../stores/backup';
 import { space } from '../../../utils/look/theme';
 import { strings } from '../../../utils/words/strings';
 import { useProgressLabel } from '../page/useProgressLabel';
@@ -12,7 +11,7 @@ const words = strings.backup;
 
 /** Back up and Restore, under their heading. */
 export function BackupButtons() {
-  const [press, busy] = useSinglePress(backUp);
+  const busy = useBackup((state) => state.busy);
   const label = useProgressLabel('backUp') ?? words.backUp;
   return (
     <>
@@ -21,7 +20,7 @@ export function BackupButtons() {
       </Text>
       <Text variant="paragraph">{words.advice}</Text>
       <View style={styles.buttons}>
-        <Button testID="backup" icon="backup" label={label} disabled={busy} onPress={press} />
+        <Button testID="backup" icon="backup" label={label} disabled={busy} onPress={backUp} />
         <RestoreButton />
       </View>
     </>
