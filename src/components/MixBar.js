@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, componentColors, space } from '../utils/look/theme';
+import { BAR_HEIGHT, colors, componentColors, space } from '../utils/look/theme';
 import { COMPONENTS } from '../utils/mix/mix';
 import { numberOf, shareField, sharesOf } from '../utils/mix/recipe';
-
-export const BAR_HEIGHT = space.s;
 
 const sameShares = ({ recipe: a }, { recipe: b }) =>
   COMPONENTS.every(

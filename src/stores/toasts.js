@@ -6,8 +6,11 @@ import { strings } from '../utils/words/strings';
 const SUCCESS_MS = 4000;
 const UNDO_MS = 10000;
 
+/** These actions open or close a page, so their success is told on the page that comes next. */
+const LEAD_TO_ANOTHER_PAGE = ['saveMaterial', 'duplicateMaterial', 'deleteRecord'];
+
 /** One toast at a time: the latest outcome. An error has no time limit. */
-export const useToasts = create(() => ({ toast: null, sheetIsOpen: false }));
+export const useToasts = create(() => ({ toast: null, forNextPage: false, sheetIsOpen: false }));
 
 function clearIf(test) {
   const { toast } = useToasts.getState();
@@ -22,6 +25,13 @@ export const clearToast = (action) => clearIf((shown) => shown.action === action
 export const clearErrorToast = () =>
   clearIf(({ isError, action }) => isError && !strings.outcomes[action].standing);
 
+/** Ends the toast of the page that was left. An Undo waits for the calculator to come back. */
+export function enterPage() {
+  clearErrorToast();
+  if (useToasts.getState().forNextPage) useToasts.setState({ forNextPage: false });
+  else clearIf(({ isError, undo }) => !isError && !undo);
+}
+
 export function setSheetIsOpen(sheetIsOpen) {
   clearErrorToast();
   useToasts.setState({ sheetIsOpen });
@@ -31,7 +41,7 @@ export function setSheetIsOpen(sheetIsOpen) {
 export function reportSuccess(action, { text = strings.outcomes[action].done, undo } = {}) {
   if (!text) return clearToast(action);
   const toast = { action, text, undo };
-  useToasts.setState({ toast });
+  useToasts.setState({ toast, forNextPage: LEAD_TO_ANOTHER_PAGE.includes(action) });
   setTimeout(() => dismissToast(toast), undo ? UNDO_MS : SUCCESS_MS);
 }
 

@@ -20,6 +20,7 @@ const GROUNDS_BY_TEXT = {
   action: ['page', 'surface', 'tint', 'noticeGround'],
   error: ['page', 'surface', 'tint'],
   notice: ['noticeGround'],
+  noticeGround: ['header'],
   headerMuted: ['header'],
   surface: ['header', 'headerControl', 'ink', 'action', 'actionPressed', 'error', 'errorPressed'],
 };

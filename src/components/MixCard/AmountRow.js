@@ -1,80 +1,129 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ASIDE_SIZE, SWATCH_WIDTH } from '../../utils/look/cardLayout';
-import { componentColors, space } from '../../utils/look/theme';
+import { createContext, memo, useContext } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { DOT_SIZE, FINER_UNIT } from '../../utils/look/cardLayout';
+import { colors, componentColors, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { contained } from '../screen/contained';
-import { Digits } from './CardContext';
 import { Sized, cardText } from './cardText';
-import { Figures } from './Figures';
 
-/** One amount. With a finer figure, that leads and the rounded one sits small by the label. */
+/** Each row's `rounded`, `finer` and `side` digits, by amount. */
+export const DigitsContext = createContext(null);
+
+/** A bare string. Most keystrokes render these and no view around them. */
+const Digits = ({ name, part }) => useContext(DigitsContext)[name][part];
+
+/**
+ * One amount. With a finer figure, that leads in its `finerUnit` and the rounded one is a note by
+ * the label. `sideWords` follow the side column's digits.
+ */
 export const AmountRow = memo(function AmountRow(props) {
-  const { name, unit, required, typed, finer, stacked, row, shape, sideHeading } = props;
-  const asideSize = ASIDE_SIZE * shape.fontScale;
-  const below = shape.asidePlace === 'below';
-  const aside = (finer || typed) && (
-    <Sized size={asideSize} style={cardText.quiet}>
+  const { name, unit, finerUnit, sideWords, required, typed, blank, running } = props;
+  const { row, shape, size, sideSize, sideWidth } = props;
+  const id = `result-${row.total ? 'total' : name}`;
+  // The total of an Area job is the required total too, and answers to both names.
+  const alsoRequired = (ending, text) =>
+    required ? <Text testID={`result-required${ending}`}>{text}</Text> : text;
+  const rounded = alsoRequired('', <Digits name={name} part="rounded" />);
+  const hasNote = typed || Boolean(finerUnit);
+  const overNote = hasNote && !row.stacked && shape.labelOverNote;
+
+  const dot = !row.total && (
+    <View
+      style={[styles.dot, { backgroundColor: componentColors[name] }, row.quiet && styles.faint]}
+    />
+  );
+  const label = (
+    <Sized
+      size={Math.min(row.labelSize, overNote || Infinity)}
+      style={[cardText[row.total ? 'strong' : row.quiet ? 'quiet' : 'label'], styles.shrinks]}
+    >
+      {row.label}
+    </Sized>
+  );
+  const note = hasNote && (
+    <Sized size={shape.note} style={cardText.quiet}>
       {typed && `${strings.card.typed} `}
-      {finer && (
+      {finerUnit && (
         <>
-          ≈ <Digits name={name} part="rounded" required={required} /> {unit}
+          ≈ <Text testID={id}>{rounded}</Text> {unit}
         </>
       )}
     </Sized>
   );
 
-  const labels = (
-    <>
-      {!row.total && (
-        <View style={[styles.swatch, swatches[name], row.quiet && styles.quietSwatch]} />
+  const figure = finerUnit ? (
+    <Sized testID={`${id}-fine`} size={size} style={cardText.strong}>
+      {alsoRequired(
+        '-fine',
+        <>
+          <Digits name={name} part="finer" />
+          <Sized size={FINER_UNIT * size} style={cardText.action}>{` ${finerUnit}`}</Sized>
+        </>,
       )}
-      <View style={[styles.labels, (shape.asidePlace === 'inline' || stacked) && styles.inline]}>
-        <Sized
-          size={row.labelSize}
-          style={[cardText[row.total ? 'strong' : row.quiet ? 'quiet' : 'label'], styles.labels]}
-        >
-          {row.label}
-        </Sized>
-        {!below && aside}
-      </View>
+    </Sized>
+  ) : (
+    <>
+      <Sized testID={id} size={size} style={row.quiet || blank ? cardText.quiet : cardText.strong}>
+        {rounded}
+      </Sized>
+      <Sized
+        size={shape.unit}
+        style={[
+          row.quiet ? cardText.quiet : cardText.medium,
+          styles.unit,
+          { minWidth: shape.unitWidth },
+        ]}
+      >
+        {!blank && unit}
+      </Sized>
     </>
   );
 
   return (
-    <View accessible>
-      {stacked && <View style={styles.line}>{labels}</View>}
+    <View accessible style={row.total && styles.total}>
+      {row.stacked && (
+        <View style={styles.line}>
+          {dot}
+          {label}
+        </View>
+      )}
       <View style={{ height: row.height }}>
         <View style={[contained, styles.line]}>
-          {!stacked && labels}
-          <Figures {...props} />
-        </View>
-      </View>
-      {below && !row.quiet && (
-        <View style={[styles.line, styles.inline, { minHeight: 1.2 * asideSize }]}>
-          {aside}
-          {sideHeading && (
-            <Sized size={asideSize} style={[cardText.side, styles.last]}>
-              {sideHeading} <Digits name={name} part="side" />
+          {!row.stacked && dot}
+          <View style={[styles.words, !overNote && styles.inline]}>
+            {!row.stacked && label}
+            {note}
+          </View>
+          <View style={styles.figure}>{figure}</View>
+          {sideWidth > 0 && (
+            <Sized
+              testID={`${id}-side`}
+              size={row.quiet ? shape.unit : sideSize}
+              style={[
+                running ? cardText.running : cardText.medium,
+                styles.side,
+                { width: sideWidth },
+              ]}
+            >
+              <Digits name={name} part="side" />
+              {sideWords !== '' && <Sized size={shape.note}>{sideWords}</Sized>}
             </Sized>
           )}
         </View>
-      )}
+      </View>
     </View>
   );
 });
 
-const swatches = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(componentColors).map(([name, backgroundColor]) => [name, { backgroundColor }]),
-  ),
-);
-
 const styles = StyleSheet.create({
+  total: { borderTopWidth: 1, borderTopColor: colors.divider },
   line: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.m },
-  swatch: { width: SWATCH_WIDTH, height: 20, marginRight: space.s, borderRadius: 3 },
-  quietSwatch: { height: 12, opacity: 0.35 },
-  labels: { flexShrink: 1 },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
-  last: { marginLeft: 'auto' },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, marginRight: space.s, borderRadius: DOT_SIZE / 2 },
+  faint: { opacity: 0.35 },
+  words: { flexGrow: 1 },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  shrinks: { flexShrink: 1 },
+  figure: { flexDirection: 'row', alignItems: 'baseline' },
+  unit: { paddingLeft: space.xs },
+  side: { textAlign: 'right' },
 });

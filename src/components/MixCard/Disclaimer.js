@@ -1,28 +1,20 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { DISCLAIMER_SIZE } from '../../utils/look/calculatorLayout';
 import { textSize } from '../../utils/look/fonts';
-import { linesFor } from '../../utils/look/textWidth';
 import { colors, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
+import { cardStyles } from '../screen/cardStyles';
 import { Text } from '../text/Text';
 
-const SIZE = 13;
-/** What its letter spacing takes off an estimated width. */
-const TIGHT = 0.97;
-const PADDING = { left: space.m, right: space.xs, full: 6, short: 2 };
-
-/** About how high the whole disclaimer is in a card of this width. */
-export const disclaimerHeight = (width, fontScale) =>
-  linesFor(strings.disclaimer, TIGHT * SIZE * fontScale, width - PADDING.left - PADDING.right) *
-    1.2 *
-    SIZE *
-    fontScale +
-  2 * PADDING.full;
-
-/** Where room runs out it is `short`: its first sentence. */
+/** The foot of a MixCard. Where height runs out it is `short`: its first sentence. */
 export const Disclaimer = memo(function Disclaimer({ short }) {
   return (
-    <Text testID="disclaimer" tone="notice" style={[styles.disclaimer, short && styles.short]}>
+    <Text
+      testID="disclaimer"
+      tone="notice"
+      style={[cardStyles.card, styles.disclaimer, !short && styles.whole]}
+    >
       {short ? strings.shortDisclaimer : strings.disclaimer}
     </Text>
   );
@@ -30,13 +22,17 @@ export const Disclaimer = memo(function Disclaimer({ short }) {
 
 const styles = StyleSheet.create({
   disclaimer: {
-    fontSize: textSize(SIZE),
-    // Two lines, even on the narrowest phone.
+    fontSize: textSize(DISCLAIMER_SIZE),
+    // Keeps it to two lines on the narrowest phone.
     letterSpacing: -0.15,
-    paddingLeft: PADDING.left,
-    paddingRight: PADDING.right,
-    paddingVertical: PADDING.full,
+    includeFontPadding: false,
+    marginHorizontal: space.m,
+    paddingLeft: space.m,
+    paddingRight: space.xs,
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
     backgroundColor: colors.noticeGround,
   },
-  short: { paddingVertical: PADDING.short },
+  whole: { paddingVertical: 6, marginBottom: space.xs },
 });

@@ -12,7 +12,9 @@ const ink = (font, color = colors.ink) => ({ ...font, color, includeFontPadding:
 export const cardText = StyleSheet.create({
   label: ink(fonts.regular),
   strong: ink(fonts.bold),
+  medium: ink(fonts.medium),
   quiet: ink(fonts.regular, colors.muted),
-  unit: ink(fonts.medium, colors.muted),
-  side: { ...ink(fonts.medium), textAlign: 'right' },
+  heading: ink(fonts.medium, colors.muted),
+  running: ink(fonts.medium, colors.header),
+  action: ink(fonts.bold, colors.action),
 });

@@ -7,10 +7,12 @@ import { Text } from '../text/Text';
 
 // How a closed picker can look. Each is a `face` for PickerField, and wraps a long name.
 
-const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize = 20 }) =>
-  function Face({ text, highlighted }) {
+const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize = 20 }) => {
+  const isLight = tone === 'surface' || tone === 'noticeGround';
+  const ring = isLight ? styles.lightRing : controlStyles.focused;
+  return function Face({ text, highlighted }) {
     return (
-      <View aria-hidden style={[styles.face, box, highlighted && controlStyles.focused]}>
+      <View aria-hidden style={[styles.face, box, highlighted && ring]}>
         <Text variant={variant} tone={tone} style={[styles.text, textStyle]}>
           {text}
         </Text>
@@ -18,6 +20,7 @@ const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize 
       </View>
     );
   };
+};
 
 const styles = StyleSheet.create({
   // Only in a parent of a set width: Yoga grows a view to all the room that its parent could take.
@@ -39,9 +42,21 @@ const styles = StyleSheet.create({
   title: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: 0 },
   slim: { justifyContent: 'flex-start', paddingTop: 0, paddingBottom: SLIM_REACH },
   tinted: { backgroundColor: colors.tint },
-  marked: { borderWidth: 1, borderColor: colors.notice, backgroundColor: colors.noticeGround },
   link: { justifyContent: 'center', paddingLeft: space.s, paddingRight: space.xs },
-  pill: { justifyContent: 'center', borderRadius: TOUCH_SIZE / 2 },
+  // The border is the header's own colour, so that the box looks smaller than its target.
+  onHeader: {
+    paddingVertical: 0,
+    paddingLeft: 10,
+    paddingRight: space.xs,
+    borderWidth: space.xs,
+    borderColor: colors.header,
+    borderRadius: radius.card,
+    backgroundColor: colors.headerControl,
+  },
+  lightRing: { boxShadow: `inset 0 0 0 2px ${colors.surface}` },
+  marked: { backgroundColor: colors.noticeGround },
+  markedEdge: { borderWidth: 1, borderColor: colors.notice },
+  underlined: { textDecorationLine: 'underline' },
   unit: {
     justifyContent: 'center',
     gap: 0,
@@ -61,19 +76,32 @@ export const BoxFace = faceOf({
   iconSize: 24,
 });
 
-/** A page's title. */
-export const TitleFace = faceOf({ box: styles.title, variant: 'title', tone: 'ink', iconSize: 26 });
+const slimFace = (tone, style) =>
+  faceOf({
+    box: styles.slim,
+    variant: 'label',
+    tone,
+    textStyle: [fonts.bold, style],
+    iconSize: 18,
+  });
 
-/** One small line, for when the keyboard leaves no room for a title. */
-export const SlimFace = faceOf({
-  box: styles.slim,
-  variant: 'label',
-  tone: 'ink',
-  textStyle: fonts.bold,
-  iconSize: 18,
-});
-
-export const PillFace = faceOf({ box: [styles.tinted, styles.pill] });
+/** For the dark header. The `slim` ones are one small line, for when height is short. */
+export const HEADER_FACES = {
+  full: {
+    title: faceOf({ box: styles.title, variant: 'title', tone: 'surface', iconSize: 26 }),
+    unit: faceOf({ box: styles.onHeader, tone: 'surface' }),
+    markedUnit: faceOf({
+      box: [styles.onHeader, styles.marked],
+      tone: 'notice',
+      textStyle: fonts.bold,
+    }),
+  },
+  slim: {
+    title: slimFace('surface'),
+    unit: slimFace('surface'),
+    markedUnit: slimFace('noticeGround', styles.underlined),
+  },
+};
 
 /** The end of a text field, inside its border. */
 export const UnitFace = faceOf({ box: [styles.tinted, styles.unit] });
@@ -82,7 +110,7 @@ export const TintFace = faceOf({ box: [styles.tinted, styles.wide], textStyle: f
 
 /** A TintFace whose value is changed for today. */
 export const MarkedFace = faceOf({
-  box: [styles.marked, styles.wide],
+  box: [styles.marked, styles.markedEdge, styles.wide],
   tone: 'notice',
   textStyle: fonts.bold,
 });

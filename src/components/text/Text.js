@@ -14,6 +14,7 @@ const tones = StyleSheet.create({
   action: { color: colors.action },
   error: { color: colors.error },
   notice: { color: colors.notice },
+  noticeGround: { color: colors.noticeGround },
   surface: { color: colors.surface },
   headerMuted: { color: colors.headerMuted },
 });

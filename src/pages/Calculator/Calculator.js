@@ -1,89 +1,75 @@
-import { useCallback, useReducer, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCallback, useReducer, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FormScroll } from '../../components/fields/FormScroll';
-import { Disclaimer } from '../../components/MixCard/Disclaimer';
-import { MixCard } from '../../components/MixCard/MixCard';
+import { Header } from '../../components/screen/Header';
 import { useCalculator } from '../../stores/calculator';
 import { space } from '../../utils/look/theme';
 import { FormContext } from '../common/form/FormContext';
 import { PageToast } from '../common/page/Toasts';
 import { Actions } from './Actions';
 import { BINDING } from './binding';
-import { CalculatorHeader, MaterialsLink } from './CalculatorHeader';
 import { CalculatorForm } from './form/CalculatorForm';
-import { ResultCard } from './ResultCard';
+import { ResultPane } from './ResultPane';
 import { SaveRecordSheet } from './SaveRecordSheet';
 import { SpokenResult } from './SpokenResult';
 import { useCalculatorLayout } from './useCalculatorLayout';
 import { useStayAwake } from './useStayAwake';
 
+/**
+ * One tree for every screen, keyboard and text size. A phone takes the focus from an input, and
+ * closes a picker, when a view around it moves or starts or stops being a native view. So a layout
+ * may change only sizes and directions, never a zIndex, an overflow or whether there is a ground.
+ */
 export function Calculator() {
-  const { paneWidth, density, cardPlace, slimHeader, pinsActions, shortDisclaimer, on } =
-    useCalculatorLayout();
+  const layout = useCalculatorLayout();
+  const { sideBySide, sides, width, compact, showsActions, leastForm, onLayout } = layout;
+  const form = useRef(null);
+  const revealNeed = useCallback(() => form.current.reveal(useCalculator.getState().needs), []);
   const [saving, setSaving] = useState(false);
   const openSheet = useCallback(() => setSaving(true), []);
   const [resets, countReset] = useReducer((count) => count + 1, 0);
   const subject = useCalculator(({ material, form }) => `${material.id} ${form.mode} ${resets}`);
-  const { top, left, right } = useSafeAreaInsets();
   useStayAwake();
-
-  // Slim, and not moved into the form: a picker that opens sends the keyboard away, and would close
-  // again if that moved it.
-  const header = <CalculatorHeader slim={slimHeader} onLayout={slimHeader ? on.slim : on.header} />;
-  const amounts = <ResultCard pageWidth={paneWidth} density={density} onLayout={on.amounts} />;
-  const disclaimer = <Disclaimer short={shortDisclaimer} />;
-  const actions = <Actions onSave={openSheet} onReset={countReset} />;
-  const beside = cardPlace === 'beside';
-  const inForm = cardPlace === 'inForm';
 
   return (
     <FormContext value={BINDING}>
-      <View
-        style={[styles.page, { marginTop: top, marginLeft: left, marginRight: right }]}
-        onLayout={on.page}
-      >
-        {beside && (
-          <View style={{ width: paneWidth }}>
-            {header}
-            <MixCard style={styles.shrinks}>
-              <ScrollView tabIndex={0}>{amounts}</ScrollView>
-              {disclaimer}
-            </MixCard>
+      <Header />
+      <View style={[styles.page, sideBySide && styles.sideBySide]} onLayout={onLayout}>
+        <ResultPane layout={layout} onStatusPress={revealNeed} />
+        <View
+          style={[
+            styles.formPane,
+            sides,
+            sideBySide && [styles.beside, { width: width + sides.paddingRight }],
+          ]}
+        >
+          <View style={[styles.form, { flexBasis: leastForm }]}>
+            <FormScroll ref={form} subject={subject}>
+              <CalculatorForm compact={compact} width={width - 2 * space.m} />
+            </FormScroll>
           </View>
-        )}
-        <View style={{ width: paneWidth }}>
-          {cardPlace === 'above' && header}
-          {!beside && (
-            <MixCard>
-              {!inForm && amounts}
-              {disclaimer}
-            </MixCard>
-          )}
-          <FormScroll
-            subject={subject}
-            before={
-              <>
-                {inForm && header}
-                {inForm && <MixCard>{amounts}</MixCard>}
-              </>
-            }
-            after={!pinsActions && actions}
-          >
-            <CalculatorForm density={density} width={paneWidth - 2 * space.m} />
-            {slimHeader && <MaterialsLink />}
-          </FormScroll>
-          <PageToast />
-          {pinsActions && actions}
+          <PageToast offersUndo />
+          <View collapsable={false} style={!showsActions && styles.actionsAway}>
+            <Actions onSave={openSheet} onReset={countReset} />
+          </View>
           <SpokenResult />
         </View>
-        {saving && <SaveRecordSheet onClose={() => setSaving(false)} />}
       </View>
+      {saving && <SaveRecordSheet onClose={() => setSaving(false)} />}
     </FormContext>
   );
 }
 
+// A low browser window may have no keyboard to close, so there the buttons wait below the fold.
+const IN_BROWSER = Platform.OS === 'web';
+
 const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
-  shrinks: { flexShrink: 1 },
+  page: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  formPane: { flexGrow: 1, flexShrink: 1, ...(IN_BROWSER && { overflowY: 'auto' }) },
+  beside: { paddingLeft: 0, paddingTop: space.xs },
+  form: { flexGrow: 1, flexShrink: 1 },
+  actionsAway: IN_BROWSER
+    ? { position: 'absolute', top: '100%', width: '100%' }
+    : { display: 'none' },
 });

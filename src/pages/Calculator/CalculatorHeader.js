@@ -1,93 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { useFontScale } from '../../components/screen/useFontScale';
-import { PillFace, SlimFace, TitleFace } from '../../components/Select/faces';
+import { HEADER_FACES } from '../../components/Select/faces';
 import { PickerField } from '../../components/Select/PickerField';
 import { pickMaterial, useCalculator } from '../../stores/calculator';
 import { useMaterials } from '../../stores/materials';
 import { CUSTOM } from '../../utils/forms/recipeForm';
-import { SLIM_REACH, space } from '../../utils/look/theme';
+import { textWidth } from '../../utils/look/textWidth';
+import { HEADER_HEIGHT, TOUCH_SIZE, space, textSizes } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { UnitChoice } from '../common/form/UnitChoice';
 
-const words = strings.calculator;
+/** With less room than a long word, the name takes a line of its own. */
+const LONG_WORD = textWidth('Polyurethane');
+
 const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });
 
-/** The way to Materials, while there are none. */
-export function MaterialsLink({ style }) {
-  const navigation = useNavigation();
-  const isEmpty = useMaterials(({ status, rows }) => status === 'ready' && rows.length === 0);
-  return (
-    isEmpty && (
-      <View style={style}>
-        <Button
-          testID="materials-link"
-          variant="link"
-          label={words.addMaterial}
-          onPress={() => navigation.navigate('Materials')}
-        />
-      </View>
-    )
-  );
-}
-
 /**
- * The material picker as the page's title, with Custom's unit and the way to About. When `slim` it
- * shows one small line, and its targets reach down over the card's caption.
+ * The material picker as the page's title, with the unit and the way to About. When `slim` it shows
+ * one small line, and its targets reach down over the card's caption.
  */
-export const CalculatorHeader = memo(function CalculatorHeader({ slim, onLayout }) {
+export const CalculatorHeader = memo(function CalculatorHeader({ slim }) {
   const navigation = useNavigation();
   const rows = useMaterials((state) => state.rows);
   const material = useCalculator((state) => state.material);
+  const unitChanged = useCalculator(({ changed }) => changed.includes('unit'));
   // The first frame needs only the chosen material. With 1,000 the others would hold up the start.
   const started = useDeferredValue(true, false);
   const listed = started ? rows : material;
   const options = useMemo(() => [...new Set([CUSTOM].concat(listed))].map(optionFor), [listed]);
-  const fontScale = useFontScale();
+  const faces = HEADER_FACES[slim ? 'slim' : 'full'];
+  const nameSize = useFontScale() * (slim ? textSizes.small : textSizes.input);
+  const flexBasis = TOUCH_SIZE + nameSize * Math.min(LONG_WORD, textWidth(material.name));
 
   return (
-    <View onLayout={onLayout} style={[styles.header, slim && styles.slim]}>
-      <View role="heading" style={[styles.title, { flexBasis: (slim ? 0 : 120) * fontScale }]}>
+    <View style={[styles.header, slim ? styles.slim : styles.full]}>
+      <View role="heading" style={[styles.title, { flexBasis }]}>
         <PickerField
           testID="material-picker"
-          label={words.material}
-          face={slim ? SlimFace : TitleFace}
+          label={strings.calculator.material}
+          face={faces.title}
           options={options}
           value={optionFor(material).value}
           onChange={pickMaterial}
           style={styles.picker}
         />
       </View>
-      {!slim && (
-        <MaterialsLink
-          style={{ flexGrow: 10, flexBasis: 80 * fontScale, maxWidth: 124 * fontScale }}
+      <View style={styles.end}>
+        <UnitChoice face={unitChanged ? faces.markedUnit : faces.unit} />
+        <IconButton
+          testID="about"
+          icon="about"
+          tone="surface"
+          slim={slim}
+          label={strings.about.title}
+          onPress={() => navigation.navigate('About')}
         />
-      )}
-      {material === CUSTOM && <UnitChoice blank={CUSTOM} face={slim ? SlimFace : PillFace} />}
-      <IconButton
-        testID="about"
-        icon="about"
-        slim={slim}
-        label={strings.about.title}
-        onPress={() => navigation.navigate('About')}
-      />
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingHorizontal: space.xs,
-    paddingVertical: 2,
-  },
-  slim: { zIndex: 1, alignItems: 'flex-start', paddingVertical: 0, marginBottom: -SLIM_REACH },
+  header: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs },
+  full: { alignItems: 'center', paddingVertical: (HEADER_HEIGHT - TOUCH_SIZE) / 2 },
+  slim: { alignItems: 'flex-start' },
   title: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   picker: { maxWidth: '100%' },
+  end: { flexDirection: 'row', marginLeft: 'auto' },
 });

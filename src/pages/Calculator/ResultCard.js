@@ -1,45 +1,36 @@
 import { memo } from 'react';
-import { StyleSheet, Text as Span, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
+import { MixBar } from '../../components/MixBar';
 import { MixAmounts } from '../../components/MixCard/MixAmounts';
-import { Text } from '../../components/text/Text';
+import { MixCard } from '../../components/MixCard/MixCard';
+import { Phrases } from '../../components/text/Phrases';
 import { useCalculator } from '../../stores/calculator';
-import { fonts, textSize } from '../../utils/look/fonts';
-import { colors, space } from '../../utils/look/theme';
+import { textSize } from '../../utils/look/fonts';
+import { SLIM_REACH, space, textSizes } from '../../utils/look/theme';
 import { recipePhrases } from '../../utils/words/describeSettings';
 import { strings } from '../../utils/words/strings';
+
+// Each part listens to the store by itself, so that a key renders none of the views around them.
 
 /** As text, so that only a different recipe renders the caption again. */
 const selectPhrases = ({ input, changed }) =>
   JSON.stringify(recipePhrases(input, decimalMark, changed));
 
-function Caption({ density }) {
+function Caption({ compact }) {
   const phrases = JSON.parse(useCalculator(selectPhrases));
-  const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
   return (
-    <Text
+    <Phrases
       testID="result-recipe"
+      phrases={phrases.length > 0 ? phrases : [{ text: strings.noAmount }]}
       variant="label"
       tone="ink"
-      accessibilityLabel={phrases.some(({ changed }) => changed) ? spoken.join(', ') : undefined}
-      style={[styles.caption, density === 'compact' && styles.compact]}
-    >
-      {phrases.length === 0 && strings.noAmount}
-      {phrases.map(({ text, changed }, i) => (
-        <Span key={i}>
-          {i > 0 && ' · '}
-          {changed ? (
-            <Span testID="result-changed" style={styles.changed}>
-              {text}
-            </Span>
-          ) : (
-            text
-          )}
-        </Span>
-      ))}
-    </Text>
+      textStyle={compact && styles.compactText}
+    />
   );
 }
+
+const Bar = () => <MixBar recipe={useCalculator(({ input }) => input)} />;
 
 function Amounts(props) {
   const { input, figures, side, obstacle } = useCalculator();
@@ -55,23 +46,31 @@ function Amounts(props) {
   );
 }
 
-/** The recipe and its five amounts, for a MixCard. */
-export const ResultCard = memo(function ResultCard({ pageWidth, density, onLayout }) {
+/** The recipe and its five amounts. */
+export const ResultCard = memo(function ResultCard(props) {
+  const { compact } = props;
   return (
-    <View onLayout={onLayout}>
-      <Caption density={density} />
-      <Amounts pageWidth={pageWidth} density={density} />
-    </View>
+    <MixCard>
+      <View style={compact ? styles.compactRecipe : styles.recipe}>
+        <Caption compact={compact} />
+        {!compact && <Bar />}
+      </View>
+      <Amounts {...props} />
+    </MixCard>
   );
 });
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.m, paddingTop: space.s },
-  compact: { paddingTop: 2, fontSize: textSize(12) },
-  changed: {
-    ...fonts.bold,
-    color: colors.notice,
-    backgroundColor: colors.noticeGround,
-    textDecorationLine: 'underline',
+  recipe: {
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingTop: space.s,
+    paddingBottom: space.xs,
   },
+  compactRecipe: {
+    minHeight: SLIM_REACH - 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+  },
+  compactText: { fontSize: textSize(textSizes.note) },
 });

@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Tappable } from '../../components/buttons/Tappable';
+import { MixBar } from '../../components/MixBar';
 import { useFontScale } from '../../components/screen/useFontScale';
-import { Icon } from '../../components/text/Icon';
+import { Phrases } from '../../components/text/Phrases';
 import { SplitLine } from '../../components/text/SplitLine';
-import { Text } from '../../components/text/Text';
 import { TOUCH_SIZE, space } from '../../utils/look/theme';
+import { extrasIn } from '../../utils/mix/recipe';
 import {
   describeCoverageValue,
-  describeExtras,
+  describeExtra,
   describeKit,
   describeMeasure,
   describeParts,
-  joinPhrases,
+  isInRatio,
 } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
@@ -27,6 +28,18 @@ export const ROW_HEIGHT = 2 * TOUCH_SIZE + 1;
 
 /** With less room than this for the details, the buttons drop to a line of their own. */
 const DETAILS_WIDTH = 130;
+
+const detailsOf = (material) =>
+  [
+    `${material.unit}, ${describeMeasure(material.unit)}`,
+    ...extrasIn(material)
+      .filter((name) => !isInRatio(name, material))
+      .map((name) => describeExtra(name, material, decimalMark)),
+    describeCoverageValue(material, decimalMark),
+    describeKit(material, decimalMark),
+  ]
+    .filter(Boolean)
+    .map((text) => ({ text }));
 
 /** `actions` has `use`, `edit`, `duplicate` and `delete`, each taking the material. */
 export const MaterialRow = memo(function MaterialRow({ material, actions, ...place }) {
@@ -68,19 +81,15 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
           variant="strong"
           start={isolate(material.name)}
           end={describeParts(material, decimalMark)}
-          style={styles.names}
         />
-        <Icon name="next" tone="action" />
+        <MixBar recipe={material} />
       </Tappable>
       <View style={styles.foot}>
-        <Text variant="small" style={[styles.details, { flexBasis }]}>
-          {joinPhrases(
-            `${material.unit}, ${describeMeasure(material.unit)}`,
-            describeExtras(material, decimalMark),
-            describeCoverageValue(material, decimalMark),
-            describeKit(material, decimalMark),
-          )}
-        </Text>
+        <Phrases
+          phrases={detailsOf(material)}
+          variant="small"
+          style={[styles.details, { flexBasis }]}
+        />
         <View style={styles.buttons}>
           {button('edit', words.edit)}
           {button('duplicate', words.duplicate)}
@@ -94,12 +103,11 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
 const styles = StyleSheet.create({
   main: {
     minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    paddingTop: space.l,
-    paddingLeft: space.m,
-    paddingRight: space.s,
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingTop: 10,
+    paddingHorizontal: space.m,
   },
-  names: { flex: 1, paddingTop: 2 },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.m },
   details: { flexGrow: 1, flexShrink: 1, paddingVertical: space.s, paddingRight: space.xs },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },

@@ -1,52 +1,60 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
+import { MixBar } from '../../components/MixBar';
 import { Disclaimer } from '../../components/MixCard/Disclaimer';
 import { MixAmounts } from '../../components/MixCard/MixAmounts';
 import { MixCard } from '../../components/MixCard/MixCard';
-import { useContentWidth } from '../../components/screen/useContentWidth';
+import { useMargins } from '../../components/screen/useMargins';
 import { Text } from '../../components/text/Text';
-import { CONTENT_WIDTH, space } from '../../utils/look/theme';
+import { space } from '../../utils/look/theme';
 import { calculateMix } from '../../utils/mix/mix';
 import { sideColumn } from '../../utils/mix/sideColumn';
-import { describeMoment, joinPhrases } from '../../utils/words/describe';
+import { describeMoment } from '../../utils/words/describe';
 import { describeInput } from '../../utils/words/describeInput';
 import { describeKits } from '../../utils/words/describePlan';
-import { isolate } from '../../utils/words/isolate';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
+
+/** Puts a no-break space after each figure, so that no line ends between "3.3" and "kg". */
+const withUnitsKept = (line) => line.replace(/(\d) /g, '$1\u00a0');
 
 /** A record's frozen inputs and figures. The side column and the kits follow from those inputs. */
 export const RecordCard = memo(function RecordCard({ record }) {
   const { inputs, figures } = record;
   const materialName = useRecordMaterialName(record);
-  const pageWidth = Math.min(CONTENT_WIDTH, useContentWidth());
+  const { width } = useMargins();
   const mix = calculateMix(inputs);
   const lines = [...describeInput(inputs, decimalMark), describeKits(mix, inputs, decimalMark)];
   return (
-    <MixCard>
-      <View style={styles.caption}>
-        <Text variant="strong">{isolate(record.projectName)}</Text>
-        {record.colorCode !== '' && <Text>{isolate(record.colorCode)}</Text>}
-        <Text variant="label">{joinPhrases(materialName, describeMoment(record.createdAt))}</Text>
-        {lines.filter(Boolean).map((line) => (
-          <Text key={line} variant="small">
-            {line}
-          </Text>
-        ))}
-      </View>
-      <MixAmounts
-        input={inputs}
-        figures={figures}
-        side={sideColumn(mix, inputs, decimalMark)}
-        mark={decimalMark}
-        pageWidth={pageWidth}
-        density="roomy"
-      />
+    <View style={styles.record}>
+      <MixCard>
+        <View style={styles.caption}>
+          <Text variant="strong">{materialName}</Text>
+          <Text variant="label">{describeMoment(record.createdAt)}</Text>
+          {lines.filter(Boolean).map((line) => (
+            <Text key={line} variant="small">
+              {withUnitsKept(line)}
+            </Text>
+          ))}
+        </View>
+        <View style={styles.bar}>
+          <MixBar recipe={inputs} />
+        </View>
+        <MixAmounts
+          input={inputs}
+          figures={figures}
+          side={sideColumn(mix, inputs, decimalMark)}
+          mark={decimalMark}
+          pageWidth={width}
+        />
+      </MixCard>
       <Disclaimer />
-    </MixCard>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  caption: { gap: 2, paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: space.xs },
+  record: { paddingVertical: space.xs },
+  caption: { gap: 2, paddingHorizontal: space.m, paddingTop: space.m },
+  bar: { paddingHorizontal: space.m, paddingVertical: space.s },
 });

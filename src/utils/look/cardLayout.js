@@ -1,137 +1,145 @@
-import { DIGIT_WIDTH, textWidth } from './textWidth';
-import { space } from './theme';
+import { textWidth } from './textWidth';
+import { LINE, space, textSizes } from './theme';
 
-// Sizes the result card by arithmetic. Its heights follow from the recipe and the screen alone, so
+// Sizes the five amounts by arithmetic. Heights follow from the recipe and the screen alone, so
 // that typing an amount never moves the form: a longer amount is only set smaller.
 
-const SIZES = {
-  roomy: { amount: 32, label: 18, row: 40, quietRow: 24 },
-  tight: { amount: 26, label: 16, row: 33, quietRow: 20 },
-  compact: { amount: 18, label: 14, quietRow: 17 },
-};
+export const DOT_SIZE = 10;
+/** From the page's edge to the card's text: a margin, a border and a padding. */
+export const CARD_INSET = space.m + 1 + space.m;
+/** A finer figure's unit, as a share of the figure's size. */
+export const FINER_UNIT = 0.7;
 
-export const SWATCH_WIDTH = 6;
-export const PILL_PADDING = 6;
-export const ASIDE_SIZE = 12;
-/** A longer label is set smaller. */
-export const SHORT_LABEL = 9;
+const SIDE_FIGURE = 0.62;
+const LABEL_INDENT = DOT_SIZE + space.s;
+const USUAL_LABEL = textWidth('Hardener');
+const USUAL_FIGURE = textWidth('000.00');
+const USUAL_HEADING = textWidth('Scale reads');
+/** Headings and units stop growing here, and leave the width to the figures. */
+const MAX_NOTE_SCALE = 1.5;
 
-const LONG_LABEL = 16;
-const QUIET_SIZE = 14;
-const SMALLEST = 14;
-const LINE = 1.2;
-/** What the card is laid out for. */
-const USUAL_AMOUNT = textWidth('000.00');
-const USUAL_SIDE = textWidth('0000.00');
-const LONGEST_HEADING = textWidth('Scale reads') * ASIDE_SIZE;
+/** The figures start large, so they grow half as fast as other text. */
+export const slowScale = (fontScale) => (fontScale + 1) / 2;
 
-const sideSizeFor = (amountSize) => Math.round(amountSize * (amountSize < 24 ? 0.78 : 0.65));
+/** The card's text sizes that depend only on the user's text size. */
+export function cardSizes(fontScale) {
+  const noteScale = Math.min(fontScale, MAX_NOTE_SCALE);
+  const label = textSizes.small * fontScale;
+  return {
+    label,
+    note: textSizes.note * noteScale,
+    unit: textSizes.small * noteScale,
+    leastFigure: Math.round(label + space.xs),
+    largestFigure: Math.round(textSizes.figure * slowScale(fontScale)),
+  };
+}
 
-/** Any larger and the longest status would take a second line. */
-const headingScaleFor = (fontScale) => Math.min(fontScale, 1.5);
+/** Whether a label, a figure and the side column are too wide for one line of this page. */
+function isNarrow(pageWidth, { label, note, unit, leastFigure }) {
+  const words = LABEL_INDENT + USUAL_LABEL * label + textWidth(' kg') * unit;
+  const line = words + USUAL_FIGURE * leastFigure + space.l + USUAL_HEADING * note;
+  return line > pageWidth - 2 * CARD_INSET;
+}
 
-const sideWidthFor = (longest, size, fontScale) =>
-  space.s + Math.ceil(Math.max(longest * size, LONGEST_HEADING * headingScaleFor(fontScale)));
-
-function labelSizeFor({ label, quiet }, usual) {
-  if (quiet) return QUIET_SIZE;
-  return label.length > SHORT_LABEL ? Math.max(QUIET_SIZE, usual - 2) : usual;
+/** The least height of a row: on `oneLine`, and as it would `wish` to be on a page this wide. */
+export function leastRow(pageWidth, fontScale) {
+  const sizes = cardSizes(fontScale);
+  const oneLine = Math.floor(LINE * sizes.leastFigure);
+  return { oneLine, wish: oneLine + (isNarrow(pageWidth, sizes) ? LINE * sizes.label : 0) };
 }
 
 /**
- * What does not depend on the amounts. `rows` hold each one's `label`, and whether it is `quiet` or
- * the `total`. A row is `stacked`, with its amount under its label, if the two cannot share a line.
- * The side column is 'beside', 'below' or 'hidden', and a row's aside 'under', 'inline' or 'below'.
+ * What does not depend on the amounts. Each of `rows` has a `label`, a `shortLabel`, and whether it
+ * is `quiet` or the `total`. A `stacked` row has its label on a line of its own: for a long name,
+ * or for large text where the `height` of all the rows allows it.
  */
-export function shapeCard({ rows, unit, width, density, fontScale }) {
-  const sizes = SIZES[density];
-  const unitSize = QUIET_SIZE * fontScale;
-  const unitWidth = textWidth(` ${unit}`) * unitSize;
-  // Any smaller, and an amount would no longer stand out from its label.
-  const legible = Math.floor(sizes.label * fontScale + 1);
-  // The amounts start large, so they grow half as fast as other text.
-  const largest = Math.floor(Math.max((sizes.amount * (fontScale + 1)) / 2, 1.25 * legible - 1));
+export function shapeCard({ rows, unit, pageWidth, height, compact, fontScale }) {
+  const sizes = cardSizes(fontScale);
+  const width = pageWidth - 2 * CARD_INSET;
+  const least = leastRow(pageWidth, fontScale);
+  const quietHeight = Math.ceil(LINE * sizes.unit) + (compact ? 0 : space.xs);
+  const loud = rows.filter(({ quiet }) => !quiet).length;
+  const share = (height - (rows.length - loud) * quietHeight) / loud;
+  const stacksAll = least.wish > least.oneLine && share >= least.wish;
 
-  const measured = rows.map((row) => {
-    const labelSize = labelSizeFor(row, sizes.label) * fontScale;
-    const labelWidth = textWidth(row.label) * labelSize;
-    const indent = space.xs + (row.total ? 0 : SWATCH_WIDTH + space.s);
-    const spare = width - indent - labelWidth - unitWidth - USUAL_AMOUNT * legible;
-    const stacked = !row.quiet && (spare < -DIGIT_WIDTH * legible || row.label.length > LONG_LABEL);
-    return { ...row, labelSize, labelWidth, indent, spare, stacked };
-  });
+  const room = share - (stacksAll ? LINE * sizes.label : 0);
+  const largestRow = LINE * sizes.largestFigure + 2;
+  const rowHeight = Math.floor(Math.max(least.oneLine, Math.min(room, largestRow)));
+  const figure = Math.min(sizes.largestFigure, Math.round(rowHeight / LINE));
+  const labelSize = Math.max(sizes.label, Math.min(textSizes.strong, Math.round(figure / 1.5)));
 
-  const sideWidth = sideWidthFor(USUAL_SIDE, sideSizeFor(legible), fontScale);
-  const beside = measured.every(
-    ({ spare, stacked, quiet }) => stacked || quiet || spare >= sideWidth,
-  );
-  const compact = density === 'compact';
-  const asidePlace = compact ? 'inline' : beside ? 'under' : 'below';
-  const heightOf = ({ quiet, stacked }) => {
-    if (quiet) return sizes.quietRow * fontScale;
-    return asidePlace === 'under' && !stacked ? sizes.row * fontScale : LINE * largest;
-  };
+  function shapeRow({ label: wholeLabel, shortLabel, quiet, total }) {
+    const size = quiet ? sizes.unit : total ? Math.max(sizes.label, labelSize - 2) : labelSize;
+    const isLong = textWidth(wholeLabel) > Math.max(USUAL_LABEL, width / 3 / size);
+    const shortens = isLong && (quiet || total || compact);
+    const label = shortens ? shortLabel : wholeLabel;
+    return {
+      label,
+      labelSize: size,
+      labelWidth: textWidth(label) * size,
+      indent: total ? 0 : LABEL_INDENT,
+      stacked: !quiet && (stacksAll || (isLong && !shortens)),
+      height: quiet ? quietHeight : rowHeight,
+      quiet,
+      total,
+    };
+  }
 
   return {
-    rows: measured.map((row) => ({ ...row, height: Math.ceil(heightOf(row)) })),
-    sidePlace: beside ? 'beside' : compact ? 'hidden' : 'below',
-    asidePlace,
-    headingScale: headingScaleFor(fontScale),
-    statusSize: compact ? ASIDE_SIZE : QUIET_SIZE,
+    ...sizes,
+    rows: rows.map(shapeRow),
     width,
-    fontScale,
-    unitSize,
-    unitWidth,
-    legible,
-    largest,
+    figure,
+    unitWidth: space.xs + Math.ceil(textWidth(unit) * sizes.unit),
+    status: compact ? sizes.note : sizes.unit,
+    // The label gives up what a note under it needs. In a lower row the note stands beside it.
+    labelOverNote:
+      rowHeight >= LINE * (textSizes.small + sizes.note) && rowHeight / LINE - sizes.note,
   };
 }
 
 /** The largest size at which a row's leading figure fits beside a side column of this width. */
-function roomIn(shape, { indent, labelWidth }, { rounded, finer, aside }, sideWidth, stacked) {
-  const asideWidth = aside ? textWidth(` ${aside}`) * ASIDE_SIZE * shape.fontScale : 0;
-  const words = {
-    inline: labelWidth + asideWidth,
-    under: Math.max(labelWidth, asideWidth),
-    below: labelWidth,
-  };
-  const room = shape.width - sideWidth - (stacked ? 0 : indent + words[shape.asidePlace]);
+function figureRoom(shape, row, { rounded, finer, finerUnit, note }, sideWidth) {
+  const label = row.stacked ? 0 : row.labelWidth;
+  const noteWidth = note ? textWidth(` ${note}`) * shape.note : 0;
+  const words = shape.labelOverNote ? Math.max(label, noteWidth) : label + noteWidth;
+  const room = shape.width - sideWidth - (words > 0 ? row.indent + words + space.xs : 0);
   return Math.floor(
     finer
-      ? (room - 2 * PILL_PADDING) / textWidth(finer)
+      ? room / (textWidth(finer) + FINER_UNIT * textWidth(` ${finerUnit}`))
       : (room - shape.unitWidth) / textWidth(rounded),
   );
 }
 
+function sideWidthFor(shape, texts, size) {
+  const widths = texts.map(
+    ({ side, sideWords }) => textWidth(side) * size + textWidth(sideWords) * shape.note,
+  );
+  return space.l + Math.ceil(Math.max(USUAL_HEADING * shape.note, USUAL_FIGURE * size, ...widths));
+}
+
 /**
- * The largest text sizes at which each row's `rounded`, `finer`, `aside` and `side` texts fit the
- * shape. For amounts too long to leave it room, the side column gives up its place, and a
- * row that still has none is `stacked`.
+ * Each row's figure size, and the side column's. A finer figure is set smaller on its own, so that
+ * the others stay large. The side column gives way before the figures become too small.
  */
 export function fitCard(shape, texts) {
-  const { rows, fontScale, legible, largest } = shape;
-
-  // A long finer figure is set smaller on its own, so that the other amounts stay large.
-  function sizesWithin(sideWidth, most, stacked) {
-    const sizes = { amountSize: most, finerSize: most, sideWidth, stacked };
-    rows.forEach((row, i) => {
-      const which = texts[i].finer ? 'finerSize' : 'amountSize';
-      if (!row.quiet)
-        sizes[which] = Math.min(sizes[which], roomIn(shape, row, texts[i], sideWidth, stacked[i]));
-    });
-    return sizes;
+  function sizesBeside(sideWidth, largest) {
+    const rooms = shape.rows.map((row, i) => figureRoom(shape, row, texts[i], sideWidth));
+    const common = Math.min(
+      largest,
+      ...rooms.filter((_, i) => !texts[i].finer && !shape.rows[i].quiet),
+    );
+    return rooms.map((room, i) => Math.min(room, shape.rows[i].quiet ? shape.unit : common));
   }
 
-  const usual = rows.map(({ stacked }) => stacked);
-  const longestSide = Math.max(USUAL_SIDE, ...texts.map(({ side }) => textWidth(side)));
-  for (let size = largest; shape.sidePlace === 'beside' && size >= legible; size -= 1) {
-    const sideSize = sideSizeFor(size);
-    const sideWidth = sideWidthFor(longestSide, sideSize, fontScale);
-    const sizes = sizesWithin(sideWidth, size, usual);
-    if (sizes.amountSize === size && sizes.finerSize >= Math.max(legible, sideSize + 1)) {
-      return { ...sizes, sideSize };
+  for (let figure = shape.figure; figure >= shape.leastFigure; figure -= 1) {
+    const sideSize = Math.max(shape.unit, Math.round(SIDE_FIGURE * figure));
+    const sideWidth = sideWidthFor(shape, texts, sideSize);
+    const sizes = sizesBeside(sideWidth, figure);
+    const least = (i) => (texts[i].finer ? Math.max(shape.leastFigure, sideSize + 1) : figure);
+    if (shape.rows.every(({ quiet }, i) => sizes[i] >= (quiet ? textSizes.note : least(i)))) {
+      return { sizes, sideSize, sideWidth };
     }
   }
-  const stacked = rows.map((row, i) => row.stacked || roomIn(shape, row, texts[i], 0) < SMALLEST);
-  return { ...sizesWithin(0, largest, stacked), sideSize: 0 };
+  return { sizes: sizesBeside(0, shape.figure), sideSize: 0, sideWidth: 0 };
 }

@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { Toast } from '../../../components/feedback/Toast';
 import { useCramped } from '../../../components/screen/useKeyboardShown';
-import { dismissToast, setSheetIsOpen, useToasts } from '../../../stores/toasts';
+import { dismissToast, enterPage, setSheetIsOpen, useToasts } from '../../../stores/toasts';
 
 /** Where a toast and the keyboard cannot both fit, the later of the two has the room. */
-function LatestToast({ errorsOnly }) {
-  const toast = useToasts((state) => (errorsOnly && !state.toast?.isError ? null : state.toast));
+function LatestToast({ belongsHere }) {
+  const toast = useToasts(({ toast }) => (toast && belongsHere(toast) ? toast : null));
   const cramped = useCramped();
   const makeRoom = useEffectEvent(() => cramped && Keyboard.dismiss());
   useEffect(() => {
@@ -18,10 +18,14 @@ function LatestToast({ errorsOnly }) {
   return <Toast {...toast} onDismiss={() => dismissToast(toast)} />;
 }
 
-export function PageToast() {
+/** Undo is about the calculator, the one page that `offersUndo`. */
+export function PageToast({ offersUndo }) {
   const focused = useIsFocused();
   const covered = useToasts((state) => state.sheetIsOpen);
-  return focused && !covered && <LatestToast />;
+  useLayoutEffect(() => {
+    if (focused) enterPage();
+  }, [focused]);
+  return focused && !covered && <LatestToast belongsHere={({ undo }) => offersUndo || !undo} />;
 }
 
 /** Takes error toasts over from the page while a sheet covers it. */
@@ -30,5 +34,5 @@ export function SheetToast() {
     setSheetIsOpen(true);
     return () => setSheetIsOpen(false);
   }, []);
-  return <LatestToast errorsOnly />;
+  return <LatestToast belongsHere={({ isError }) => isError} />;
 }
