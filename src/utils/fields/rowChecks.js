@@ -2,42 +2,46 @@ import { AMOUNTS } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
 import { lacksBasis } from '../mix/recipe';
 import { INPUT_FIELDS, MATERIAL_FIELDS, RECORD_FIELDS } from './fields';
-import { applies, defaultOf, isValid } from './kinds';
+import { defaultOf, isValid } from './kinds';
 
-// Whether a stored row is whole enough to show and to calculate from.
+// Whether a stored row is whole enough to show and to calculate from. A row of an older version is
+// given its newer fields' defaults in place: a copy of each would double the time to read them all.
 
 const DIGITS = /^\d+(\.\d+)?$/;
 const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 const isText = (value) => typeof value === 'string';
-const isDigits = (value) => isText(value) && DIGITS.test(value);
+const isDigits = (value) => typeof value === 'string' && DIGITS.test(value);
 const isMoment = (value) => isText(value) && MOMENT.test(value) && !Number.isNaN(Date.parse(value));
 const isFigure = (figure) =>
   isDigits(figure?.rounded) && (figure.finer === undefined || isDigits(figure.finer));
 
-const hasDates = (row) => isMoment(row.createdAt) && isMoment(row.updatedAt);
+const hasDates = ({ createdAt, updatedAt }) =>
+  isMoment(createdAt) && (updatedAt === createdAt || isMoment(updatedAt));
 
-/** Makes a reader that gives a row its newer fields' defaults, or null if a field is not valid. */
-function readerOf(fields) {
-  // Not pairs: on a phone, taking one apart costs a helper call for each field of each row.
-  const entries = Object.entries(fields).map(([name, field]) => ({ name, field }));
-  return (stored) => {
-    if (typeof stored !== 'object' || stored === null) return null;
-    let row = stored;
-    for (const { name, field } of entries) {
-      if (field.since && row[name] === undefined) {
-        if (row === stored) row = { ...stored };
-        row[name] = defaultOf(field, row);
-      }
-      if (applies(field, row) ? !isValid(field, row[name], row) : row[name] !== null) return null;
+/** Makes a test for whether a row has a valid value in each of `fields` that applies to it. */
+function checkOf(fields) {
+  // The table's entries come in many shapes. An engine reads objects of one shape faster.
+  const checks = Object.entries(fields).map(([name, field]) => {
+    const { since, optional, usedIf } = field;
+    return { name, field, since, optional, usedIf };
+  });
+  return (row) => {
+    if (typeof row !== 'object' || row === null) return false;
+    for (let index = 0; index < checks.length; index += 1) {
+      const { name, field, since, optional, usedIf } = checks[index];
+      let value = row[name];
+      if (value === undefined && since) row[name] = value = defaultOf(field, row);
+      if (value === null && optional) continue;
+      if (!usedIf || usedIf(row) ? !isValid(field, value, row) : value !== null) return false;
     }
-    return row;
+    return true;
   };
 }
 
-const readMaterial = readerOf(MATERIAL_FIELDS);
-const readInput = readerOf(INPUT_FIELDS);
-const readRecord = readerOf(RECORD_FIELDS);
+const hasMaterialFields = checkOf(MATERIAL_FIELDS);
+const hasInputFields = checkOf(INPUT_FIELDS);
+const hasRecordFields = checkOf(RECORD_FIELDS);
 
 const canBeCalculated = (input) =>
   (input.given !== 'hardener' || input.hardenerParts > 0) &&
@@ -45,24 +49,19 @@ const canBeCalculated = (input) =>
   (!isByArea(input) || (input.coveragePerCoat !== null && !lacksBasis(input)));
 
 /** A stored row as a material, or null if it is unreadable. */
-export function asMaterial(stored) {
-  const row = readMaterial(stored);
-  return row && hasDates(row) ? row : null;
-}
+export const asMaterial = (row) => (hasMaterialFields(row) && hasDates(row) ? row : null);
 
 /** A stored row as a record, or null if it is unreadable. */
-export function asRecord(stored) {
-  const row = readRecord(stored);
-  const inputs = row && readInput(row.inputs);
+export function asRecord(row) {
   const isWhole =
-    inputs &&
-    canBeCalculated(inputs) &&
-    row.mode === inputs.mode &&
-    row.unit === inputs.unit &&
+    hasRecordFields(row) &&
+    hasInputFields(row.inputs) &&
+    canBeCalculated(row.inputs) &&
+    row.mode === row.inputs.mode &&
+    row.unit === row.inputs.unit &&
     isText(row.materialName) &&
     (row.materialId === null || isText(row.materialId)) &&
     AMOUNTS.every((name) => typeof row[name] === 'number' && isFigure(row.figures?.[name])) &&
     hasDates(row);
-  if (!isWhole) return null;
-  return inputs === row.inputs ? row : { ...row, inputs };
+  return isWhole ? row : null;
 }
