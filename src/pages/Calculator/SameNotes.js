@@ -6,27 +6,29 @@ import { visibleText } from '../../utils/words/invisible';
 import { isolate } from '../../utils/words/isolate';
 import { shorten } from '../../utils/words/shorten';
 import { strings } from '../../utils/words/strings';
-import { useForm, useFormState, useFormValue } from '../common/form/FormContext';
+import { useForm, useFormValue } from '../common/form/FormContext';
 import { useOffer } from './useOffer';
 
 const PREVIEW_LETTERS = 40;
 
-/** Offers the notes of the project's last mix of this material, as long as none have been typed. */
+/** Offers the notes of the project's last mix of this material, unless others have been typed. */
 export function SameNotes({ inputs }) {
   const { change } = useForm();
   const projectName = useFormValue('projectName') ?? '';
-  const hasNotes = useFormState(({ form }) => Boolean(form.notes?.trim()));
+  const typedNotes = useFormValue('notes') ?? '';
   const { found: notes, isCurrent } = useOffer(
     useCallback((entries) => findLastNotes(projectName, inputs, entries), [inputs, projectName]),
   );
 
   const preview = isCurrent && shorten(visibleText(notes), PREVIEW_LETTERS);
-  if (hasNotes || !preview) return null;
+  const chosen = typedNotes === notes;
+  if (!preview || (typedNotes.trim() !== '' && !chosen)) return null;
   return (
     <View style={styles.row}>
       <Chip
         testID="same-notes"
         label={strings.record.sameNotes(isolate(preview))}
+        chosen={chosen}
         onPress={() => change({ notes })}
       />
     </View>

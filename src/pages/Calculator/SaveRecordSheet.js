@@ -93,12 +93,10 @@ export function SaveRecordSheet({ onClose }) {
   return (
     <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()} footer={footer}>
       <FormScroll before={heading}>
-        <RecordTextFields
-          binding={binding}
-          firstInput={firstInput}
-          afterProject={<JobChips />}
-          afterNotes={<SameNotes inputs={mix.inputs} />}
-        />
+        <RecordTextFields binding={binding} firstInput={firstInput}>
+          <JobChips />
+          <SameNotes inputs={mix.inputs} />
+        </RecordTextFields>
       </FormScroll>
       <SheetToast />
     </Sheet>

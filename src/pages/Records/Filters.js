@@ -11,8 +11,8 @@ import { strings } from '../../utils/words/strings';
 
 const words = strings.records;
 
-/** A longer name is shortened, as the chips stay one line high. */
-const CHIP_LETTERS = 32;
+/** A longer name is shortened, as the chips stay one line high, and a chosen one ends in a cross. */
+const CHIP_LETTERS = { offered: 32, chosen: 20 };
 
 const NAMED_PERIODS = {
   [ALL_DATES]: words.allDates,
@@ -50,7 +50,7 @@ const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen })
   return (
     <Chip
       testID="records-project"
-      label={shorten(name, CHIP_LETTERS)}
+      label={shorten(name, chosen ? CHIP_LETTERS.chosen : CHIP_LETTERS.offered)}
       spokenLabel={chosen ? words.onlyProject(name) : name}
       chosen={chosen}
       endIcon={chosen ? 'close' : undefined}
@@ -66,7 +66,7 @@ export function Filters({ listing: { filter, projects } }) {
 
   // The likeliest project is the first.
   useLayoutEffect(() => {
-    if (offset.current > 0 && !filter.project) strip.current.scrollTo({ x: 0, animated: false });
+    if (offset.current > 0) strip.current.scrollTo({ x: 0, animated: false });
   }, [filter]);
 
   return (
@@ -76,8 +76,6 @@ export function Filters({ listing: { filter, projects } }) {
       onScroll={({ nativeEvent }) => {
         offset.current = nativeEvent.contentOffset.x;
       }}
-      // Keeps a chosen project's cross in view.
-      onContentSizeChange={() => filter.project && strip.current.scrollToEnd({ animated: false })}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,7 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { Button } from '../../components/buttons/Button';
-import { SplitLine } from '../../components/text/SplitLine';
 import { Text } from '../../components/text/Text';
 import { useMaterials } from '../../stores/materials';
 import { colors, radius, space } from '../../utils/look/theme';
@@ -30,21 +29,29 @@ function useLineName(record) {
   return `${recorded} ${describeParts({ ...record.inputs, thinnerParts: null }, decimalMark)}`;
 }
 
-const Line = memo(function Line({ record, records, amount }) {
-  const count = isByArea(record) ? words.estimates(records) : words.mixes(records);
-  const start = (
-    <>
-      {useLineName(record)} <Text variant="small">{count}</Text>
-    </>
+/** Each part is a text of its own, so that a line breaks between them and never inside one. */
+function Line({ line }) {
+  const { record, records } = line;
+  const name = useLineName(record);
+  const amounts = amountsOf(line).map(
+    ({ digits, unit }, index) =>
+      `${index > 0 ? ' + ' : ''}${withMark(digits, decimalMark)} ${unit}`,
   );
-  return <SplitLine start={start} end={amount} endProps={amountProps(amount)} />;
-});
-
-function renderLine(line, index) {
-  const amount = amountsOf(line)
-    .map(({ digits, unit }) => `${withMark(digits, decimalMark)} ${unit}`)
-    .join(' + ');
-  return <Line key={index} record={line.record} records={line.records} amount={amount} />;
+  return (
+    <View style={styles.line}>
+      <Text style={styles.name}>{name} </Text>
+      <Text variant="small">
+        {isByArea(record) ? words.estimates(records) : words.mixes(records)}
+      </Text>
+      <View style={styles.amounts}>
+        {amounts.map((amount, index) => (
+          <Text key={index} {...amountProps(amount)}>
+            {amount}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
 }
 
 function renderGroup(heading, lines) {
@@ -52,7 +59,9 @@ function renderGroup(heading, lines) {
   return (
     <>
       <Text variant="label">{heading}</Text>
-      {lines.map(renderLine)}
+      {lines.map((line, index) => (
+        <Line key={index} line={line} />
+      ))}
     </>
   );
 }
@@ -92,5 +101,16 @@ const styles = StyleSheet.create({
     paddingVertical: space.m - 2,
     borderRadius: radius.card,
     backgroundColor: colors.tint,
+  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  name: { flexShrink: 1 },
+  amounts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    paddingLeft: space.s,
   },
 });

@@ -56,8 +56,8 @@ export function StoredList({
   return (
     <>
       <View style={[styles.tools, onItsSide && styles.sideBySide]}>
-        <View style={onItsSide && styles.half}>{searchField}</View>
-        {filters && <View style={onItsSide && styles.half}>{filters}</View>}
+        <View style={onItsSide && styles.searchBeside}>{searchField}</View>
+        {filters && <View style={onItsSide && styles.filtersBeside}>{filters}</View>}
       </View>
       <ListRows
         {...rowProps}
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
   notice: { marginBottom: space.s },
   tools: { rowGap: space.s, paddingVertical: space.s },
   sideBySide: { flexDirection: 'row', paddingVertical: space.xs },
-  half: { flex: 1 },
+  searchBeside: { flex: 4 },
+  filtersBeside: { flex: 5 },
 });

@@ -2,15 +2,14 @@ import { StyleSheet } from 'react-native';
 import { Field } from '../form/Field';
 import { FormContext } from '../form/FormContext';
 
-/** A record's three text fields, for the `binding` of a form of RECORD_FIELDS. */
-export function RecordTextFields({ binding, firstInput, afterProject, afterNotes }) {
+/** A record's three text fields, for the `binding` of a form of RECORD_FIELDS. `children` follow the first. */
+export function RecordTextFields({ binding, firstInput, children }) {
   return (
     <FormContext value={binding}>
       <Field name="projectName" ref={firstInput} />
-      {afterProject}
+      {children}
       <Field name="colorCode" autoCorrect={false} />
       <Field name="notes" style={styles.notes} />
-      {afterNotes}
     </FormContext>
   );
 }
