@@ -88,6 +88,7 @@ async function storePlan(transaction, name, plan, replaced = []) {
 
 // Planned again, as the data may have changed while the question was open.
 async function storeBackup(transaction, backup, recipesToReplace, upTo) {
+  upTo(0.05);
   const materials = await planMaterials(backup, transaction.scan);
   const replaced = recipesToReplace && withBackupRecipes(materials.recipes, recipesToReplace);
   await storePlan(transaction, 'materials', materials, replaced);

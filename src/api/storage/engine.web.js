@@ -30,17 +30,19 @@ export function openEngine(name) {
     }
   }
 
+  /** One after another, so that the page can draw between the values of a large restore. */
   async function putAll(transaction, entries) {
-    const puts = [];
-    try {
-      for (const [key, text] of Object.entries(entries))
-        puts.push(transaction.store.put(text, key));
-    } catch (error) {
-      // A request that fails undoes the others, but one that is not even accepted does not.
-      transaction.abort();
-      puts.push(Promise.reject(error));
+    for (const [key, text] of Object.entries(entries)) {
+      let request;
+      try {
+        request = transaction.store.put(text, key);
+      } catch (error) {
+        // A request that fails undoes the others, but one that is not even accepted does not.
+        transaction.abort();
+        throw error;
+      }
+      await request;
     }
-    await Promise.all(puts);
   }
 
   return {

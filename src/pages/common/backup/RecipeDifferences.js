@@ -28,7 +28,7 @@ export function RecipeDifferences({ own, backup }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, marginHorizontal: space.m, marginBottom: space.s, padding: space.m },
+  card: { gap: space.s, marginHorizontal: space.m, marginBottom: space.s, padding: space.m },
   sides: { flexDirection: 'row', gap: space.m },
-  side: { flex: 1 },
+  side: { flex: 1, justifyContent: 'space-between' },
 });

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ConfirmButtons } from '../../../components/sheets/ConfirmButtons';
 import { useOpenSheetCount } from '../../../components/sheets/openSheets';
 import { Sheet, SheetTitle } from '../../../components/sheets/Sheet';
 import { Text } from '../../../components/text/Text';
 import { closeQuestion, confirmRestore, useBackup } from '../../../stores/backup';
-import { TOUCH_SIZE, space } from '../../../utils/look/theme';
+import { space } from '../../../utils/look/theme';
 import { strings } from '../../../utils/words/strings';
 import { RecipeDifferences } from './RecipeDifferences';
 
@@ -17,19 +17,13 @@ const SHEET_CLOSING_MS = 400;
 const keep = () => confirmRestore({ replaceRecipes: false });
 const replace = () => confirmRestore({ replaceRecipes: true });
 
-/** Both answers look the same, as only the user knows which recipes are right. */
+/** It comes after the recipes, so that none is passed over. Neither answer is the usual one. */
 function RecipeChoice() {
   return (
-    <ScrollView style={styles.choice} contentContainerStyle={styles.buttons}>
+    <View style={styles.choice}>
       <Button testID="restore-keep" label={words.keep} onPress={keep} />
       <Button testID="restore-replace" label={words.replace} onPress={replace} />
-      <Button
-        testID="confirm-no"
-        variant="plain"
-        label={words.confirm.no}
-        onPress={closeQuestion}
-      />
-    </ScrollView>
+    </View>
   );
 }
 
@@ -51,7 +45,6 @@ function QuestionSheet({ question }) {
     <Sheet title={title} onClose={closeQuestion}>
       <FlatList
         tabIndex={0}
-        style={styles.list}
         ListHeaderComponent={
           <>
             <SheetTitle>{title}</SheetTitle>
@@ -63,9 +56,10 @@ function QuestionSheet({ question }) {
         data={recipes}
         keyExtractor={({ own }) => own.id}
         renderItem={({ item }) => <RecipeDifferences {...item} />}
+        ListFooterComponent={recipes.length > 0 ? RecipeChoice : null}
       />
       {recipes.length > 0 ? (
-        <RecipeChoice />
+        <Button testID="confirm-no" variant="plain" label={question.no} onPress={closeQuestion} />
       ) : (
         <ConfirmButtons question={question} safe onYes={keep} onNo={closeQuestion} />
       )}
@@ -81,7 +75,5 @@ export function RestoreQuestion() {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.m, paddingBottom: space.s },
-  list: { minHeight: 2 * TOUCH_SIZE },
-  choice: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  buttons: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },
+  choice: { gap: space.s, paddingHorizontal: space.m, paddingVertical: space.xs },
 });

@@ -17,7 +17,7 @@ export const data = {
     backUp: 'Back up',
     restore: 'Restore',
     saved: 'Backup saved',
-    offered: 'The backup is ready to download. Check that your browser has kept it.',
+    offered: 'Backup offered as a download',
     confirm: { title: 'Restore this backup?', yes: 'Restore', no: 'Cancel' },
     nothingNew: { title: 'Nothing to restore', yes: 'Done' },
     allHere: 'Every material and record in this backup is here already.',
@@ -25,7 +25,8 @@ export const data = {
     fills: (materials, records) => `Adds text to ${rows(materials, records)}.`,
     keepsDamage: 'Keeps the damaged data that the backup carries.',
     textStays: 'Your names and notes stay.',
-    leftOut: (fields) => `The backup has other text in ${count(fields, 'field')}, which is left out.`,
+    leftOut: (fields) =>
+      `The backup has other text in ${count(fields, 'field')}, which is left out.`,
     recipesDiffer: (number) => (number === 1 ? '1 recipe differs:' : `${number} recipes differ:`),
     onThisPhone: (label) => `${label} on this phone`,
     inTheBackup: 'In the backup',
