@@ -1,3 +1,4 @@
+import { strings } from '../src/utils/words/strings';
 import { MIX_CASES } from '../tests/support/mixCases';
 import { expect, test } from './app';
 
@@ -5,7 +6,7 @@ for (const mix of MIX_CASES) {
   test(mix.about, async ({ app }) => {
     await app.open();
     await app.enter({
-      'input-unit': mix.unit,
+      'input-unit': strings.optionLabel(mix.unit),
       'input-decimals': mix.decimals,
       'input-thinner-measure': mix.thinnerMeasure,
       'input-additive-measure': mix.additiveMeasure,
@@ -17,7 +18,7 @@ for (const mix of MIX_CASES) {
         'input-coats': mix.coats,
         'input-waste': mix.waste,
         'input-coverage': mix.coverage,
-        'input-coverage-unit': mix.coverageUnit,
+        'input-coverage-unit': strings.optionLabel(mix.coverageUnit),
       });
     }
     await app.enter({

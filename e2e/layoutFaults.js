@@ -1,6 +1,7 @@
-/** Runs in the page. Lists small targets, and text that is cut off, overlaps or splits a word. */
+/** Runs in the page. Lists small targets, and text that is cut off, overlaps or breaks badly. */
 export function findLayoutFaults() {
   const TARGETS = 'button, input, select, textarea, [role=tab], [role=radio], [role=checkbox]';
+  const WITH_UNIT = /\d\s(%|kg|g|ml|L|lb|oz|fl|gal|mm|µm|mil|m²|ft²)(?![a-z])/g;
   const root = document.querySelector('[aria-modal]') ?? document.getElementById('root');
   const isShown = (element) =>
     element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
@@ -40,11 +41,18 @@ export function findLayoutFaults() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     if (!isShown(node.parentElement) || node.parentElement.closest('textarea')) continue;
-    for (const { 0: word, index } of node.data.matchAll(/[\w.,]+/g)) {
+    const rectsOf = ({ 0: text, index }) => {
       const range = document.createRange();
       range.setStart(node, index);
-      range.setEnd(node, index + word.length);
-      const rects = [...range.getClientRects()];
+      range.setEnd(node, index + text.length);
+      return [...range.getClientRects()];
+    };
+    for (const match of node.data.matchAll(WITH_UNIT)) {
+      const rects = rectsOf(match);
+      if (rects.at(-1)?.top > rects[0]?.top) faults.push(`parted from its unit: ${node.data}`);
+    }
+    for (const match of node.data.matchAll(/[\w.,]+/g)) {
+      const [word, rects] = [match[0], rectsOf(match)];
       if (rects.length > 1) faults.push(`split: ${word}`);
       boxes.push(...rects.map((rect) => visibleBox(node.parentElement, rect, word)));
     }

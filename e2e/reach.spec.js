@@ -24,7 +24,10 @@ for (const [width, height] of SCREENS) {
           .toEqual([]);
         await app.page.screenshot({ path: info.outputPath(`${name}.png`) });
       });
-      await expect(app.page.getByRole('heading')).toHaveCSS('font-size', `${percent / 5}px`);
+      await expect(app.page.getByRole('heading').first()).toHaveCSS(
+        'font-size',
+        `${percent / 5}px`,
+      );
     });
   }
 }

@@ -1,9 +1,12 @@
 /** @jest-environment ./tests/layout/engine/environment.cjs */
 
-import { choose, launch, pause, pick, text, type } from '../support/app';
+import { NO_RESULT, amounts, choose, launch, pause, pick, text, type } from '../support/app';
+import { PHONES, hold } from '../support/device';
 import { LONGEST } from '../support/extremes';
 import { material } from '../support/sampleData';
-import { survey } from './engine/survey';
+import { faults } from './engine/faults';
+import { focus, settle } from './engine/native';
+import { inputWith, survey } from './engine/survey';
 
 const faultsWith = (...fields) => survey({ fields, mustShow: [/^Reference values only/] });
 
@@ -39,4 +42,29 @@ test('Area mode with kits, the longest names and the largest figures', async () 
   await pause();
   expect(text('plan-kits')).toMatch(/kits/);
   expect(await faultsWith('input-area')).toEqual([]);
+});
+
+test('with the keyboard down, Save as record is in view on every phone', async () => {
+  await launchWith(LONGEST, 'area');
+  expect(await survey({ mustShow: [/^Save as record$/] })).toEqual([]);
+});
+
+describe.each(Object.keys(PHONES))('while typing on a %s phone, upright', (size) => {
+  const topcoat = material(0, { name: 'Floor topcoat', thinnerPct: 5, additivePct: 2 });
+
+  test.each([
+    ['the name and the five amounts', topcoat, [/^Floor topcoat$/]],
+    ['the five amounts of the longest name', LONGEST, []],
+  ])('%s are in view', async (_, preset, alsoShown) => {
+    await launchWith(preset, 'total');
+    hold(PHONES[size].upright);
+    type({ 'Target total': '3210' });
+    await settle();
+    await focus(inputWith('input-total'));
+    const figures = amounts()
+      .split(' ')
+      .map((figure) => new RegExp(`^${figure}$`));
+    expect(amounts()).not.toBe(NO_RESULT);
+    expect(faults([...figures, ...alsoShown])).toEqual([]);
+  });
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import icons from '../../src/utils/look/icons.json';
 import { colors } from '../../src/utils/look/theme';
@@ -19,6 +20,7 @@ const GROUNDS_BY_TEXT = {
   muted: ['page', 'surface', 'tint', 'noticeGround', 'disabled'],
   action: ['page', 'surface', 'tint', 'noticeGround'],
   error: ['page', 'surface', 'tint'],
+  header: ['tint'],
   notice: ['noticeGround'],
   noticeGround: ['header'],
   headerMuted: ['header'],
@@ -37,4 +39,11 @@ test('a field’s outline reaches 3:1', () => {
 
 test('every icon is in the font', () => {
   expect(Object.values(icons).filter((name) => !(name in glyphs))).toEqual([]);
+});
+
+test('the browser’s theme colour and the manifest follow the header', () => {
+  expect(readFileSync('web/index.html', 'utf8')).toContain(
+    `"theme-color" content="${colors.header}"`,
+  );
+  expect(readFileSync('vite.config.mjs', 'utf8')).toContain(`theme_color: '${colors.header}'`);
 });
