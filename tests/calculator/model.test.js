@@ -2,13 +2,19 @@ import fc from 'fast-check';
 import {
   changeForm,
   currentMix,
+  keepChanges,
   pickMaterial,
   recalculate,
+  resetCalculator,
+  takeBack,
   useCalculator,
 } from '../../src/stores/calculator';
 import { deleteMaterial, saveMaterial, useMaterials } from '../../src/stores/materials';
 import { keepRemembering } from '../../src/stores/remember';
 import { openData } from '../../src/stores/startup';
+import { useToasts } from '../../src/stores/toasts';
+import { withSettingsOnScreen } from '../../src/utils/calculator/changes';
+import { materialForm, readMaterialForm } from '../../src/utils/materials/materialForm';
 import { engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';
 import { idOf, material, storedValues } from '../support/sampleData';
@@ -17,111 +23,261 @@ jest.useFakeTimers();
 
 // The model is what a user believes: a recipe, and the amounts typed for it. Each action changes
 // only the beliefs that it is meant to, and the app's amounts must follow from those alone.
+// Hardener parts are always 1, a coverage is in kg/m² of base + hardener, and a kit is in kg.
 
-const RECIPE = { unit: 'kg', baseParts: 2, thinnerPct: 0, coats: 1 };
-const NO_AMOUNTS = { totalAmount: null, baseAmount: null, areaM2: null };
 const IDS = [idOf(0), idOf(1)];
-const COVERAGE = { coveragePerCoat: 0.5, coverageUnit: 'kg/m²', coverageBasis: 'unthinned' };
+const RECIPE = { unit: 'kg', baseParts: 2, thinnerPct: 0, coats: 1, coveragePerCoat: 0.5 };
+const CUSTOM = { ...RECIPE, coverageThickness: null, kitSize: null, kitParts: null };
+const MATERIALS = [
+  { ...CUSTOM, kitSize: 10 },
+  { ...CUSTOM, coverageThickness: 1 },
+];
+const ANSWER = { coverageBasis: 'unthinned', basisFor: 'thinner' };
 
-function expectedAmounts({ mode, today, typed }) {
-  const { unit, baseParts, thinnerPct, coats } = today;
+/** The app's name for each change, with the beliefs that it holds. `kitParts` is a record's kit's. */
+const SETTINGS = {
+  unit: ['unit'],
+  ratio: ['baseParts'],
+  thinner: ['thinnerPct'],
+  coverage: ['coveragePerCoat', 'coverageThickness'],
+  kit: ['kitSize', 'kitParts'],
+  coats: ['coats'],
+};
+const IN_A_UNIT = ['totalAmount', 'baseAmount', 'hardenerAmount'];
+const STARTS = { base: 'baseAmount', hardener: 'hardenerAmount', kits: 'kits' };
+
+const amountName = ({ mode, given }) =>
+  ({ total: 'totalAmount', base: STARTS[given], area: 'areaM2' })[mode];
+const without = (typed, names) =>
+  Object.fromEntries(Object.entries(typed).filter(([name]) => !names.includes(name)));
+const differing = (a, b) =>
+  Object.keys(SETTINGS).filter((each) => SETTINGS[each].some((name) => a[name] !== b[name]));
+const changes = ({ id, today, materials }) => (id ? differing(today, materials[id]) : []);
+const shapes = ({ mode, given }, setting) =>
+  ({ coverage: mode === 'area', coats: mode === 'area', kit: given === 'kits' })[setting] ?? true;
+
+function taking(settings, source, today) {
+  const isLinked = today.kitParts && today.baseParts !== source.baseParts;
+  const both = isLinked && settings.some((each) => each === 'ratio' || each === 'kit');
+  const names = [...settings, ...(both ? ['ratio', 'kit'] : [])].flatMap((each) => SETTINGS[each]);
+  return { ...today, ...Object.fromEntries(names.map((name) => [name, source[name]])) };
+}
+
+function expectedAmounts(model) {
+  const { mode, given, today, typed, stale, materials, id } = model;
+  if (stale.some((setting) => shapes(model, setting))) return false;
+  const { unit, baseParts, thinnerPct, coats, coveragePerCoat, coverageThickness } = today;
+  const perKg = unit === 'g' ? 1000 : 1;
   const thinner = thinnerPct / 100;
+  const growth = coverageThickness ? typed.thickness / coverageThickness : 1;
+  const fitsKit = (today.kitParts ?? materials[id]?.baseParts) === baseParts;
   const mix = {
     total: typed.totalAmount / (1 + thinner),
-    base: (typed.baseAmount * (baseParts + 1)) / baseParts,
-    area: typed.areaM2 * coats * (unit === 'g' ? 500 : 0.5),
+    base: {
+      base: (typed.baseAmount * (baseParts + 1)) / baseParts,
+      hardener: typed.hardenerAmount * (baseParts + 1),
+      kits: fitsKit && typed.kits * today.kitSize * perKg,
+    }[given],
+    area: typed.areaM2 * coats * coveragePerCoat * perKg * growth,
   }[mode];
-  return mix > 0 && [(mix * baseParts) / (baseParts + 1), mix / (baseParts + 1), mix * thinner];
+  if (!(mix > 0 && baseParts)) return false;
+  return [(mix * baseParts) / (baseParts + 1), mix / (baseParts + 1), mix * thinner];
+}
+
+function setGiven(model, given) {
+  if (given !== model.given) model.typed = without(model.typed, Object.values(STARTS));
+  model.given = given;
 }
 
 function setRecipe(model, today) {
-  if (today.unit !== model.today.unit) model.typed = { ...NO_AMOUNTS, areaM2: model.typed.areaM2 };
+  if (today.unit !== model.today.unit) model.typed = without(model.typed, IN_A_UNIT);
+  if (today.coverageThickness !== model.today.coverageThickness) {
+    model.typed = without(model.typed, ['thickness']);
+  }
   model.today = today;
+  if (model.given === 'kits' && !today.kitSize) setGiven(model, 'base');
 }
 
 function turnTo(model, id, today) {
   if (model.id === null && !model.borrowed) model.custom = model.today;
-  Object.assign(model, { id, borrowed: false });
+  if (id !== model.id) model.typed = without(model.typed, ['thickness']);
+  if (id !== model.id || model.given !== 'kits') setGiven(model, 'base');
+  Object.assign(model, { id, borrowed: false, stale: [] });
   setRecipe(model, today ?? model.materials[id] ?? model.custom);
 }
 
+function leaveKits(model, given) {
+  const wasKits = model.given === 'kits';
+  setGiven(model, given);
+  if (wasKits && given !== 'kits') {
+    const { kitSize } = model.materials[model.id];
+    model.today = { ...model.today, kitSize, kitParts: null };
+  }
+}
+
+function followEdit(model, id, edited) {
+  const before = model.materials[id];
+  model.materials[id] = edited;
+  if (model.id === id) setRecipe(model, taking(differing(before, edited), edited, model.today));
+}
+
+async function save(id, values) {
+  const opened = useMaterials.getState().byId.get(id);
+  await saveMaterial(id, { ...opened, ...values }, { opened });
+}
+
+async function restart(model, minutes) {
+  await jest.advanceTimersByTimeAsync(1000);
+  model.stop();
+  jest.setSystemTime(Date.now() + minutes * 60000);
+  model.stop = await start();
+}
+
+/** Has the coverage and its answer typed again, where Custom has lost them or a record had none. */
+function completeCustom(model) {
+  model.today = { ...model.today, coveragePerCoat: model.today.coveragePerCoat ?? 0.5 };
+  const coveragePerCoat = String(model.today.coveragePerCoat);
+  changeForm({ coverageUnit: 'kg/m²', coveragePerCoat, hardenerParts: '1', ...ANSWER });
+}
+
+const numberFor = (name, number) => (name === 'coveragePerCoat' ? number / 10 : number);
+
 const ACTIONS = {
   typeAmount(model, { number }) {
-    const name = { total: 'totalAmount', base: 'baseAmount', area: 'areaM2' }[model.mode];
-    model.typed = { ...model.typed, [name]: number };
-    changeForm({ [name]: String(number) });
+    const names = [amountName(model), ...(model.today.coverageThickness && model.mode === 'area' ? ['thickness'] : [])];
+    for (const name of names) {
+      model.typed = { ...model.typed, [name]: number };
+      changeForm({ [name]: String(number) });
+    }
   },
   typeRecipe(model, { name, number }) {
-    model.today = { ...model.today, [name]: number };
-    changeForm({ [name]: String(number) });
+    model.today = { ...model.today, [name]: numberFor(name, number) };
+    changeForm({ [name]: String(numberFor(name, number)) });
   },
   pickMode(model, { mode }) {
     model.mode = mode;
+    leaveKits(model, 'base');
     changeForm({ mode });
+  },
+  pickGiven(model, { given }) {
+    if (given === 'kits' && !model.materials[model.id]?.kitSize) return;
+    model.mode = 'base';
+    leaveKits(model, given);
+    changeForm({ mode: 'base', given });
   },
   pickMaterial(model, { id, orCustom }) {
     const picked = orCustom || !model.materials[id] ? null : id;
-    if (picked !== model.id) turnTo(model, picked);
+    if (picked !== null || model.id !== null) turnTo(model, picked);
     pickMaterial(picked);
   },
   pickUnit(model, { unit }) {
-    if (model.id !== null) return;
     setRecipe(model, { ...model.today, unit });
     changeForm({ unit });
   },
+  takeBack(model, { number }) {
+    const setting = changes(model)[number % changes(model).length];
+    if (!setting) return;
+    setRecipe(model, taking([setting], model.materials[model.id], model.today));
+    takeBack([setting]);
+  },
+  reset(model) {
+    const own = model.materials[model.id] ?? { ...CUSTOM, unit: model.today.unit, baseParts: null };
+    Object.assign(model, { today: own, typed: {}, given: 'base', stale: [], borrowed: false });
+    resetCalculator();
+    if (model.id === null) completeCustom(model);
+  },
+  /** Whichever of three steps it is, Undo leaves all as it was. */
+  stepAndUndo(model, { id, number }) {
+    if (Object.keys(model.typed).length === 0) return;
+    const { material: chosen, input } = useCalculator.getState();
+    const steps = [resetCalculator];
+    if (model.materials[id] && changes(model).length > 0 && id === chosen.id) steps.push(() => pickMaterial(id));
+    if (model.saved && !(amountName(model) in model.saved.typed) && input[amountName(model)]) {
+      steps.push(() => recalculate(model.saved.record));
+    }
+    steps[number % steps.length]();
+    useToasts.getState().toast.undo();
+  },
   async editMaterial(model, { id, name, number, unit, part }) {
-    const opened = useMaterials.getState().byId.get(id);
-    if (!opened) return;
+    if (!model.materials[id]) return;
     const [field, value] = {
       notes: ['notes', `${number}`],
       unit: ['unit', unit],
-      recipe: [name, number],
+      recipe: [name, numberFor(name, number)],
+      kit: ['kitSize', number > 15 ? null : number],
+      thickness: ['coverageThickness', number > 15 ? null : 1 + (number % 2)],
     }[part];
-    if (model.id === id && model.materials[id][field] !== value)
-      setRecipe(model, { ...model.today, [field]: value });
-    model.materials[id] = { ...model.materials[id], [field]: value };
-    await saveMaterial(
-      id,
-      { ...opened, [field === 'coats' ? 'defaultCoats' : field]: value },
-      { opened },
-    );
+    followEdit(model, id, { ...model.materials[id], [field]: value });
+    await save(id, { [field === 'coats' ? 'defaultCoats' : field]: value });
   },
-  async deleteMaterial(model, { id }) {
+  async saveToMaterial(model) {
+    const onScreen = changes(model).filter((setting) => shapes(model, setting));
+    if (onScreen.length === 0) return;
+    const own = model.materials[model.id];
+    const edited = { ...taking(onScreen, model.today, own), kitParts: null };
+    const opened = useMaterials.getState().byId.get(model.id);
+    const form = withSettingsOnScreen(materialForm(opened, '.'), useCalculator.getState());
+    followEdit(model, model.id, edited);
+    await save(model.id, readMaterialForm(form, '.', () => false).values);
+  },
+  async deleteMaterial(model, { id, number }) {
+    if (number > 5) return;
     delete model.materials[id];
     if (model.id === id) {
       turnTo(model, null);
-      model.typed = NO_AMOUNTS;
+      model.typed = {};
     }
     await deleteMaterial(id);
   },
   saveRecord(model) {
-    if (!expectedAmounts(model)) return;
+    const amounts = expectedAmounts(model);
+    if (!amounts) return;
     const record = { ...currentMix(), materialId: model.id, projectName: 'Hall', colorCode: '' };
-    model.saved = { ...model, record };
+    model.saved = { ...model, record, amounts };
   },
   recalculate(model) {
     if (!model.saved) return;
-    const { id, mode, today, typed, record } = model.saved;
-    const kept = model.materials[id]?.unit === today.unit ? id : null;
-    const coats = mode === 'area' ? today.coats : (model.materials[kept]?.coats ?? 1);
-    turnTo(model, kept, { ...today, coats });
-    const name = { total: 'totalAmount', base: 'baseAmount', area: 'areaM2' }[mode];
-    const isOwn = ['unit', 'baseParts', 'thinnerPct'].every(
-      (each) => today[each] === model.custom[each],
-    );
-    Object.assign(model, {
-      mode,
-      borrowed: kept === null && !isOwn,
-      typed: { ...NO_AMOUNTS, [name]: typed[name] },
-    });
-    recalculate(record);
-    // A record keeps no answer that made no difference to it.
-    if (kept === null) changeForm({ coverageBasis: 'unthinned' });
+    const { saved } = model;
+    const own = model.materials[saved.id];
+    const hasThickness = saved.mode === 'area' && saved.today.coverageThickness;
+    const shaped = Object.keys(SETTINGS).filter((setting) => shapes(saved, setting));
+    const today = own
+      ? taking(shaped, saved.today, own)
+      : { ...saved.today, coats: saved.mode === 'area' ? saved.today.coats : 1 };
+    if (own && saved.given === 'kits') today.kitParts = today.baseParts === own.baseParts ? null : today.baseParts;
+    turnTo(model, own ? saved.id : null, today);
+    const names = [amountName(saved), ...(hasThickness ? ['thickness'] : [])];
+    const typed = Object.fromEntries(names.map((name) => [name, saved.typed[name]]));
+    Object.assign(model, { mode: saved.mode, given: saved.given, typed });
+    recalculate(saved.record);
+    if (own) return;
+
+    if (today.coverageThickness) today.coveragePerCoat = null;
+    Object.assign(today, { coverageThickness: null, kitSize: null, kitParts: null });
+    if (hasThickness || saved.given === 'kits') {
+      const { totalAmount } = useCalculator.getState().input;
+      expect(totalAmount).toBeCloseTo(saved.amounts[0] + saved.amounts[1] + saved.amounts[2], 1);
+      Object.assign(model, { mode: 'total', given: 'base', typed: { totalAmount } });
+      today.coats = 1;
+    }
+    model.borrowed = useCalculator.getState().ownCustom !== null;
+    if (!model.borrowed) expect(differing(today, model.custom).filter((each) => each !== 'coats')).toEqual([]);
+    completeCustom(model);
   },
-  async restart(model) {
-    await jest.advanceTimersByTimeAsync(1000);
-    model.stop();
-    model.stop = await start();
+  restart: (model) => restart(model, 0),
+  async nightAway(model) {
+    model.stale = changes(model);
+    if (model.given === 'hardener') setGiven(model, 'base');
+    await restart(model, 600);
+  },
+  answer(model, { orCustom: keeps }) {
+    if (model.stale.length === 0) return;
+    if (keeps) keepChanges();
+    else {
+      setRecipe(model, taking(model.stale, model.materials[model.id], model.today));
+      takeBack(useCalculator.getState().stale);
+    }
+    model.stale = [];
   },
 };
 
@@ -131,54 +287,53 @@ async function start() {
   return keepRemembering();
 }
 
+const MORE_OFTEN = ['typeAmount', 'typeAmount', 'typeAmount', 'saveRecord', 'editMaterial', 'pickMaterial', 'pickGiven'];
+
 const anyStep = fc.record({
-  action: fc.constantFrom(
-    ...Object.keys(ACTIONS),
-    'typeAmount',
-    'typeAmount',
-    'editMaterial',
-    'pickMaterial',
-  ),
+  action: fc.constantFrom(...Object.keys(ACTIONS), ...MORE_OFTEN),
   id: fc.constantFrom(...IDS),
   orCustom: fc.constantFrom(false, false, true),
   mode: fc.constantFrom('total', 'base', 'area'),
+  given: fc.constantFrom('base', 'hardener', 'kits', 'kits'),
   unit: fc.constantFrom('kg', 'g'),
-  name: fc.constantFrom('baseParts', 'thinnerPct', 'coats'),
-  part: fc.constantFrom('notes', 'unit', 'recipe'),
+  name: fc.constantFrom('baseParts', 'thinnerPct', 'coats', 'coveragePerCoat'),
+  part: fc.constantFrom('notes', 'unit', 'recipe', 'recipe', 'kit', 'thickness'),
   number: fc.integer({ min: 1, max: 20 }),
 });
 
-test('no amount changes unless that action was meant to change it', () =>
-  fc.assert(
-    fc.asyncProperty(
-      fc.array(anyStep, { minLength: 15, maxLength: 40, size: 'max' }),
-      async (steps) => {
-        engine.reset(storedValues({ materials: IDS.map((_, index) => material(index, COVERAGE)) }));
-        const materials = Object.fromEntries(IDS.map((id) => [id, RECIPE]));
-        const model = {
-          id: null,
-          mode: 'total',
-          today: RECIPE,
-          typed: NO_AMOUNTS,
-          materials,
-          stop: await start(),
-        };
-        changeForm({ ...COVERAGE, coveragePerCoat: '0.5', decimals: 2 });
-        try {
-          for (const step of steps) {
-            await ACTIONS[step.action](model, step);
-            const { mix, input } = useCalculator.getState();
-            const expected = expectedAmounts(model);
-            expect([input.materialId, input.unit]).toEqual([model.id, model.today.unit]);
-            expect(Boolean(mix) && [mix.base, mix.hardener, mix.thinner].map(Number)).toEqual(
-              expected && expected.map((amount) => expect.closeTo(amount, 6)),
-            );
-          }
-        } finally {
-          await jest.advanceTimersByTimeAsync(1000);
-          model.stop();
-        }
-      },
-    ),
-    { numRuns: 150 },
-  ));
+function expectToMatch(model) {
+  const { mix, input, changed } = useCalculator.getState();
+  const expected = expectedAmounts(model);
+  expect([input.materialId, input.unit, input.given]).toEqual([model.id, model.today.unit, model.given]);
+  expect(changed).toEqual(changes(model).filter((setting) => shapes(model, setting)));
+  expect(Boolean(mix) && [mix.base, mix.hardener, mix.thinner].map(Number)).toEqual(
+    expected && expected.map((amount) => expect.closeTo(amount, 5)),
+  );
+}
+
+async function play(steps) {
+  const stored = MATERIALS.map(({ coveragePerCoat, coverageThickness, kitSize }, index) =>
+    material(index, { coveragePerCoat, coverageThickness, kitSize, coverageBasis: 'unthinned' }),
+  );
+  engine.reset(storedValues({ materials: stored }));
+  const materials = Object.fromEntries(IDS.map((id, index) => [id, MATERIALS[index]]));
+  const model = { id: null, mode: 'total', given: 'base', today: CUSTOM, typed: {}, stale: [], materials };
+  model.stop = await start();
+  completeCustom(model);
+  changeForm({ decimals: 2 });
+  try {
+    for (const step of steps) {
+      await ACTIONS[step.action](model, step);
+      model.stale = model.stale.filter((setting) => changes(model).includes(setting));
+      expectToMatch(model);
+    }
+  } finally {
+    await jest.advanceTimersByTimeAsync(1000);
+    model.stop();
+  }
+}
+
+test('no amount or mark changes unless that action was meant to change it', () =>
+  fc.assert(fc.asyncProperty(fc.array(anyStep, { minLength: 15, maxLength: 50, size: 'max' }), play), {
+    numRuns: Number(process.env.RUNS ?? 200),
+  }));

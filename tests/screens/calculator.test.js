@@ -24,18 +24,20 @@ const MODES = {
   area: ['Area', 'Area'],
 };
 
+const inPicker = (unit) => unit.replace(/gal|fl oz/, 'US $&');
+
 beforeEach(() => launch());
 
 test.each(MIX_CASES)('$about', async (mix) => {
   const [mode, amountLabel] = MODES[mix.mode];
-  if (mix.unit !== 'kg') await pick('Unit', mix.unit);
+  if (mix.unit !== 'kg') await pick('Unit', inPicker(mix.unit));
   if (mix.decimals !== picked('Decimals')) await pick('Decimals', mix.decimals);
   if (mix.thinnerMeasure !== '%') await pick('Thinner measure', mix.thinnerMeasure);
   if (mix.additiveMeasure !== '%') await pick('Additive measure', mix.additiveMeasure);
   await choose(mode);
   if (mix.given) await pick('I have', mix.given);
   if (mix.mode === 'area') {
-    await pick('Coverage unit', mix.coverageUnit);
+    await pick('Coverage unit', inPicker(mix.coverageUnit));
     type({ Coats: mix.coats, Waste: mix.waste, 'Coverage per coat': mix.coverage });
   }
   type({
@@ -46,7 +48,7 @@ test.each(MIX_CASES)('$about', async (mix) => {
     Additive: mix.additive,
   });
   await pause();
-  if (mix.unusual) await tap(`${mix.coverage} ${mix.coverageUnit}`);
+  if (mix.unusual) await tap(`${mix.coverage} ${inPicker(mix.coverageUnit)}`);
   if (mix.basis) await choose(mix.basis === 'ready' ? /^Yes/ : /^No/);
 
   expect(amounts()).toBe(mix.shown);
@@ -107,13 +109,18 @@ test('each mode keeps its own amount, and ignores the others’ faults', async (
   expect(text('result-total')).toBe('3.00');
 });
 
-test('Reset clears the amounts and restores the values, in the same mode', async () => {
+test('Reset clears the amounts and Custom’s ratio, in the same mode', async () => {
   type({ 'Target total': '3' });
   await choose('Base');
   type({ 'Base amount': '4', 'Base parts': '9' });
   await tap('Reset');
   expect(field('Base amount')).toHaveDisplayValue('');
-  expect(field('Base parts')).toHaveDisplayValue('2');
+  expect(field('Base parts')).toHaveDisplayValue('');
+  expect(text('result-status')).toBe('Enter the ratio by weight');
+  type({ 'Base amount': '2000' });
+  expect([amounts(), text('result-status')]).toEqual([NO_RESULT, 'Enter the ratio by weight']);
+  type({ 'Base parts': '4', 'Hardener parts': '1' });
+  expect(text('result-hardener')).toBe('500.00');
   await choose('Total');
   expect(amounts()).toBe(NO_RESULT);
 });
@@ -124,14 +131,12 @@ test('500 g never becomes 500 kg, and a coverage keeps its meaning', async () =>
   type({ Area: '10', 'Coverage per coat': '0.5' });
   await pick('Unit', 'g');
   expect([picked('Coverage unit'), text('result-total')]).toEqual(['kg/m²', '5000.0']);
-  expect(screen.getByText('That is 500 g/m².')).toBeVisible();
+  expect(screen.getByText(/^That is 500 g\/m²\./)).toBeVisible();
 
   await pick('Unit', 'L');
   await tap('Change to L');
   expect(field('Coverage per coat')).toHaveDisplayValue('');
-  expect(
-    screen.getByText('The data sheet’s ratio by volume. For no hardener, type 0.'),
-  ).toBeVisible();
+  expect(text('result-status')).toBe('Enter the ratio by volume');
   await pick('Unit', 'ml');
   expect(picked('Coverage unit')).toBe('ml/m²');
   await choose('Total');

@@ -12,6 +12,7 @@ import {
   type,
   wait,
 } from '../support/app';
+import { engine } from '../support/memoryEngine';
 import { material } from '../support/sampleData';
 
 const primer = material(0, { name: 'Primer', kitSize: 30 });
@@ -48,13 +49,39 @@ describe('the material editor', () => {
     expect(await stored('materials')).toMatchObject([{ baseParts: 3, hardenerParts: 1 }]);
   });
 
-  test('refuses a figure typed for a unit that another tab has changed', async () => {
-    const inGrams = { ...primer, unit: 'g', kitSize: 500 };
-    await storage.put('materials', inGrams);
+  test('keeps a kit’s meaning when another tab has changed the unit', async () => {
+    await storage.put('materials', { ...primer, unit: 'g', kitSize: 500, kitUnit: 'g' });
+    type({ 'Kit size': '25' });
+    await tap('Save');
+    expect(await stored('materials')).toMatchObject([{ unit: 'g', kitSize: 25, kitUnit: 'kg' }]);
+  });
+
+  test('does not stretch its answer over a component that another tab has added', async () => {
+    const withSand = { additivePct: 100, coveragePerCoat: 2, coverageBasis: 'ready' };
+    await storage.put('materials', { ...primer, ...withSand });
+    type({ Thinner: '5', 'Coverage per coat': '0.3' });
+    await pause();
+    await tap(/^No: base/, 'radio');
+    await tap('Save');
+    expect(await stored('materials')).toMatchObject([
+      { thinnerPct: 5, additivePct: 100, coveragePerCoat: 0.3, coverageBasis: null },
+    ]);
+  });
+
+  test('writes nothing when its values are the stored ones', async () => {
+    const before = { ...engine.values };
+    type({ Notes: '', 'Kit size': '30.0' });
+    await tap('Save');
+    expect([text('toast'), engine.values]).toEqual(['Material saved', before]);
+  });
+
+  test('refuses a figure by weight when another tab has changed to volume', async () => {
+    const inLitres = { ...primer, unit: 'L', coverageUnit: 'L/m²', kitSize: 5, kitUnit: 'L' };
+    await storage.put('materials', inLitres);
     type({ 'Kit size': '25' });
     await tap('Save');
     expect(text('toast')).toMatch(/^Could not save material. Its unit was changed elsewhere/);
-    expect(await stored('materials')).toEqual([inGrams]);
+    expect(await stored('materials')).toEqual([inLitres]);
   });
 
   test('asks before it brings back a deleted material', async () => {

@@ -43,11 +43,11 @@ test('the material and mode are remembered, so a result takes one number', async
   await launch();
   type({ Area: '20' });
   expect(amounts()).toBe('17.60 4.40 0.00 0.00 22.00');
-  expect(screen.getByText('2 m²/kg. Waste is on top.')).toBeVisible();
+  expect([field('Coverage per coat').props.value, picked('Coverage unit')]).toEqual(['2', 'm²/kg']);
   expect(field('Flow aid')).toHaveDisplayValue('0');
   type({ Coats: '1', Waste: '0' });
-  await tap('Restore waste to 10 %');
-  await tap('Restore coats to 2');
+  await tap('Back to 10 % waste');
+  await tap('Back to 2 coats');
   expect(text('result-total')).toBe('22.00');
 });
 
@@ -57,10 +57,10 @@ test('a remembered material that is gone gives Custom', async () => {
   expect(screen.getByRole('radio', { name: 'Total' })).toBeChecked();
 });
 
-test('a changed value is marked, restored in one tap, and never written to the preset', async () => {
+test('a changed value is marked, taken back in one tap, and never written to the preset', async () => {
   await startOn(primer);
   type({ 'Target total': '3.3', 'Base parts': '2,0', Additive: '' });
-  expect(screen.queryByRole('button', { name: /^Restore/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Back to/ })).toBeNull();
   type({ Thinner: '0' });
   expect(amounts()).toBe('2.20 1.10 0.00 0.00 3.30');
   expect([text('result-recipe'), text('result-changed')]).toEqual([
@@ -68,7 +68,7 @@ test('a changed value is marked, restored in one tap, and never written to the p
     'no thinner',
   ]);
   expect(await stored('materials')).toContainEqual(primer);
-  await tap('Restore thinner to 10 %');
+  await tap('Back to 10 % thinner');
   expect(amounts()).toBe('2.00 1.00 0.30 0.00 3.30');
 });
 

@@ -61,7 +61,7 @@ describe('an unlikely coverage', () => {
 
   test('asks for its unit, and keeps its figure', async () => {
     expect(amounts()).toBe(NO_RESULT);
-    expect(texts('input-coverage-choice')).toEqual(['L/m²', 'ml/m²', 'm²/L', 'ft²/gal']);
+    expect(texts('input-coverage-choice')).toEqual(['L/m²', 'ml/m²', 'm²/L', 'ft²/US gal']);
     await tap('10.2 m²/L');
     expect([picked('Coverage unit'), text('result-required')]).toEqual(['m²/L', '17.65']);
   });
@@ -74,7 +74,7 @@ describe('an unlikely coverage', () => {
   });
 
   test('in ft² takes the area in m² away', async () => {
-    await tap('10.2 ft²/gal');
+    await tap('10.2 ft²/US gal');
     expect(screen.getByLabelText('Area, ft²')).toHaveDisplayValue('');
     type({ Area: '102' });
     expect(text('result-required')).toBe('37.85');
@@ -116,6 +116,11 @@ describe('what the coverage counts', () => {
     expect(screen.queryByRole('radio', { name: /^(No|Yes)/, checked: true })).toBeNull();
     await choose(NO);
     expect(amounts()).toBe('533.3 266.7 320.0 0.0 1120.0');
+    expect([answers(), text('input-coverage-answer')]).toEqual([
+      [],
+      'The coverage is of base + hardener.',
+    ]);
+    await tap('Change what the coverage counts');
     await choose(YES);
     expect(amounts()).toBe('381.0 190.5 228.6 0.0 800.0');
   });
@@ -135,13 +140,65 @@ describe('what the coverage counts', () => {
     expect(amounts()).toBe(NO_RESULT);
   });
 
-  test('is offered by the editor with any coverage, and needed only with thinner', async () => {
+  test.each([
+    ['another component is added', () => type({ Additive: '5' }), true],
+    [
+      'the thinner is retyped',
+      () => ['', '0', '12'].forEach((Thinner) => type({ Thinner })),
+      false,
+    ],
+  ])('is asked again, or not, when %s', async (_, change, asks) => {
+    await customArea('kg', { Area: '10', 'Coverage per coat': '2', Thinner: '10' });
+    await choose(NO);
+    change();
+    await pause();
+    expect([amounts() === NO_RESULT, answers().length > 0]).toEqual([asks, asks]);
+  });
+
+  test('in Custom, an answer about thinner says nothing of sand', async () => {
+    await customArea('kg', { Area: '10', 'Coverage per coat': '2', Thinner: '10' });
+    await choose(NO);
+    await pick('Additive measure', 'parts');
+    type({ Thinner: '0', Additive: '9' });
+    await pause();
+    expect(amounts()).toBe(NO_RESULT);
+    await choose(YES);
+    expect(text('result-total')).toBe('20.00');
+    await pick('Additive measure', '%');
+    type({ Additive: '9' });
+    expect(amounts()).toBe(NO_RESULT);
+  });
+
+  test('in a duplicate, a stored answer holds for thinner, and for an additive by its name', async () => {
+    const coat = material(0, { name: 'Coat', coveragePerCoat: 2, coverageBasis: 'unthinned' });
+    await launch({ materials: [coat] });
+    await openTab('Materials');
+    await tap('Duplicate Coat');
+    type({ Thinner: '5' });
+    expect(button('Save')).toBeEnabled();
+    type({ Thinner: '0', Additive: '90' });
+    await pause();
+    expect(button('Save')).toBeDisabled();
+    await choose(YES);
+    type({ 'Additive name': 'Sand' });
+    await pause();
+    expect(text('material-coverage-question')).toBe('Does this coverage count the Sand?');
+    await choose(YES);
+    // Stored with nothing added, the answer would pass for one about thinner.
+    type({ Sand: '0' });
+    await tap('Save');
+    expect(await stored('materials')).toContainEqual(
+      expect.objectContaining({ name: 'Coat (copy)', coverageBasis: null }),
+    );
+  });
+
+  test('is asked by the editor only with a coverage and something added', async () => {
     await launch();
     await openTab('Materials');
     await tap('Add material');
     type({ Name: 'Primer', 'Base parts': '3', 'Hardener parts': '1', 'Coverage per coat': '0.3' });
     await pause();
-    expect(screen.getByRole('radio', { name: YES })).not.toBeChecked();
+    expect(screen.queryByRole('radio', { name: YES })).toBeNull();
     expect(button('Save')).toBeEnabled();
     type({ Thinner: '5' });
     expect(button('Save')).toBeDisabled();
@@ -158,6 +215,51 @@ describe('weight to volume', () => {
     await pick('Unit', 'lb');
     await tap('Keep L');
     expect(text('result-recipe')).toBe('5 : 1 by volume');
+  });
+
+  test('names and empties every figure that was by volume, and keeps a 0', async () => {
+    const byVolume = {
+      unit: 'L',
+      coverageUnit: 'm²/L',
+      coveragePerCoat: 8,
+      coverageThickness: 0.1,
+    };
+    const recipe = { baseParts: 7, thinnerPct: 5, coverageBasis: 'unthinned', kitSize: 4 };
+    await launchOn(material(0, { name: 'Hull', ...byVolume, ...recipe }), undefined, 'base');
+    await openTab('Materials');
+    await tap('Edit Hull');
+    await pick('Unit', 'kg');
+    expect(screen.getByText(/empties the ratio, thinner, coverage and kit size,/)).toBeVisible();
+    await tap('Change to kg');
+    const labels = [
+      'Base parts',
+      'Hardener parts',
+      'Thinner',
+      'Additive',
+      'Coverage per coat',
+      'At a thickness of',
+      'Kit size',
+    ];
+    expect(labels.map((label) => field(label).props.value)).toEqual(['', '', '', '0', '', '', '']);
+    expect([text('save-obstacle'), picked('Kit unit')]).toEqual([
+      'Enter the ratio by weight to save.',
+      'kg',
+    ]);
+    type({ 'Base parts': '10', 'Hardener parts': '1' });
+    expect(text('save-obstacle')).toBe('Fix thinner to save.');
+    type({ Thinner: '4' });
+    await tap('Save');
+    await openTab('Calculator');
+    type({ 'Base amount': '3' });
+    expect(amounts()).toBe('3.00 0.30 0.13 0.00 3.43');
+  });
+
+  test('in Custom asks about a 2 : 1 that was typed', async () => {
+    await launch();
+    type({ 'Base parts': '2' });
+    await pick('Unit', 'US gal');
+    await tap('Change to US gal');
+    expect(text('result-status')).toBe('Enter the ratio by volume');
   });
 
   test('in a new material asks before it drops a coverage', async () => {

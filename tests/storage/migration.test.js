@@ -1,8 +1,16 @@
+import fc from 'fast-check';
 import { storage } from '../../src/api/storage';
+import { upgradeFrom } from '../../src/api/storage/migrations';
+import { newCalculation } from '../../src/utils/calculator/calculation';
+import { evaluate } from '../../src/utils/calculator/evaluate';
+import { fromSettings, toSettings } from '../../src/utils/calculator/remembered';
+import { MATERIAL_FIELDS } from '../../src/utils/fields/fields';
 import version1 from '../fixtures/version1.json';
+import version2 from '../fixtures/version2.json';
+import { anyValues } from '../support/arbitraries';
 import { backupOf, restoreFrom } from '../support/backups';
 import { engine } from '../support/memoryEngine';
-import { storedValues } from '../support/sampleData';
+import { material, storedValues } from '../support/sampleData';
 
 jest.useFakeTimers();
 
@@ -30,6 +38,76 @@ describe.each(Object.keys(WAYS_IN))('a material %s', (way) => {
     expect((await storage.getAll('materials')).rows).toMatchObject([
       { ...old, ...changes, coverageBasis: expected, thinnerMeasure: '%', kitSize: null },
     ]);
+  });
+});
+
+test.each([
+  ['with damaged settings', { 'settings:': 'garbage' }],
+  ['with no settings', {}],
+])('%s, a version 2 answer about thinner stays', async (_, settings) => {
+  const [row] = JSON.parse(version2['materials:1']);
+  const answered = {
+    ...row,
+    thinnerMeasure: '%',
+    thinnerPct: 0,
+    thinnerParts: null,
+    coveragePerCoat: 200,
+    coverageBasis: 'ready',
+  };
+  engine.reset({ 'materials:1': JSON.stringify([answered]), ...settings });
+  expect((await storage.getAll('materials')).rows).toMatchObject([answered]);
+});
+
+test('no step changes a row of today’s version', () =>
+  fc.assert(
+    fc.property(anyValues(MATERIAL_FIELDS), fc.boolean(), (values, isBare) => {
+      const bare = isBare && {
+        thinnerMeasure: '%',
+        thinnerPct: 0,
+        thinnerParts: null,
+        additiveMeasure: '%',
+        additivePct: 0,
+        additiveParts: null,
+      };
+      const row = material(0, { ...values, ...bare });
+      const settings = toSettings(newCalculation(row, 'area', '.'), '.', 0);
+      expect(upgradeFrom(1, 'materials')(row)).toEqual(row);
+      expect(upgradeFrom(1, 'settings')(settings)).toEqual(settings);
+    }),
+  ));
+
+describe('a calculation that version 2 remembered', () => {
+  const [settings] = JSON.parse(version2['settings:']);
+  const { calculation } = settings;
+  const reopened = (changes) => {
+    const upgraded = upgradeFrom(
+      2,
+      'settings',
+    )({ ...settings, calculation: { ...calculation, ...changes } });
+    const restored = fromSettings(upgraded, new Map(), '.', calculation.leftAt);
+    return evaluate(restored, '.');
+  };
+
+  test('keeps its material’s kit and answer, and marks nothing', () => {
+    const coverage = { coveragePerCoat: 200, coverageBasis: 'ready' };
+    const { input, changed, obstacle } = reopened({
+      material: { ...calculation.material, ...coverage, kitSize: 32 },
+      form: {
+        ...calculation.form,
+        ...coverage,
+        coveragePerCoat: '200',
+        mode: 'area',
+        areaFt2: '100',
+        decimals: 3,
+      },
+    });
+    expect([changed, obstacle]).toEqual([[], undefined]);
+    expect(input).toMatchObject({ kitSize: 32, kitUnit: 'fl oz', coverageBasis: 'ready' });
+  });
+
+  test('still asks about a change that was an hour old', () => {
+    const form = { ...calculation.form, baseParts: '5' };
+    expect(reopened({ form, wasAway: true })).toMatchObject({ asksToKeep: true, stale: ['ratio'] });
   });
 });
 

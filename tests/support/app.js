@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Modal } from 'react-native';
 import { storage } from '../../src/api/storage';
 import { App } from '../../src/router/App';
+import { tellAppState } from './device';
 import { engine } from './memoryEngine';
 import { pickerFor } from './picker';
 import { forgetState } from './restart';
@@ -117,6 +118,13 @@ export async function openNewestRecord() {
 export async function tapRecord(shown) {
   fireEvent.press(screen.getAllByTestId('record-row').find((row) => textOf(row).includes(shown)));
   await wait();
+}
+
+/** Turns to another app for so long. `tellAppState` or `launch` comes back. */
+export async function leaveFor(minutes) {
+  tellAppState('change', 'background');
+  await wait(0);
+  jest.setSystemTime(Date.now() + minutes * 60000);
 }
 
 export const NO_RESULT = '— — — — —';

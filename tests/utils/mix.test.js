@@ -1,16 +1,21 @@
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
 import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
-import { CUSTOM } from '../../src/utils/forms/recipeForm';
 import { planBatches, totalToType } from '../../src/utils/mix/batches';
 import { amountPerArea, isUsualCoverage } from '../../src/utils/mix/coverage';
 import { leadingText, toFigures } from '../../src/utils/mix/figures';
-import { AMOUNTS, COMPONENTS, areaCovered, calculateMix } from '../../src/utils/mix/mix';
+import {
+  AMOUNTS,
+  COMPONENTS,
+  areaCovered,
+  calculateMix,
+  pouringOrder,
+} from '../../src/utils/mix/mix';
 import { sideColumn } from '../../src/utils/mix/sideColumn';
-import { convert } from '../../src/utils/mix/units';
+import { convert, unitsLike } from '../../src/utils/mix/units';
 import { describeConvertedCoverage } from '../../src/utils/words/describe';
 import { anyInput } from '../support/arbitraries';
-import { inputFor } from '../support/sampleData';
+import { TWO_TO_ONE, inputFor } from '../support/sampleData';
 
 const always = (check, inputs = anyInput) =>
   fc.assert(fc.property(inputs, (input) => check(input, calculateMix(input))));
@@ -31,6 +36,8 @@ function readBack(text, unit) {
 
 const expectWithinOnePercent = (shown, amount) =>
   expect(shown.sub(amount).abs().mul(100).lte(amount)).toBe(true);
+
+const kitOf = ({ kitSize, kitUnit, unit }) => convert(exact(kitSize), kitUnit, unit);
 
 const byArea = anyInput.filter(({ mode }) => mode === 'area');
 
@@ -55,6 +62,8 @@ describe('for any input', () => {
   test('each mode meets the figure it starts from', () =>
     always((input, mix) => {
       if (input.mode === 'total') return expectEqual(mix.grandTotal, exact(input.totalAmount));
+      if (input.given === 'kits')
+        return expectEqual(mix.base.add(mix.hardener), kitOf(input).mul(exact(input.kits)));
       if (input.mode === 'base')
         return expectEqual(mix[input.given], exact(input[`${input.given}Amount`]));
       const covering =
@@ -64,7 +73,10 @@ describe('for any input', () => {
         .mul(exact(input.wastePct).add(100))
         .div(100);
       expectEqual(areaCovered(mix, input), area);
-      return expectEqual(covering, area.mul(amountPerArea(input)));
+      const growth = input.thickness
+        ? exact(input.thickness).div(exact(input.coverageThickness))
+        : 1;
+      return expectEqual(covering, area.mul(amountPerArea(input)).mul(growth));
     }));
 
   test('starting from total, base, hardener or area agrees', () =>
@@ -80,6 +92,40 @@ describe('for any input', () => {
         for (const name of AMOUNTS) expectEqual(perOne[name].mul(amount), mix[name]);
       }
     }));
+
+  test('n kits hold exactly n kit sizes of base + hardener, whatever is added', () =>
+    always(
+      (input, mix) => {
+        const plain = { thinnerMeasure: '%', thinnerPct: 0, additiveMeasure: '%', additivePct: 0 };
+        const bare = calculateMix({ ...input, ...plain });
+        const inKits = convert(mix.base.add(mix.hardener), input.unit, input.kitUnit);
+        expectEqual(inKits, exact(input.kitSize).mul(exact(input.kits)));
+        expectEqual(mix.base, bare.base);
+      },
+      anyInput.filter(({ given }) => given === 'kits'),
+    ));
+
+  test('at the coverage’s own thickness, the amounts are those without one', () =>
+    always(
+      (input) => {
+        const atOwn = calculateMix({ ...input, thickness: input.coverageThickness });
+        const without = calculateMix({ ...input, thickness: null, coverageThickness: null });
+        for (const name of AMOUNTS) expectEqual(atOwn[name], without[name]);
+      },
+      byArea.filter(({ coverageThickness }) => coverageThickness !== null),
+    ));
+
+  test('in another unit of its family, a job by area or by kits is the same quantity', () =>
+    always(
+      (input, mix) => {
+        for (const unit of unitsLike(input.unit)) {
+          const other = calculateMix({ ...input, unit });
+          for (const name of AMOUNTS)
+            expectEqual(convert(other[name], unit, input.unit), mix[name]);
+        }
+      },
+      anyInput.filter(({ mode, given }) => mode === 'area' || given === 'kits'),
+    ));
 
   test('a recipe in parts equals the same in %', () =>
     fc.assert(
@@ -126,7 +172,7 @@ describe('for any input', () => {
       (input, mix) => {
         const { texts } = sideColumn(mix, input, '.');
         let inPail = new Fraction(0);
-        for (const name of COMPONENTS.filter((each) => mix[each].gt(0))) {
+        for (const name of pouringOrder(input).filter((each) => mix[each].gt(0))) {
           if (texts[name] === 'Separately') {
             // No scale's last digit is coarser than this, and only a step of under 100 can be off.
             expect(mix[name].mul(30).lt(mix.grandTotal)).toBe(true);
@@ -169,7 +215,7 @@ describe('for any input', () => {
           mix[name].div(input.coats),
         );
       }
-      const kit = exact(input.kitSize);
+      const kit = kitOf(input);
       const spare = kit.mul(kits).sub(mix.base).sub(mix.hardener);
       expect([spare.gte(0), spare.lt(kit)]).toEqual([true, true]);
       for (const { times, mix: batch } of batches) {
@@ -227,10 +273,15 @@ test.each([
     'Scale reads',
     '200.00|200.13|220.14||',
   ],
-  [AREA, 'Per coat', '8.80|2.20|||11.00'],
+  [
+    { mode: 'base', given: 'hardener', hardenerAmount: 540, baseParts: 4, unit: 'g', decimals: 0 },
+    'Scale reads',
+    '2700|540|||',
+  ],
+  [AREA, 'Per coat', '8.80 kg|2.20 kg|||11.00 kg'],
   [{ ...AREA, areaM2: 0.5 }, 'Per coat', '0.22 kg|55 g|||275 g'],
 ])('the side column for %j', (changes, heading, texts) => {
-  const input = inputFor(CUSTOM, { ...NO_AMOUNTS, ...changes });
+  const input = inputFor(TWO_TO_ONE, { ...NO_AMOUNTS, ...changes });
   const side = sideColumn(calculateMix(input), input, '.');
   expect([side.heading, Object.values(side.texts).join('|')]).toEqual([heading, texts]);
 });
@@ -262,5 +313,22 @@ test.each([
   (unit, coverageUnit, usual, unusual) => {
     const isUsual = (coveragePerCoat) => isUsualCoverage({ unit, coverageUnit, coveragePerCoat });
     expect([...usual, ...unusual].filter(isUsual)).toEqual(usual);
+  },
+);
+
+test.each([
+  [19, 'kg/m²', 10, 'mm', true],
+  [19, 'kg/m²', 1, 'mm', false],
+  [15, 'kg/m²', 1000, 'µm', true],
+  [4.5, 'kg/m²', 5, 'mm', true],
+  [4.4, 'kg/m²', 5, 'mm', false],
+  [12.8, 'ft²/gal', 125, 'mil', true],
+])(
+  '%d %s at %d %s is usual: %j',
+  (coveragePerCoat, coverageUnit, coverageThickness, thicknessUnit, usual) => {
+    const unit = coverageUnit === 'kg/m²' ? 'kg' : 'gal';
+    expect(
+      isUsualCoverage({ unit, coverageUnit, coveragePerCoat, coverageThickness, thicknessUnit }),
+    ).toBe(usual);
   },
 );

@@ -5,8 +5,9 @@ import { formatNumber } from '../../src/utils/numbers/decimal';
 import { parseNumber } from '../../src/utils/numbers/parseNumber';
 import { positive } from '../support/arbitraries';
 
-const readNumber = (name, typed, mark) => readField(INPUT_FIELDS[name], name, typed, mark);
-const readText = (name, typed) => readField(RECORD_FIELDS[name], name, typed);
+const readNumber = (name, typed, mark) =>
+  readField(INPUT_FIELDS[name], name, { [name]: typed }, mark);
+const readText = (name, typed) => readField(RECORD_FIELDS[name], name, { [name]: typed });
 const readTotal = (typed, mark = '.') => readNumber('totalAmount', typed, mark);
 const anyMark = fc.constantFrom('.', ',');
 

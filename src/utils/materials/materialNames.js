@@ -1,6 +1,7 @@
 import { MATERIAL_FIELDS } from '../fields/fields';
 import { lengthOf } from '../forms/readValue';
 import { visibleText } from '../words/invisible';
+import { shorten } from '../words/shorten';
 import { strings } from '../words/strings';
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
@@ -21,18 +22,6 @@ export const isReservedName = (name) => nameKey(name) === nameKey(strings.custom
 export function nameIsTaken(materials, ownId) {
   const keys = new Set(materials.filter(({ id }) => id !== ownId).map(({ name }) => nameKey(name)));
   return (name) => keys.has(nameKey(name));
-}
-
-/** Cuts from the middle, as names of one product line differ at the end: "… RAL 7035". */
-function shorten(name, room) {
-  const letters = Array.from(name);
-  if (letters.length <= room) return name;
-  const kept = room - 1;
-  const start = letters.slice(0, Math.ceil(kept / 2)).join('');
-  return `${start.trimEnd()}…${letters
-    .slice(-Math.floor(kept / 2))
-    .join('')
-    .trimStart()}`;
 }
 
 /** The first free one of `name` with `suffixFor(1)`, `suffixFor(2)` and so on, shortened to fit. */

@@ -9,6 +9,8 @@ import { LinkRow } from './LinkRow';
 
 const words = strings.calculator;
 
+const decimalsFace = (look) => <LinkFace {...look} text={strings.describe.decimals(look.text)} />;
+
 /** Custom's whole recipe, the way to keep it, and the way to Materials while there are none. */
 export function CustomRecipe() {
   const navigation = useNavigation();
@@ -18,7 +20,7 @@ export function CustomRecipe() {
       <RatioFields />
       <ExtraFields />
       <LinkRow>
-        <Choice name="decimals" face={LinkFace} labelOf={strings.describe.decimals} />
+        <Choice name="decimals" face={decimalsFace} />
         <Button
           testID="save-as-material"
           variant="link"

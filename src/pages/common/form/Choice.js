@@ -11,21 +11,14 @@ import { testIDOf, useForm, useFormState } from './FormContext';
  * `selectOptions` finds fewer options than the field's own, and `onPick` takes over from changing
  * the form.
  */
-export function Choice({
-  name,
-  labelled,
-  selectOptions,
-  labelOf = strings.optionLabel,
-  onPick,
-  ...props
-}) {
+export function Choice({ name, labelled, selectOptions, onPick, ...props }) {
   const form = useForm();
   const values = useFormState(
     useShallow((state) => selectOptions?.(state) ?? optionsFor(form.fields[name], state.form)),
   );
   const options = useMemo(
-    () => values.map((value) => ({ value: String(value), label: labelOf(value) })),
-    [values, labelOf],
+    () => values.map((value) => ({ value: String(value), label: strings.optionLabel(value) })),
+    [values],
   );
   const chosen = useFormState(({ readings }) => readings[name].value);
   const Picker = labelled ? Select : PickerField;
