@@ -31,13 +31,19 @@ const start = newCalculation(paint, 'total', '.');
 const tinted = evaluated(start, edit(start, { totalAmount: '3', tint: '5' }, '.'));
 
 test('is marked in the caption, and taken back', () => {
-  expect(recipePhrases(tinted.input, '.', tinted.changed)).toContainEqual({ text: 'tint 5 %', changed: true });
-  expect(waysBack(tinted, '.')).toEqual([{ settings: ['tint'], field: 'tint' }]);
+  expect(recipePhrases(tinted.today, '.', tinted.changed)).toContainEqual({
+    text: 'tint 5 %',
+    changed: true,
+  });
+  expect(waysBack(tinted)).toEqual([{ settings: ['tint'], field: 'tint' }]);
   expect(takenBack(tinted, ['tint'], '.').tint).toBe('2');
 });
 
 test('is asked about after an hour', () => {
-  expect(evaluated(tinted, { stale: ['tint'] })).toMatchObject({ asksToKeep: true, mix: undefined });
+  expect(evaluated(tinted, { stale: ['tint'] })).toMatchObject({
+    asksToKeep: true,
+    mix: undefined,
+  });
 });
 
 test('stays through another edit of the material, and follows its own', () => {
@@ -54,7 +60,9 @@ test('comes back with a record, and is in its shared text', () => {
 
 test('is listed and replaced by Restore', () => {
   const backedUp = { ...paint, tint: 4 };
-  expect(describeDifferences(paint, backedUp, '.')).toEqual([{ label: 'Tint', texts: ['tint 2 %', 'tint 4 %'] }]);
+  expect(describeDifferences(paint, backedUp, '.')).toEqual([
+    { label: 'Tint', texts: ['tint 2 %', 'tint 4 %'] },
+  ]);
   expect(withRecipeOf(paint, backedUp)).toEqual(backedUp);
 });
 

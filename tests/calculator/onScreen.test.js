@@ -13,7 +13,13 @@ import { material } from '../support/sampleData';
 const { changeForm, useCalculator } = calculator;
 const GRAMS = { g: 1, kg: 1000, lb: 453.59237 };
 const MATERIALS = [
-  material(0, { baseParts: 4, thinnerPct: 5, coveragePerCoat: 0.4, coverageBasis: 'unthinned', kitSize: 10 }),
+  material(0, {
+    baseParts: 4,
+    thinnerPct: 5,
+    coveragePerCoat: 0.4,
+    coverageBasis: 'unthinned',
+    kitSize: 10,
+  }),
   material(1, {
     unit: 'g',
     additiveName: 'Sand',
@@ -37,7 +43,9 @@ function shown(id) {
 }
 
 function baseAndHardener(unit, shares) {
-  const [total, base, hardener, kits, area] = ['total', 'base', 'hardener', 'kits', 'area'].map(shown);
+  const [total, base, hardener, kits, area] = ['total', 'base', 'hardener', 'kits', 'area'].map(
+    shown,
+  );
   const whole = 1 + shares.thinner + shares.additive;
   const inUnit = (number, of) => (number * GRAMS[of]) / GRAMS[unit];
   if (total) return inUnit(total.number, total.unit) / whole;
@@ -53,7 +61,10 @@ function baseAndHardener(unit, shares) {
   const perCoat = inUnit(coverage.number, coverage.unit.split('/')[0]) * area.number * growth;
   const amount = perCoat * shown('coats').number * (1 + shown('waste').number / 100);
   if (whole === 1) return amount;
-  const added = [shares.thinner > 0 && 'thinner', shares.additive > 0 && shown('additive').label.replace('Additive', 'additive')];
+  const added = [
+    shares.thinner > 0 && 'thinner',
+    shares.additive > 0 && shown('additive').label.replace('Additive', 'additive'),
+  ];
   const answer = text('input-coverage-answer');
   if (answer === 'The coverage is of base + hardener.') return amount;
   expect(answer).toBe(`The coverage counts the ${added.filter(Boolean).join(' and ')}.`);
@@ -69,7 +80,9 @@ function amountsFromScreen() {
     thinner: share(shown('thinner')),
     additive: share(shown('additive')),
   };
-  const unit = screen.getByTestId('input-unit').props['aria-valuetext'] ?? screen.getByTestId('input-unit').props.accessibilityValue.text;
+  const unit =
+    screen.getByTestId('input-unit').props['aria-valuetext'] ??
+    screen.getByTestId('input-unit').props.accessibilityValue.text;
   const mix = baseAndHardener(unit, shares);
   return Object.values(shares).map((each) => each * mix);
 }
@@ -95,8 +108,10 @@ const ACTIONS = {
     const { starts } = state();
     changeForm({ mode: 'base', given: starts[number % starts.length] });
   },
-  unit: ({ unit }) => changeForm({ unit, ...(!state().form.coveragePerCoat && { coverageUnit: 'kg/m²' }) }),
-  measure: ({ flag }) => state().material.id || changeForm({ additiveMeasure: flag ? '%' : 'parts' }),
+  unit: ({ unit }) =>
+    changeForm({ unit, ...(!state().form.coveragePerCoat && { coverageUnit: 'kg/m²' }) }),
+  measure: ({ flag }) =>
+    state().material.id || changeForm({ additiveMeasure: flag ? '%' : 'parts' }),
   material: ({ number }) => calculator.pickMaterial(MATERIALS[number % 3]?.id ?? null),
   back: ({ number }) => calculator.takeBack(state().changed.slice(number % 2, 2)),
   reset() {
@@ -105,7 +120,13 @@ const ACTIONS = {
   },
   save() {
     const { mix, material: chosen } = state();
-    if (mix) saved = { ...calculator.currentMix(), materialId: chosen.id, projectName: 'Hall', colorCode: '' };
+    if (mix)
+      saved = {
+        ...calculator.currentMix(),
+        materialId: chosen.id,
+        projectName: 'Hall',
+        colorCode: '',
+      };
   },
   recalculate: () => saved && calculator.recalculate(saved),
   edit({ number, edit }) {
@@ -116,7 +137,16 @@ const ACTIONS = {
 
 const anyStep = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS), 'type', 'mode', 'away'),
-  name: fc.constantFrom('baseParts', 'thinnerPct', 'additivePct', 'additiveParts', 'coats', 'wastePct', 'coveragePerCoat', 'thickness'),
+  name: fc.constantFrom(
+    'baseParts',
+    'thinnerPct',
+    'additivePct',
+    'additiveParts',
+    'coats',
+    'wastePct',
+    'coveragePerCoat',
+    'thickness',
+  ),
   edit: fc.constantFrom('baseParts', 'kitSize', 'defaultCoats', 'coverageThickness'),
   mode: fc.constantFrom('total', 'base', 'area', 'area'),
   unit: fc.constantFrom(...Object.keys(GRAMS)),

@@ -9,7 +9,6 @@ import {
   launchOn,
   leaveFor,
   openNewestRecord,
-  pause,
   pick,
   picked,
   saveRecord,
@@ -97,12 +96,7 @@ describe('from the hardener', () => {
     ['Reset', () => tap('Reset')],
     ['a tap on Base', () => choose('Base')],
     ['an hour away', () => leaveFor(61).then(() => tellAppState('change', 'active'))],
-    [
-      'a night with the app closed',
-      () =>
-        leaveFor(600)
-          .then(() => launch()),
-    ],
+    ['a night with the app closed', () => leaveFor(600).then(() => launch())],
     ['another material', () => pick('Material', 'Topcoat')],
     ['another mode', () => choose('Total').then(() => choose('Base'))],
   ])('returns to base, with no amount, by %s', async (_, leave) => {

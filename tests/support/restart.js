@@ -1,3 +1,4 @@
+import { useBackup } from '../../src/stores/backup';
 import { useCalculator } from '../../src/stores/calculator';
 import { useMaterials } from '../../src/stores/materials';
 import { useRecordList } from '../../src/stores/recordList';
@@ -8,6 +9,7 @@ import { useToasts } from '../../src/stores/toasts';
 /** Forgets all that is not stored, as closing the app does. */
 export function forgetState() {
   for (const store of [
+    useBackup,
     useCalculator,
     useMaterials,
     useRecordList,

@@ -101,7 +101,7 @@ export function variedRecord(index, materials) {
   return record(index, text, from, {
     mode,
     ...NO_AMOUNTS,
-    [amountFieldOf({ ...from, mode })]: (1 + (scatter(index + 3) % 9000)) / 100,
+    [amountFieldOf({ ...from, mode, given: 'base' })]: (1 + (scatter(index + 3) % 9000)) / 100,
     ...(mode === 'area' && { coats: pick([1, 2, 3], index, 15), wastePct: 10 }),
   });
 }

@@ -115,11 +115,10 @@ export function follow(calculation, found, mark) {
 }
 
 /** After an hour away: what was set for one batch ends, and the changes wait to be confirmed. */
-export function afterLongAway(calculation, mark) {
-  const { form } = calculation;
+export function afterLongAway({ form, material }, mark) {
   return {
     form: form.given === 'hardener' ? startingFrom('base', form) : form,
     job: null,
-    stale: changesIn(calculation, mark),
+    stale: changesIn(settingsIn(form, mark), material),
   };
 }

@@ -18,7 +18,8 @@ import { blankForm } from './calculatorForm';
 
 /** The values of a form's settings, whichever mode it is in. One that cannot be read is null. */
 export function settingsIn(form, mark) {
-  const values = { basisFor: form.basisFor, kitRatio: form.kitRatio };
+  const { mode, given, basisFor, kitRatio } = form;
+  const values = { mode, given, basisFor, kitRatio };
   for (const name in SETTING_FIELDS) {
     values[name] = readField(SETTING_FIELDS[name], name, form, mark).value;
   }
@@ -31,10 +32,9 @@ const overrules = (today, material) =>
   today.coverageBasis !== material.coverageBasis &&
   answerHolds(basisForOf(material), today);
 
-/** The settings in which a calculation differs from its material. */
-export function changesIn({ form, material }, mark) {
+/** The settings in which `today`, from settingsIn, differs from the material. */
+export function changesIn(today, material) {
   if (material === CUSTOM) return [];
-  const today = settingsIn(form, mark);
   return differences(today, settingsOf(material)).filter(
     (setting) => setting !== 'coverageBasis' || overrules(today, material),
   );
@@ -48,36 +48,28 @@ function leadingField(setting, today, own) {
   return (differing ?? numbers[0] ?? typed[typed.length - 1]).name;
 }
 
-/** These changed settings, with those that have to go back together with them. */
-const goingBackWith = ({ form, material }, settings, mark) =>
-  withLinked(settings, settingsIn(form, mark), settingsOf(material));
-
 /**
  * The ways back from the `changed` settings: the `settings` that one tap takes back together, and
  * the `field` that stands for them.
  */
-export function waysBack(calculation, mark) {
-  const { changed, form, material } = calculation;
+export function waysBack({ changed, today, material }) {
+  const own = settingsOf(material);
   const ways = new Map();
   for (const setting of changed) {
-    const settings = goingBackWith(calculation, [setting], mark).filter((each) =>
-      changed.includes(each),
-    );
-    const field = leadingField(settings[0], settingsIn(form, mark), settingsOf(material));
-    ways.set(settings[0], { settings, field });
+    const settings = withLinked([setting], today, own).filter((each) => changed.includes(each));
+    ways.set(settings[0], { settings, field: leadingField(settings[0], today, own) });
   }
   return [...ways.values()];
 }
 
 /** The form with these settings as the material has them. */
-export function takenBack(calculation, settings, mark) {
-  const { form, material } = calculation;
+export function takenBack({ form, material }, settings, mark) {
+  const today = settingsIn(form, mark);
   const own = blankForm(material, form.mode, mark);
-  const next = { ...form, ...pickSettings(goingBackWith(calculation, settings, mark), own) };
+  const next = { ...form, ...pickSettings(withLinked(settings, today, settingsOf(material)), own) };
   // An answer that was given for a component goes with that component.
   const isAnsweredAgain =
-    answerHolds(own.basisFor, settingsIn(next, mark)) &&
-    !overrules(settingsIn(form, mark), material);
+    answerHolds(own.basisFor, settingsIn(next, mark)) && !overrules(today, material);
   return clearOtherUnits(form, {
     ...next,
     ...(isAnsweredAgain && pickSettings(['coverageBasis'], own)),

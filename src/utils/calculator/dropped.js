@@ -6,8 +6,8 @@ import { describeSettings } from '../words/describeSettings';
 import { changesIn, settingsIn } from './changes';
 
 /** The settings that the user typed: a material's changes, or all that Custom holds. */
-function typedSettings(calculation, today, mark) {
-  if (calculation.material !== CUSTOM) return changesIn(calculation, mark);
+function typedSettings(today, material) {
+  if (material !== CUSTOM) return changesIn(today, material);
   // An answer goes with its coverage, and needs no mention of its own.
   return differences(today, settingsOf(CUSTOM)).filter(
     (setting) => !['decimals', 'coverageBasis'].includes(setting),
@@ -24,6 +24,6 @@ export function describeDropped(before, after, mark) {
 
   const today = settingsIn(form, mark);
   const gone = differences(today, settingsIn(after.form, mark));
-  const typed = typedSettings(before, today, mark).filter((setting) => gone.includes(setting));
+  const typed = typedSettings(today, before.material).filter((setting) => gone.includes(setting));
   return [...amounts, ...describeSettings(typed, today, mark)];
 }

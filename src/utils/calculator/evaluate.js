@@ -16,7 +16,7 @@ import { describeParts } from '../words/describe';
 import { describeCovers } from '../words/describePlan';
 import { strings } from '../words/strings';
 import { startsFor } from './calculatorForm';
-import { changesIn, takenBack } from './changes';
+import { changesIn, settingsIn, takenBack } from './changes';
 
 const { baseParts, hardenerParts, coveragePerCoat } = INPUT_FIELDS;
 
@@ -85,13 +85,15 @@ function coversLine({ form }, mix, input, changes, mark) {
 /**
  * Everything that follows from a calculation's text. `input` has null for whatever cannot be read.
  * While it does, `obstacle` says why, `needs` names the field, and there is no `mix`, `figures` or
- * `side`. `changed` are the marked settings, and `asksToKeep` tells whether a stale one is among them.
+ * `side`. `today` has the settings as typed, `changed` names the marked ones, and `asksToKeep` tells
+ * whether a stale one is among them.
  */
 export function evaluate(calculation, mark) {
   const starts = startsFor(calculation.form, mark);
   const { values, readings, blocked, obstacle } = read(calculation, starts, mark);
   const input = { ...values, materialId: calculation.material.id };
-  const changes = changesIn(calculation, mark);
+  const today = settingsIn(calculation.form, mark);
+  const changes = changesIn(today, calculation.material);
   const changed = shaping(changes, input);
   const stale = calculation.stale.filter((setting) => changes.includes(setting));
   const asksToKeep = stale.some((setting) => changed.includes(setting));
@@ -99,6 +101,7 @@ export function evaluate(calculation, mark) {
   const mix = needs ? undefined : calculateMix(input);
   return {
     input,
+    today,
     readings,
     starts,
     changed,

@@ -13,7 +13,7 @@ import { LinkRow } from './LinkRow';
 const words = strings.calculator;
 
 /** As text, so that only different changes render again. */
-const selectWays = (state) => JSON.stringify(waysBack(state, decimalMark));
+const selectWays = (state) => JSON.stringify(waysBack(state));
 
 /** The way back from each of today's changes, and the way to make them last. */
 export function Changes() {

@@ -16,7 +16,6 @@ import {
 } from '../../../stores/calculator';
 import { useMaterials } from '../../../stores/materials';
 import { openData } from '../../../stores/startup';
-import { settingsIn } from '../../../utils/calculator/changes';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
 import { describeMeasure } from '../../../utils/words/describe';
 import { describeSettings } from '../../../utils/words/describeSettings';
@@ -27,8 +26,8 @@ import { RetryButton } from '../../common/page/RetryButton';
 
 const words = strings.calculator;
 
-const selectKeepLabel = ({ form, stale }) =>
-  words.away.keep(describeSettings(stale, settingsIn(form, decimalMark), decimalMark));
+const selectKeepLabel = ({ today, stale }) =>
+  words.away.keep(describeSettings(stale, today, decimalMark));
 
 function KeepQuestion() {
   const number = useCalculator(({ stale }) => stale.length);
