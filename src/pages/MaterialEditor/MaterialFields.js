@@ -39,13 +39,9 @@ function Recipe() {
 }
 
 const selectCoverageHint = ({ values }) =>
-  [
-    values.coveragePerCoat &&
-      strings.form.converted(describeConvertedCoverage(values, decimalMark)),
-    strings.form.coverageHint,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  values.coveragePerCoat === null
+    ? strings.form.coverageHint
+    : `${strings.form.coverageHint}\n${strings.form.converted(describeConvertedCoverage(values, decimalMark))}`;
 
 function Coverage() {
   return (

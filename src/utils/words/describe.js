@@ -72,10 +72,11 @@ export function describeExtra(name, recipe, mark) {
     : phrase;
 }
 
-const listedExtras = (recipe) => extrasIn(recipe).filter((name) => !isInRatio(name, recipe));
-
+/** A phrase for each of thinner and additive that the ratio does not show. */
 export const describeExtras = (recipe, mark) =>
-  joinPhrases(...listedExtras(recipe).map((name) => describeExtra(name, recipe, mark)));
+  extrasIn(recipe)
+    .filter((name) => !isInRatio(name, recipe))
+    .map((name) => describeExtra(name, recipe, mark));
 
 /** A typed number of a calculation with its unit, such as "3.3 kg" or "2 kits"; null if it is empty. */
 export function describeTyped(name, input, mark) {

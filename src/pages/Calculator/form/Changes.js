@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../../api/locale';
 import { Button } from '../../../components/buttons/Button';
 import { takeBack, useCalculator } from '../../../stores/calculator';
@@ -33,14 +34,18 @@ export function Changes() {
           onPress={() => takeBack(settings)}
         />
       ))}
-      <Button
-        testID="save-to-material"
-        variant="link"
-        label={words.saveToMaterial}
-        onPress={() =>
-          navigation.navigate('MaterialEditor', { id: material.id, fromCalculator: true })
-        }
-      />
+      <View style={styles.last}>
+        <Button
+          testID="save-to-material"
+          variant="link"
+          label={words.saveToMaterial}
+          onPress={() =>
+            navigation.navigate('MaterialEditor', { id: material.id, fromCalculator: true })
+          }
+        />
+      </View>
     </LinkRow>
   );
 }
+
+const styles = StyleSheet.create({ last: { maxWidth: '100%', marginLeft: 'auto' } });

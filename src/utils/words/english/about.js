@@ -11,16 +11,17 @@ export const about = {
           '“Mix” is base + hardener, and “all parts” is base parts + hardener parts. The share of thinner or additive is its percentage, or its parts ÷ all parts.',
           'In every mode\nbase = mix × base parts ÷ all parts\nhardener = mix × hardener parts ÷ all parts\nthinner = mix × thinner share\nadditive = mix × additive share\ntotal = base + hardener + thinner + additive',
           'Total mode\nmix = total ÷ (1 + thinner share + additive share)',
-          'Base mode\nhardener = base × hardener parts ÷ base parts\nor, from the hardener,\nbase = hardener × base parts ÷ hardener parts\nmix = base + hardener',
+          'Base mode\nhardener = base × hardener parts ÷ base parts\nor, from the hardener,\nbase = hardener × base parts ÷ hardener parts\nmix = base + hardener\nor, from kits,\nmix = kits × kit size',
           'Area mode, with a coverage such as kg/m²\namount = area × coverage × coats × (1 + waste %)\nand with one such as m²/L or ft²/gal\namount = area ÷ coverage × coats × (1 + waste %)\nIf the coverage counts the whole mix, that amount is the required total. If it counts base + hardener, it is the mix, and thinner and additive go on top.',
-          'Kits\nkits = mix ÷ kit size, rounded up',
-          'US units\n1 gal = 128 fl oz = 3.785411784 L\n1 lb = 16 oz = 453.59237 g\n1 ft² = 0.09290304 m²',
+          'Thickness, where the coverage names one\namount = that amount × thickness per coat ÷ the coverage’s thickness',
+          'Kits for a job\nkits = mix ÷ kit size, rounded up',
+          'US units\n1 US gal = 128 US fl oz = 3.785411784 L\n1 lb = 16 oz = 453.59237 g\n1 ft² = 0.09290304 m²\n1 mil = 0.0254 mm',
         ],
       },
       {
         heading: 'The side column',
         paragraphs: [
-          '“Scale reads” is what the scale shows after each component, if you zero it once with the empty pail and pour in order.',
+          '“Scale reads” is what the scale shows after each component, if you zero it once with the empty pail and pour in the card’s order. If you start from the hardener, that comes first.',
           '“Fill to” is the same by volume: the mark on the cup after each component.',
           '“Separately” means that the component is too small to pour by that scale or cup. Measure it on its own and add it in its turn.',
           '“Per coat” is one coat’s share. The large figures beside it are for all the coats together.',
@@ -30,7 +31,7 @@ export const about = {
         heading: 'Rounding',
         paragraphs: [
           'Amounts are calculated exactly. Each is rounded on its own, half up, only to be shown, so the parts may not add up to the total’s last digit.',
-          'Where rounding would move an amount by more than 1 %, a finer figure leads on a dark label. Mix by that one.',
+          'Where rounding would move an amount by more than 1 %, a finer figure takes its place, with its unit in colour if that is another. Mix by that one.',
         ],
       },
       {
