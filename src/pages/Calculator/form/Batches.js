@@ -44,15 +44,14 @@ function Plan() {
   const { kits, batches } = describePlan(mix, input, decimalMark);
   return (
     <View style={styles.plan}>
-      <Text>
+      <View style={styles.heading}>
         {kits && (
           <Text testID="plan-kits" style={fonts.bold}>
             {kits}
           </Text>
         )}
-        {kits && ' '}
-        {words.mix(input.coats)}
-      </Text>
+        <Text variant="label">{words.mix(input.coats)}</Text>
+      </View>
       <ButtonRow>
         {(mix ? batches : [NO_BATCH]).map((batch, i) => (
           <Batch key={i} batch={batch} />
@@ -76,6 +75,7 @@ export function Batches() {
 
 const styles = StyleSheet.create({
   plan: { gap: space.s, padding: space.s, borderRadius: radius.card, backgroundColor: colors.tint },
+  heading: { paddingHorizontal: space.xs },
   batch: {
     flexGrow: 1,
     minHeight: TOUCH_SIZE,
