@@ -1,5 +1,3 @@
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
 import { NativeModules, TextInput } from 'react-native';
 import { PHONES, hideKeyboard, hold } from './device';
@@ -50,11 +48,4 @@ beforeEach(() => {
   phone.reset();
   hideKeyboard();
   hold(PHONES.usual.upright);
-});
-
-// Left to itself, V8 keeps each finished file's copy of React Native. A worker then grows to
-// gigabytes, and takes longer to end than Jest allows.
-beforeAll(() => {
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc')();
 });

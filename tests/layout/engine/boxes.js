@@ -26,10 +26,13 @@ const BUILT_IN = {
       : {},
 };
 
-const hostsIn = (element) =>
-  element.children.flatMap((child) =>
-    typeof child === 'string' || typeof child.type === 'string' ? child : hostsIn(child),
-  );
+function hostsIn(element, hosts = []) {
+  for (const child of element.children) {
+    if (typeof child === 'string' || typeof child.type === 'string') hosts.push(child);
+    else hostsIn(child, hosts);
+  }
+  return hosts;
+}
 
 const { flatten } = StyleSheet;
 const flat = (style) => flatten(style) ?? {};
@@ -96,7 +99,7 @@ function fill(box, sheets) {
 }
 
 /** The box and all within it, with their places. */
-function place(box) {
+function place(box, placed = []) {
   const { node, parent } = box;
   const { left: x, top: y, width, height } = node.getComputedLayout();
   const left = x + (parent?.frame.left ?? 0);
@@ -111,7 +114,9 @@ function place(box) {
     right: left + width - edge(Yoga.EDGE_RIGHT),
     bottom: top + height - edge(Yoga.EDGE_BOTTOM),
   };
-  return [box, ...box.children.flatMap(place)];
+  placed.push(box);
+  for (const child of box.children) place(child, placed);
+  return placed;
 }
 
 /** The boxes of each window: the app's first, and the front sheet's last. */

@@ -24,11 +24,11 @@ const isWhole = (part, whole) =>
 const scrolls = ({ type }) => type === 'RCTScrollView';
 
 /** Where a rectangle of a box is on the screen, less what is scrolled away or clipped. */
-export function shown(box, rect = box.frame) {
-  return box.ancestors.reduce((part, outer) => {
+function shown(box, rect = box.frame) {
+  const clips = (outer) => scrolls(outer) || outer.style.overflow === 'hidden';
+  return box.ancestors.filter(clips).reduce((part, outer) => {
     const y = offsetOf(outer);
-    const moved = { ...part, top: part.top - y, bottom: part.bottom - y };
-    return scrolls(outer) || outer.style.overflow === 'hidden' ? common(moved, outer.frame) : moved;
+    return common({ ...part, top: part.top - y, bottom: part.bottom - y }, outer.frame);
   }, rect);
 }
 

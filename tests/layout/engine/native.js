@@ -12,6 +12,8 @@ const ANDROID = Platform.OS === 'android';
 const told = new WeakMap();
 const offsets = new WeakMap();
 let requests, windows, places, moves;
+/** The commit and the phone that `windows` were laid out for. */
+let laidOutFor;
 /** The input that has the focus, as `{ element, ref }`, or null. */
 let focused;
 /** Each box's height from before the keyboard began to rise, while iOS animates it. */
@@ -19,7 +21,7 @@ let heightsBefore;
 
 beforeEach(() => {
   [requests, windows, places, moves] = [[], [], new Map(), []];
-  [focused, heightsBefore] = [null, null];
+  [focused, heightsBefore, laidOutFor] = [null, null, null];
 });
 
 export const frontBoxes = () => windows.at(-1);
@@ -97,11 +99,17 @@ jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => giveFocus(null));
 const isControl = ({ type, props }) =>
   /^(TextInput|Modal)$|Picker$/.test(type) || props['aria-valuetext'] !== undefined;
 
-/** Takes a new layout. An input that is moved loses the focus; Android hands it on if it has gone. */
-function mount(next) {
+/** Lays the screen out. An input that is moved loses the focus; Android hands it on if it has gone. */
+function mount() {
+  const { width, height, fontScale } = useDevice.getState();
+  const now = [globalThis.layoutTools.commits, width, height, fontScale].join();
+  if (now === laidOutFor) return;
+  laidOutFor = now;
+
   const before = places;
   const controls = windows.flat().filter(isControl);
-  [windows, places] = [next, mountingOf(next)];
+  windows = layOut();
+  places = mountingOf(windows);
 
   for (const box of controls) {
     const why = whyMoved(box.element, before, places);
@@ -134,7 +142,7 @@ async function layOutUntilStill() {
   await act(async () => {});
   for (let pass = 0; pass < MAX_PASSES; pass++) {
     let busy;
-    mount(layOut());
+    mount();
     await act(async () => {
       busy = windows.flat().filter(tell).length > 0 || requests.length > 0;
       while (requests.length > 0) requests.shift()();
