@@ -28,7 +28,10 @@ const project = (platform, files) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   sandboxInjectedGlobals: BUILT_INS,
   transform: {
-    '^.+\\.(js|ts|tsx)$': ['babel-jest', { configFile: `${__dirname}/tests/support/babel.config.cjs` }],
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { configFile: `${__dirname}/tests/support/babel.config.cjs` },
+    ],
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${shippedAsModules.join('|')})/)`,
