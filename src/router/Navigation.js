@@ -8,7 +8,6 @@ import { MaterialEditor } from '../pages/MaterialEditor/MaterialEditor';
 import { Materials } from '../pages/Materials/Materials';
 import { Record } from '../pages/Record/Record';
 import { Records } from '../pages/Records/Records';
-import { clearErrorToast } from '../stores/toasts';
 import { colors } from '../utils/look/theme';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
@@ -37,11 +36,7 @@ function Tabs() {
 
 export function Navigation() {
   return (
-    <NavigationContainer
-      theme={THEME}
-      documentTitle={KEEP_PAGE_TITLE}
-      onStateChange={clearErrorToast}
-    >
+    <NavigationContainer theme={THEME} documentTitle={KEEP_PAGE_TITLE}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenLayout={inScene}>

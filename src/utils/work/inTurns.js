@@ -37,15 +37,6 @@ export async function inTurns(items, step, { isWanted = () => true } = {}) {
   }
 }
 
-/** Makes an `inTurns` for work such as a search, where each call ends the one before it. */
-export function latestInTurns() {
-  let calls = 0;
-  return (items, step) => {
-    const call = (calls += 1);
-    return inTurns(items, step, { isWanted: () => call === calls });
-  };
-}
-
 /**
  * Returns a function that tells how far the work that begins now has come, from 0 to 1, or
  * undefined between two of its loops. It follows the oldest loop begun since: the outermost.
