@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
-import { FILES, check, code, nativeModules, parseXml } from './projects.mjs';
+import { FILES, check, code, nativeModules, parseXml, themeColor } from './projects.mjs';
 
 const { manifest, debugManifest, backupRules, activity, gradle, gradleProperties } = FILES;
 const RESOURCES = 'android/app/src/main/res';
 const STYLES = `${RESOURCES}/values/styles.xml`;
+const COLORS = `${RESOURCES}/values/colors.xml`;
 
 const applicationOf = (read) => parseXml(read(manifest)).manifest.application;
 const permissionsIn = (text) => parseXml(text).manifest['uses-permission'] ?? [];
@@ -58,6 +59,23 @@ check(
   [
     [STYLES, 'name="AppTheme"', 'name="Theme"'],
     [manifest, '@mipmap/ic_launcher', '@mipmap/icon'],
+  ],
+);
+
+check(
+  'android: the app launches on the header’s colour, with light text in the status bar',
+  (read) => {
+    const valuesOf = (tags) => Object.fromEntries(tags.map((tag) => [tag.name, tag['#text']]));
+    const style = valuesOf(parseXml(read(STYLES)).resources.style.item);
+    const colors = valuesOf(parseXml(read(COLORS)).resources.color);
+    assert.equal(style['android:windowLightStatusBar'], false);
+    assert.equal(style['android:windowBackground'], '@color/header');
+    for (const [name, color] of Object.entries(colors)) assert.equal(color, themeColor(read, name));
+  },
+  [
+    [STYLES, 'StatusBar">false', 'StatusBar">true'],
+    [STYLES, '@color/header', '@color/action'],
+    [FILES.theme, /header: '#\w+/, "header: '#ffffff"],
   ],
 );
 

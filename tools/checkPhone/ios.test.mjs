@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
-import { FILES, check, code, parsePlist, parseTarget } from './projects.mjs';
+import { FILES, check, code, parsePlist, parseTarget, parseXml, themeColor } from './projects.mjs';
 
-const { info, privacy, xcode, appDelegate, sceneDelegate, podfile } = FILES;
+const { info, privacy, xcode, appDelegate, sceneDelegate, launchScreen, podfile } = FILES;
 const filesIn = (folder, ending) =>
   readdirSync(folder)
     .filter((file) => file.endsWith(ending))
@@ -126,6 +126,32 @@ check(
     [info, 'NSPhotoLibraryUsage', 'NSCameraUsage'],
     [privacy, '<false/>', '<true/>'],
     [appDelegate, 'excludeDataFromBackup()'],
+  ],
+);
+
+check(
+  'ios: the app launches on the header’s colour, with light text in the status bar',
+  (read) => {
+    const hex = (share) =>
+      Math.round(share * 255)
+        .toString(16)
+        .padStart(2, '0');
+    const colorOf = ({ red, green, blue }) => `#${[red, green, blue].map(hex).join('')}`;
+    const { view } = parseXml(read(launchScreen)).document.scenes.scene.objects.viewController;
+    const rootView = /UIColor\(red: (?<red>.+), green: (?<green>.+), blue: (?<blue>.+),/;
+    const settings = parsePlist(read(info));
+    assert.equal(settings.UIStatusBarStyle, 'UIStatusBarStyleLightContent');
+    assert.equal(settings.UIViewControllerBasedStatusBarAppearance, false);
+    assert.equal(colorOf(view.color), themeColor(read, 'header'));
+    assert.equal(colorOf(rootView.exec(code(read(sceneDelegate))).groups), colorOf(view.color));
+    for (const { color } of view.subviews.label) assert.equal(colorOf(color), '#ffffff');
+  },
+  [
+    [info, 'StyleLightContent', 'StyleDefault'],
+    [info, /(?<=StatusBarAppearance<\/key>\s*)<false/, '<true'],
+    [FILES.theme, /header: '#\w+/, "header: '#ffffff"],
+    [sceneDelegate, 'red: 0.', 'red: 0.9'],
+    [launchScreen, /<color key="textColor".*/],
   ],
 );
 

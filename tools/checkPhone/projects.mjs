@@ -14,6 +14,7 @@ export const FILES = {
   xcode: 'ios/PaintMix.xcodeproj/project.pbxproj',
   appDelegate: 'ios/PaintMix/AppDelegate.swift',
   sceneDelegate: 'ios/PaintMix/SceneDelegate.swift',
+  launchScreen: 'ios/PaintMix/LaunchScreen.storyboard',
   podfile: 'ios/Podfile',
   manifest: 'android/app/src/main/AndroidManifest.xml',
   debugManifest: 'android/app/src/debug/AndroidManifest.xml',
@@ -21,6 +22,7 @@ export const FILES = {
   activity: 'android/app/src/main/java/app/paintmix/calculator/MainActivity.kt',
   gradle: 'android/app/build.gradle',
   gradleProperties: 'android/gradle.properties',
+  theme: 'src/utils/look/theme.js',
 };
 
 const xml = new XMLParser({
@@ -58,6 +60,10 @@ export function parseTarget(text) {
     ),
   };
 }
+
+/** One of the app's colours, as `#rrggbb`. */
+export const themeColor = (read, name) =>
+  new RegExp(`^  ${name}: '(#\\w{6})'`, 'm').exec(read(FILES.theme))[1];
 
 export const readFile = (file) => readFileSync(file, 'utf8');
 

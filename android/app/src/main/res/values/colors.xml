@@ -1,4 +1,4 @@
 <resources>
     <color name="action">#0b4a8f</color>
-    <color name="page">#f2f5f7</color>
+    <color name="header">#0c2d50</color>
 </resources>

@@ -4,8 +4,8 @@
     <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:forceDarkAllowed">false</item>
-        <item name="android:windowBackground">@color/page</item>
-        <item name="android:windowLightStatusBar">true</item>
+        <item name="android:windowBackground">@color/header</item>
+        <item name="android:windowLightStatusBar">false</item>
         <item name="colorAccent">@color/action</item>
     </style>
 
