@@ -1,10 +1,13 @@
 /** @jest-environment ./tests/layout/engine/environment.cjs */
 
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { launch, openTab, pause, tap, text, texts, type } from '../support/app';
+import { choose, launch, launchOn, openTab, pause, tap, text, texts, type } from '../support/app';
+import { PHONES, hold } from '../support/device';
 import { LARGEST, LONGEST } from '../support/extremes';
 import { engine } from '../support/memoryEngine';
 import { material, record } from '../support/sampleData';
+import { mounting, settle } from './engine/native';
 import { survey } from './engine/survey';
 
 beforeEach(() =>
@@ -82,4 +85,24 @@ test('a record', async () => {
 test('About, with Back up and Restore', async () => {
   await tap('About');
   expect(await survey()).toEqual([]);
+});
+
+test.each([
+  ['Base', ['input-given', 'input-base']],
+  ['Area', ['input-area', 'input-coats', 'input-waste']],
+  ['Area', ['input-base-parts', 'input-hardener-parts', 'input-thinner', 'input-additive']],
+])('in %s mode, %j share one height', async (mode, testIDs) => {
+  /** The box is around an input and around Android's picker, and is itself iOS's picker. */
+  function heightOf(testID) {
+    const { box } = mounting().get(screen.getByTestId(testID));
+    return Math.round((box.type === 'View' ? box : box.parent).layout.height);
+  }
+  await launchOn(LONGEST);
+  await choose(mode);
+  for (const fontScale of [1, 1.3, 2]) {
+    hold(PHONES.small.upright, fontScale);
+    await settle();
+    const [first, ...others] = testIDs.map(heightOf);
+    expect(others).toEqual(others.map(() => first));
+  }
 });

@@ -76,7 +76,8 @@ describe('keeps the focus', () => {
     await launchOn(epoxy);
     await openTab('Materials');
     await tap('Edit Epoxy');
-    expect(await surveyTyping(testID, { [other]: typing(other), [own]: typing(own) })).toEqual([]);
+    const changes = { 'another value': typing(other), 'its own': typing(own) };
+    expect(await surveyTyping(testID, changes)).toEqual([]);
   });
 
   test.each([

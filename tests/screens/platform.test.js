@@ -1,6 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard, Modal, Platform, TextInput } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, Modal, Platform, StyleSheet, TextInput } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapShield } from '../../src/components/buttons/DoubleTapShield';
+import { Select } from '../../src/components/Select/Select';
 import {
+  button,
   field,
   launch,
   openTab,
@@ -66,6 +70,61 @@ test('the save sheet focuses its field once its window can take the keyboard', a
     tellAppState('blur');
   }
   expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Project name']);
+});
+
+if (android) {
+  test('the save sheet’s field waits for the page’s keyboard to go, which would blur it', async () => {
+    const { focus } = TextInput.prototype;
+    type({ 'Target total': '3' });
+    showKeyboard();
+    focus.mockClear();
+    await tap('Save as record');
+    tellAppState('blur');
+    expect(focus).not.toHaveBeenCalled();
+    hideKeyboard();
+    showKeyboard();
+    hideKeyboard();
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+
+  test('TalkBack finds a field’s name and unit in the text that it points to', () => {
+    const { 'aria-labelledby': nativeID } = field('Target total').props;
+    expect(screen.UNSAFE_getByProps({ nativeID }).props.children).toBe('Target total, kg');
+  });
+}
+
+test('a field’s spoken label ends with its unit', () => {
+  const labels = ['Target total', 'Thinner'].map((name) => field(name).props['aria-label']);
+  expect(labels).toEqual(['Target total, kg', 'Thinner, %']);
+});
+
+test('a picker reports only a change', async () => {
+  const onChange = jest.fn();
+  const options = ['kg', 'L'].map((value) => ({ value, label: value }));
+  render(<Select label="Unit" options={options} value="kg" onChange={onChange} />, {
+    wrapper: SafeAreaProvider,
+  });
+  await pick('Unit', 'kg');
+  await pick('Unit', 'L');
+  expect(onChange.mock.calls).toEqual([['L']]);
+});
+
+test('for a moment, the spot of a tap is covered in the app and in a sheet that it opens', async () => {
+  const covers = () =>
+    screen
+      .UNSAFE_getAllByType(DoubleTapShield)
+      .flatMap((shield) => shield.children)
+      .map(({ props }) => StyleSheet.flatten(props.style));
+  type({ 'Target total': '3' });
+  expect(covers()).toEqual([]);
+  fireEvent.press(button('Save as record'), {
+    nativeEvent: { pageX: 300, pageY: 700, timestamp: 1000 },
+  });
+  await wait(350);
+  const cover = { position: 'absolute', left: 276, top: 676, width: 48, height: 48 };
+  expect(covers()).toEqual([cover, cover]);
+  await wait(100);
+  expect(covers()).toEqual([]);
 });
 
 test('focusing a number selects it, and nothing selects it again under the next key', () => {

@@ -36,7 +36,7 @@ export function useAnchor(ref, anchor) {
  * A scrolling form that keeps the field being typed in, with its message, in view. It goes back to
  * its top when its `subject` changes. Its `ref` has `reveal(anchor)`.
  */
-export function FormScroll({ ref, subject, before, after, children }) {
+export function FormScroll({ ref, subject, before, children }) {
   const [continues, setContinues] = useState(false);
   const [autoScroll] = useState(() => createAutoScroll(setContinues));
   useImperativeHandle(ref, () => ({ reveal: autoScroll.reveal }), [autoScroll]);
@@ -60,7 +60,6 @@ export function FormScroll({ ref, subject, before, after, children }) {
           <View style={styles.fields}>
             <AutoScrollContext value={autoScroll}>{children}</AutoScrollContext>
           </View>
-          {after}
         </View>
       </ScrollView>
       {continues && <View testID="form-continues" style={styles.edge} />}
