@@ -3,8 +3,9 @@ import { FieldRow } from '../../../components/fields/FieldRow';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useCalculator } from '../../../stores/calculator';
+import { widthToShow } from '../../../utils/look/fieldLayout';
 import { space } from '../../../utils/look/theme';
-import { measureOf, shareField } from '../../../utils/mix/recipe';
+import { EXTRAS, measureOf, numberOf, shareField } from '../../../utils/mix/recipe';
 import { amountLabel } from '../../../utils/words/describe';
 import { strings } from '../../../utils/words/strings';
 import { FieldInput, Fields } from '../../common/form/Field';
@@ -13,35 +14,51 @@ import { Changes } from './Changes';
 
 /** Four across from 360 dp, and otherwise two by two. */
 const WIDTH = 76;
-const PAIR_WIDTH = 2 * WIDTH + space.s;
 
-/** An additive with a longer name gets a wider field, so that its label takes few lines. */
+/** An additive with a longer name gets twice the width, so that its label takes few lines. */
 const SHORT_LABEL = 10;
 
-function ExtraInput({ extra }) {
-  const name = useCalculator(({ form }) => shareField(extra, form));
-  const suffix = useCalculator(({ form }) =>
-    strings.describe.measure(measureOf(extra, form), form[name]),
+const suffixIn = (form, component) =>
+  component in EXTRAS
+    ? strings.describe.measure(measureOf(component, form), numberOf(component, form))
+    : undefined;
+
+const widthIn = (form, component) =>
+  Math.max(
+    amountLabel(component, form).length > SHORT_LABEL ? 2 * WIDTH : WIDTH,
+    widthToShow(numberOf(component, form) ?? '', suffixIn(form, component)),
   );
-  const isLong = useCalculator(({ form }) => amountLabel(extra, form).length > SHORT_LABEL);
-  return <FieldInput name={name} suffix={suffix} width={isLong ? PAIR_WIDTH : WIDTH} />;
+
+function ShareInput({ component, ...props }) {
+  return (
+    <FieldInput
+      name={useCalculator(({ form }) => shareField(component, form))}
+      suffix={useCalculator(({ form }) => suffixIn(form, component))}
+      width={useCalculator(({ form }) => widthIn(form, component))}
+      {...props}
+    />
+  );
+}
+
+/** Two shares that wrap to a new line together. */
+function Pair({ first, second, secondLabel }) {
+  const width = useCalculator(({ form }) => widthIn(form, first) + space.s + widthIn(form, second));
+  return (
+    <FieldRow width={width}>
+      <ShareInput component={first} />
+      <ShareInput component={second} shownLabel={secondLabel} />
+    </FieldRow>
+  );
 }
 
 /** A material's shares in one row, to change for this calculation only, and its notes. */
 export function PresetRecipe() {
   const notes = useCalculator(({ material }) => material.notes.trim());
-  const isLong = useCalculator(({ form }) => amountLabel('additive', form).length > SHORT_LABEL);
   return (
     <>
       <Fields names={[...RATIO, ...useExtraFields()]}>
-        <FieldRow width={PAIR_WIDTH}>
-          <FieldInput name="baseParts" width={WIDTH} />
-          <FieldInput name="hardenerParts" shownLabel={strings.amounts.hardener} width={WIDTH} />
-        </FieldRow>
-        <FieldRow width={isLong ? 2 * PAIR_WIDTH : PAIR_WIDTH}>
-          <ExtraInput extra="thinner" />
-          <ExtraInput extra="additive" />
-        </FieldRow>
+        <Pair first="base" second="hardener" secondLabel={strings.amounts.hardener} />
+        <Pair first="thinner" second="additive" />
       </Fields>
       <Changes />
       {notes !== '' && (
