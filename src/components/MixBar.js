@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_HEIGHT, colors, componentColors, space } from '../utils/look/theme';
+import { colors, componentColors, space } from '../utils/look/theme';
 import { COMPONENTS } from '../utils/mix/mix';
 import { numberOf, shareField, sharesOf } from '../utils/mix/recipe';
 
@@ -35,10 +35,10 @@ export const MixBar = memo(function MixBar({ recipe }) {
 
 const styles = StyleSheet.create({
   bar: {
-    height: BAR_HEIGHT,
+    height: space.s,
     flexDirection: 'row',
     gap: 2,
-    borderRadius: BAR_HEIGHT / 2,
+    borderRadius: space.xs,
     overflow: 'hidden',
   },
   empty: { backgroundColor: colors.disabled },

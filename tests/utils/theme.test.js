@@ -20,7 +20,6 @@ const GROUNDS_BY_TEXT = {
   muted: ['page', 'surface', 'tint', 'noticeGround', 'disabled'],
   action: ['page', 'surface', 'tint', 'noticeGround'],
   error: ['page', 'surface', 'tint'],
-  header: ['tint'],
   notice: ['noticeGround'],
   noticeGround: ['header'],
   headerMuted: ['header'],

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { DISCLAIMER_SIZE } from '../../utils/look/calculatorLayout';
 import { textSize } from '../../utils/look/fonts';
-import { colors, space } from '../../utils/look/theme';
+import { colors, space, textSizes } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { cardStyles } from '../screen/cardStyles';
 import { Text } from '../text/Text';
@@ -22,7 +21,7 @@ export const Disclaimer = memo(function Disclaimer({ short }) {
 
 const styles = StyleSheet.create({
   disclaimer: {
-    fontSize: textSize(DISCLAIMER_SIZE),
+    fontSize: textSize(textSizes.disclaimer),
     // Keeps it to two lines on the narrowest phone.
     letterSpacing: -0.15,
     includeFontPadding: false,

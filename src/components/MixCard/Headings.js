@@ -4,53 +4,50 @@ import { textWidth } from '../../utils/look/textWidth';
 import { LINE, TOUCH_SIZE, space } from '../../utils/look/theme';
 import { Tappable } from '../buttons/Tappable';
 import { Icon } from '../text/Icon';
-import { Sized, cardText } from './cardText';
+import { CardText } from './CardText';
 
-/** What the result waits for. Its target reaches down over the dashes of the first row. */
-function Status({ text, shape, height, onPress }) {
-  const size = Math.min(shape.status, (shape.width - height) / textWidth(text));
-  return (
-    <Tappable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.status,
-        { marginBottom: height - TOUCH_SIZE },
-        pressed && styles.pressed,
-      ]}
-    >
-      <View style={[styles.line, { height }]}>
-        <Sized testID="result-status" size={size} style={cardText.action}>
-          {text}
-        </Sized>
-        <Icon name="open" tone="action" size={height} />
-      </View>
-    </Tappable>
-  );
-}
-
-/** The line over the amounts: their heading and the side column's, or else the `status`. */
+/** The line over the amounts: their heading and the side column's, or what the result waits for. */
 export const Headings = memo(function Headings(props) {
-  const { status, onStatusPress, amounts, side, running, sideWidth, shape } = props;
-  const height = Math.round(LINE * shape.status);
-  if (status) return <Status text={status} shape={shape} height={height} onPress={onStatusPress} />;
+  const { status, onStatusPress, amounts, side, sideWidth, shape, compact } = props;
+  const statusSize = compact ? shape.note : shape.unit;
+  const height = Math.round(LINE * statusSize);
+
+  if (status) {
+    // Its target reaches down over the dash of the first row.
+    const target = [styles.status, { marginBottom: height - TOUCH_SIZE }];
+    const size = Math.min(statusSize, (shape.width - height) / textWidth(status));
+    return (
+      <Tappable
+        role="button"
+        onPress={onStatusPress}
+        style={({ pressed }) => [styles.line, target, pressed && styles.pressed]}
+      >
+        <CardText testID="result-status" look="action" size={size}>
+          {status}
+        </CardText>
+        <Icon name="below" tone="action" size={height} />
+      </Tappable>
+    );
+  }
   return (
     <View style={[styles.line, { height }]}>
-      <Sized
+      <CardText
         testID="result-status"
+        look="side"
         size={shape.note}
-        style={[cardText.heading, { marginRight: shape.unitWidth }]}
+        style={{ marginRight: shape.unitWidth }}
       >
         {amounts}
-      </Sized>
+      </CardText>
       {sideWidth > 0 && (
-        <Sized
+        <CardText
           testID="result-side-heading"
+          look="side"
           size={shape.note}
-          style={[running ? cardText.running : cardText.heading, styles.side, { width: sideWidth }]}
+          style={{ width: sideWidth }}
         >
           {side}
-        </Sized>
+        </CardText>
       )}
     </View>
   );
@@ -63,7 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: space.m,
   },
-  side: { textAlign: 'right' },
-  status: { zIndex: 1, height: TOUCH_SIZE },
+  status: { zIndex: 1, height: TOUCH_SIZE, alignItems: 'flex-start', gap: 2 },
   pressed: { opacity: 0.6 },
 });

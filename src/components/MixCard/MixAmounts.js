@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitCard, shapeCard } from '../../utils/look/cardLayout';
+import { cardSizes, fitCard, shapeCard } from '../../utils/look/cardLayout';
 import { colors, radius, space } from '../../utils/look/theme';
 import { finerText } from '../../utils/mix/figures';
 import { AMOUNTS, COMPONENTS, byAmount, pouringOrder } from '../../utils/mix/mix';
@@ -18,38 +18,40 @@ const words = strings.card;
 /** "27.30 kg" is "27.30" and " kg". "Separately" has no digits. */
 const splitDigits = (text) => /^([\d.,]*)(.*)$/.exec(text ?? '').slice(1);
 
-function textsOf(name, { input, figures, side, mark }) {
+function textsOf(name, { input, figures, side: column, mark }) {
   const rounded = figures ? withMark(figures[name].rounded, mark) : strings.noAmount;
-  const [finer, finerWords] = splitDigits(figures && finerText(figures[name], input.unit, mark));
-  const [sideDigits, sideWords] = splitDigits(side?.texts[name]);
-  const typed = name === 'hardener' && input.given === name;
-  const note = `${typed ? `${words.typed} ` : ''}${finer && `≈ ${rounded} ${input.unit}`}`;
-  return {
-    rounded,
-    finer,
-    finerUnit: finerWords.trim() || null,
-    side: sideDigits,
-    sideWords,
-    typed,
-    note,
-  };
+  const [finer, finerUnit] = splitDigits(figures && finerText(figures[name], input.unit, mark));
+  const [side, sideWords] = splitDigits(column?.texts[name]);
+  const typed = name === 'hardener' && input.given === name ? `${words.typed} ` : '';
+  const note = typed + (finer && `≈ ${rounded} ${input.unit}`);
+  return { rounded, finer, finerUnit, side, sideWords, note };
 }
 
-function useShape({ input, pageWidth, rowsHeight: height = Infinity, compact }) {
+function useShape({ input, pageWidth, rowsHeight = Infinity, compact }) {
   const fontScale = useFontScale();
-  const { unit, additiveName } = input;
+  const { unit, additiveName, given } = input;
   const required = isByArea(input);
   const lacking = COMPONENTS.filter((name) => numberOf(name, input) === 0).join();
   return useMemo(() => {
     const rows = COMPONENTS.map((name) => ({
+      name,
+      unit,
       label: amountLabel(name, { additiveName }),
       shortLabel: strings.amounts[name],
       quiet: lacking.includes(name),
+      typed: name === 'hardener' && given === name,
     }));
     const label = required ? words.required : strings.amounts.grandTotal;
-    rows.push({ label, shortLabel: words.shortRequired, total: true });
-    return shapeCard({ rows, unit, pageWidth, height, compact, fontScale });
-  }, [unit, additiveName, required, lacking, pageWidth, height, compact, fontScale]);
+    const total = {
+      name: 'grandTotal',
+      unit,
+      label,
+      shortLabel: words.shortRequired,
+      total: true,
+      required,
+    };
+    return shapeCard(cardSizes(pageWidth, fontScale), [...rows, total], rowsHeight, compact);
+  }, [unit, additiveName, given, required, lacking, pageWidth, rowsHeight, compact, fontScale]);
 }
 
 /**
@@ -57,35 +59,28 @@ function useShape({ input, pageWidth, rowsHeight: height = Infinity, compact }) 
  * Without `figures` each shows a dash, under the `status`. `pageWidth` includes the card's margins.
  */
 export function MixAmounts(props) {
-  const { input, figures, side, status, onStatusPress } = props;
+  const { input, figures, side, status, onStatusPress, compact } = props;
   const shape = useShape(props);
   const texts = byAmount((name) => textsOf(name, props));
   const { sizes, sideSize, sideWidth } = fitCard(shape, Object.values(texts));
-  const running = Boolean(side?.running);
-
-  const rowOf = (name) => (
+  const rows = byAmount((name) => (
     <AmountRow
       key={name}
-      name={name}
       row={shape.rows[AMOUNTS.indexOf(name)]}
       size={sizes[AMOUNTS.indexOf(name)]}
       shape={shape}
+      blank={!figures}
+      finerUnit={texts[name].finerUnit || null}
+      sideWords={texts[name].sideWords}
       sideSize={sideSize}
       sideWidth={sideWidth}
-      unit={input.unit}
-      finerUnit={texts[name].finerUnit}
-      sideWords={texts[name].sideWords}
-      typed={texts[name].typed}
-      required={name === 'grandTotal' && isByArea(input)}
-      blank={!figures}
-      running={running}
     />
-  );
+  ));
 
   return (
     <DigitsContext value={texts}>
-      <View style={!props.compact && styles.components}>
-        {running && sideWidth > 0 && (
+      <View>
+        {side?.running && sideWidth > 0 && (
           <View testID="result-running" style={[styles.tint, { width: sideWidth + space.xs }]} />
         )}
         <Headings
@@ -93,19 +88,18 @@ export function MixAmounts(props) {
           onStatusPress={onStatusPress}
           amounts={input.coats > 1 ? words.allCoats(input.coats) : ''}
           side={side?.heading}
-          running={running}
           sideWidth={sideWidth}
           shape={shape}
+          compact={compact}
         />
-        {pouringOrder(input).map(rowOf)}
+        {pouringOrder(input).map((name) => rows[name])}
       </View>
-      {rowOf('grandTotal')}
+      {rows.grandTotal}
     </DigitsContext>
   );
 }
 
 const styles = StyleSheet.create({
-  components: { paddingBottom: 2 },
   tint: {
     position: 'absolute',
     top: 0,

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   text: { flexShrink: 1 },
-  title: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: 0 },
+  title: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: 2 },
   slim: { justifyContent: 'flex-start', paddingTop: 0, paddingBottom: SLIM_REACH },
   tinted: { backgroundColor: colors.tint },
   link: { justifyContent: 'center', paddingLeft: space.s, paddingRight: space.xs },

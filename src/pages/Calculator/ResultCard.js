@@ -34,16 +34,8 @@ const Bar = () => <MixBar recipe={useCalculator(({ input }) => input)} />;
 
 function Amounts(props) {
   const { input, figures, side, obstacle } = useCalculator();
-  return (
-    <MixAmounts
-      input={input}
-      figures={figures}
-      side={side}
-      status={obstacle}
-      mark={decimalMark}
-      {...props}
-    />
-  );
+  const result = { input, figures, side, status: obstacle };
+  return <MixAmounts {...result} mark={decimalMark} {...props} />;
 }
 
 /** The recipe and its five amounts. */

@@ -1,47 +1,81 @@
 import { useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFontScale } from '../../components/screen/useFontScale';
 import { useKeyboardShown } from '../../components/screen/useKeyboardShown';
 import { useMargins } from '../../components/screen/useMargins';
 import { useCalculator } from '../../stores/calculator';
-import { layOutCalculator } from '../../utils/look/calculatorLayout';
-import { CONTENT_WIDTH, LOW_SCREEN, TAB_BAR_HEIGHT } from '../../utils/look/theme';
-import { strings } from '../../utils/words/strings';
+import { cardSizes, slowScale } from '../../utils/look/cardLayout';
+import { linesFor } from '../../utils/look/textWidth';
+import {
+  CONTENT_WIDTH,
+  HEADER_HEIGHT,
+  LINE,
+  LOW_SCREEN,
+  SLIM_REACH,
+  TAB_BAR_HEIGHT,
+  TOUCH_SIZE,
+  space,
+  textSizes,
+} from '../../utils/look/theme';
+import { AMOUNTS } from '../../utils/mix/mix';
 
 /** The least width of the card and of the form, for them to stand side by side. */
 const LEAST_PANE = 280;
+/** What the header's arrow, unit and About button take from the name's width. */
+const BESIDE_NAME = 4 * TOUCH_SIZE - space.m;
+/** A field's box, the mode selector or a row of buttons, with its gap. */
+const CONTROL = TOUCH_SIZE + space.s;
+/** The card's paddings, borders and mix bar. */
+const CARD_TRIM = 2 * space.xl;
 
-/** The calculator's layout for the height that its `onLayout` hears. */
+/**
+ * Shares out the height that the keyboard leaves, by estimates that flexbox then corrects. The
+ * figures shrink evenly with it. On the way down the action buttons give way, and the card turns
+ * `compact`: a slim header, no mix bar and a short disclaimer.
+ */
 export function useCalculatorLayout() {
-  const window = useWindowDimensions();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const [height, setHeight] = useState(window.height - top - bottom - TAB_BAR_HEIGHT);
+  const [height, setHeight] = useState(useWindowDimensions().height - TAB_BAR_HEIGHT);
+  const name = useCalculator(({ material }) => material.name);
+  const fontScale = useFontScale();
   const keyboardShown = useKeyboardShown();
+  const wide = useMargins(2 * CONTENT_WIDTH);
+  const narrow = useMargins();
+  const sideBySide = wide.width >= 2 * LEAST_PANE && height < LOW_SCREEN;
+  const { width, sides } = sideBySide ? { ...wide, width: wide.width / 2 } : narrow;
 
-  const sideBySide = window.width - left - right >= 2 * LEAST_PANE && height < LOW_SCREEN;
-  const panes = sideBySide ? 2 : 1;
-  const margins = useMargins(panes * CONTENT_WIDTH);
-  const width = margins.width / panes;
-  const layout = layOutCalculator({
-    width,
-    height,
-    sideBySide,
-    fontScale: useFontScale(),
-    // A browser does not tell of its keyboard.
-    keyboardDown: !keyboardShown && Platform.OS !== 'web',
-    name: useCalculator(({ material }) => material.name),
-    disclaimer: strings.disclaimer,
-  });
+  const line = LINE * textSizes.small * fontScale;
+  const field = CONTROL + line + space.xs;
+  const actions = space.s + CONTROL * Math.round(fontScale);
+  // A phone always has its buttons once the keyboard is down. A browser does not tell of one.
+  const keyboardDown = !keyboardShown && Platform.OS !== 'web';
+  const showsActions =
+    keyboardDown ||
+    height >= (sideBySide ? 2 * field + actions : LOW_SCREEN * slowScale(fontScale));
+  const room = height - (sideBySide ? 0 : field + (showsActions ? actions : 0));
+
+  const nameHeight = (size) =>
+    linesFor(name, size * fontScale, width - BESIDE_NAME) * LINE * size * fontScale;
+  // The caption and the headings take a line each, and the disclaimer more as its text grows.
+  const fullFrame =
+    Math.max(HEADER_HEIGHT, nameHeight(textSizes.input)) + CARD_TRIM + (2 + 2 * fontScale) * line;
+  const compactFrame = nameHeight(textSizes.small) + SLIM_REACH + 2 * line;
+  const { leastRow, labelLine } = cardSizes(width, fontScale);
+  const leastRows = AMOUNTS.length * (leastRow + labelLine);
+  const compact = room - fullFrame < leastRows + line;
+  const most = room - (compact ? compactFrame : fullFrame);
+  // Once its rows have what they need, the card leaves room for the modes, or for a wrapped line.
+  const spared = showsActions && !sideBySide ? CONTROL + space.s : line;
 
   return {
-    ...layout,
-    ...margins,
-    width,
     sideBySide,
-    typing: keyboardShown || !layout.showsActions,
+    width,
+    sides,
+    compact,
+    showsActions,
+    leastForm: field,
+    rowsHeight: Math.max(Math.min(most, leastRows), most - spared),
+    typing: keyboardShown || !showsActions,
     // A page that is out of view may measure as zero.
-    onLayout: ({ nativeEvent }) =>
-      nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height),
+    onLayout: ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height),
   };
 }

@@ -5,141 +5,115 @@ import { LINE, space, textSizes } from './theme';
 // that typing an amount never moves the form: a longer amount is only set smaller.
 
 export const DOT_SIZE = 10;
-/** From the page's edge to the card's text: a margin, a border and a padding. */
-export const CARD_INSET = space.m + 1 + space.m;
-/** A finer figure's unit, as a share of the figure's size. */
-export const FINER_UNIT = 0.7;
+/** A finer figure's unit, the side column and a label, as shares of the figures' size. */
+export const SHARES = { finerUnit: 0.7, side: 0.62, label: 0.66 };
 
-const SIDE_FIGURE = 0.62;
-const LABEL_INDENT = DOT_SIZE + space.s;
-const USUAL_LABEL = textWidth('Hardener');
-const USUAL_FIGURE = textWidth('000.00');
-const USUAL_HEADING = textWidth('Scale reads');
-/** Headings and units stop growing here, and leave the width to the figures. */
+/** From the page's edge to the card's text: a margin, a border and a padding. */
+const INSET = space.m + 1 + space.m;
+const INDENT = DOT_SIZE + space.s;
+const [USUAL_LABEL, USUAL_FIGURE, HEADING] = ['Hardener', '000.00', 'Scale reads'].map(textWidth);
+/** Notes and units stop growing here, and leave the width to the figures. */
 const MAX_NOTE_SCALE = 1.5;
+
+const clamp = (value, least, most) => Math.max(least, Math.min(value, most));
 
 /** The figures start large, so they grow half as fast as other text. */
 export const slowScale = (fontScale) => (fontScale + 1) / 2;
 
-/** The card's text sizes that depend only on the user's text size. */
-export function cardSizes(fontScale) {
-  const noteScale = Math.min(fontScale, MAX_NOTE_SCALE);
+/**
+ * What follows from the page's width and the user's text size. Where a label, a figure and the side
+ * column cannot share a line, a row would like a `labelLine` of its own.
+ */
+export function cardSizes(pageWidth, fontScale) {
+  const width = pageWidth - 2 * INSET;
   const label = textSizes.small * fontScale;
+  const note = textSizes.note * Math.min(fontScale, MAX_NOTE_SCALE);
+  const unit = textSizes.small * Math.min(fontScale, MAX_NOTE_SCALE);
+  const least = Math.round(label + space.xs);
+  const words = INDENT + USUAL_LABEL * label + textWidth(' kg') * unit + HEADING * note;
+  const labelLine = words + USUAL_FIGURE * least + space.l > width ? LINE * label : 0;
+  const largest = Math.round(textSizes.figure * slowScale(fontScale));
   return {
+    width,
     label,
-    note: textSizes.note * noteScale,
-    unit: textSizes.small * noteScale,
-    leastFigure: Math.round(label + space.xs),
-    largestFigure: Math.round(textSizes.figure * slowScale(fontScale)),
+    note,
+    unit,
+    least,
+    largest,
+    labelLine,
+    leastRow: Math.floor(LINE * least),
   };
 }
 
-/** Whether a label, a figure and the side column are too wide for one line of this page. */
-function isNarrow(pageWidth, { label, note, unit, leastFigure }) {
-  const words = LABEL_INDENT + USUAL_LABEL * label + textWidth(' kg') * unit;
-  const line = words + USUAL_FIGURE * leastFigure + space.l + USUAL_HEADING * note;
-  return line > pageWidth - 2 * CARD_INSET;
-}
-
-/** The least height of a row: on `oneLine`, and as it would `wish` to be on a page this wide. */
-export function leastRow(pageWidth, fontScale) {
-  const sizes = cardSizes(fontScale);
-  const oneLine = Math.floor(LINE * sizes.leastFigure);
-  return { oneLine, wish: oneLine + (isNarrow(pageWidth, sizes) ? LINE * sizes.label : 0) };
-}
-
 /**
- * What does not depend on the amounts. Each of `rows` has a `label`, a `shortLabel`, and whether it
- * is `quiet` or the `total`. A `stacked` row has its label on a line of its own: for a long name,
- * or for large text where the `height` of all the rows allows it.
+ * Shares `height` out between `rows`, which have a `label` and a `shortLabel`, and may be `quiet`
+ * or the `total`. A `stacked` row's label has a line of its own, for a long name or large text.
  */
-export function shapeCard({ rows, unit, pageWidth, height, compact, fontScale }) {
-  const sizes = cardSizes(fontScale);
-  const width = pageWidth - 2 * CARD_INSET;
-  const least = leastRow(pageWidth, fontScale);
+export function shapeCard(sizes, rows, height, compact) {
   const quietHeight = Math.ceil(LINE * sizes.unit) + (compact ? 0 : space.xs);
-  const loud = rows.filter(({ quiet }) => !quiet).length;
-  const share = (height - (rows.length - loud) * quietHeight) / loud;
-  const stacksAll = least.wish > least.oneLine && share >= least.wish;
+  const quietRows = rows.filter(({ quiet }) => quiet).length;
+  const share = (height - quietRows * quietHeight) / (rows.length - quietRows);
+  const labelLine = share >= sizes.leastRow + sizes.labelLine ? sizes.labelLine : 0;
+  const rowHeight = clamp(
+    Math.floor(share - labelLine),
+    sizes.leastRow,
+    Math.ceil(LINE * sizes.largest) + 1,
+  );
+  const figure = Math.min(sizes.largest, Math.round(rowHeight / LINE));
 
-  const room = share - (stacksAll ? LINE * sizes.label : 0);
-  const largestRow = LINE * sizes.largestFigure + 2;
-  const rowHeight = Math.floor(Math.max(least.oneLine, Math.min(room, largestRow)));
-  const figure = Math.min(sizes.largestFigure, Math.round(rowHeight / LINE));
-  const labelSize = Math.max(sizes.label, Math.min(textSizes.strong, Math.round(figure / 1.5)));
-
-  function shapeRow({ label: wholeLabel, shortLabel, quiet, total }) {
-    const size = quiet ? sizes.unit : total ? Math.max(sizes.label, labelSize - 2) : labelSize;
-    const isLong = textWidth(wholeLabel) > Math.max(USUAL_LABEL, width / 3 / size);
-    const shortens = isLong && (quiet || total || compact);
-    const label = shortens ? shortLabel : wholeLabel;
-    return {
-      label,
-      labelSize: size,
-      labelWidth: textWidth(label) * size,
-      indent: total ? 0 : LABEL_INDENT,
-      stacked: !quiet && (stacksAll || (isLong && !shortens)),
-      height: quiet ? quietHeight : rowHeight,
-      quiet,
-      total,
-    };
+  function shapeRow(row) {
+    const largest = row.total ? textSizes.body : textSizes.strong;
+    const labelSize = row.quiet ? sizes.unit : clamp(SHARES.label * figure, sizes.label, largest);
+    const isLong = textWidth(row.label) > Math.max(USUAL_LABEL, sizes.width / 3 / labelSize);
+    const shortens = isLong && (row.quiet || row.total || compact);
+    const label = shortens ? row.shortLabel : row.label;
+    const stacked = !row.quiet && (labelLine > 0 || (isLong && !shortens));
+    return { ...row, label, labelSize, stacked, height: row.quiet ? quietHeight : rowHeight };
   }
 
+  // A label gives up what a note under it needs. In too low a row the note stands beside it.
+  const overNote = rowHeight / LINE - sizes.note;
+  const unitWidth = space.xs + Math.ceil(textWidth(rows[0].unit) * sizes.unit);
   return {
     ...sizes,
-    rows: rows.map(shapeRow),
-    width,
     figure,
-    unitWidth: space.xs + Math.ceil(textWidth(unit) * sizes.unit),
-    status: compact ? sizes.note : sizes.unit,
-    // The label gives up what a note under it needs. In a lower row the note stands beside it.
-    labelOverNote:
-      rowHeight >= LINE * (textSizes.small + sizes.note) && rowHeight / LINE - sizes.note,
+    unitWidth,
+    overNote,
+    noteUnder: overNote >= textSizes.small,
+    rows: rows.map(shapeRow),
   };
 }
 
-/** The largest size at which a row's leading figure fits beside a side column of this width. */
+/** The largest size at which a row's leading figure fits beside its words and the side column. */
 function figureRoom(shape, row, { rounded, finer, finerUnit, note }, sideWidth) {
-  const label = row.stacked ? 0 : row.labelWidth;
-  const noteWidth = note ? textWidth(` ${note}`) * shape.note : 0;
-  const words = shape.labelOverNote ? Math.max(label, noteWidth) : label + noteWidth;
-  const room = shape.width - sideWidth - (words > 0 ? row.indent + words + space.xs : 0);
-  return Math.floor(
-    finer
-      ? room / (textWidth(finer) + FINER_UNIT * textWidth(` ${finerUnit}`))
-      : (room - shape.unitWidth) / textWidth(rounded),
-  );
-}
-
-function sideWidthFor(shape, texts, size) {
-  const widths = texts.map(
-    ({ side, sideWords }) => textWidth(side) * size + textWidth(sideWords) * shape.note,
-  );
-  return space.l + Math.ceil(Math.max(USUAL_HEADING * shape.note, USUAL_FIGURE * size, ...widths));
+  const label = row.stacked
+    ? 0
+    : (row.total ? 0 : INDENT) + space.xs + textWidth(row.label) * row.labelSize;
+  const noted = note ? INDENT + textWidth(note) * shape.note : 0;
+  const room = shape.width - sideWidth - (shape.noteUnder ? Math.max(label, noted) : label + noted);
+  if (!finer) return (room - shape.unitWidth) / textWidth(rounded);
+  return room / (textWidth(finer) + SHARES.finerUnit * textWidth(finerUnit));
 }
 
 /**
- * Each row's figure size, and the side column's. A finer figure is set smaller on its own, so that
- * the others stay large. The side column gives way before the figures become too small.
+ * Each row's figure size for these `texts`. A finer figure is set smaller on its own, so that the
+ * others stay large. The side column shrinks, and then gives way, before the figures are too small.
  */
 export function fitCard(shape, texts) {
-  function sizesBeside(sideWidth, largest) {
-    const rooms = shape.rows.map((row, i) => figureRoom(shape, row, texts[i], sideWidth));
-    const common = Math.min(
-      largest,
-      ...rooms.filter((_, i) => !texts[i].finer && !shape.rows[i].quiet),
+  const { rows, note, unit } = shape;
+  for (const sideSize of [Math.max(unit, Math.round(SHARES.side * shape.figure)), unit, 0]) {
+    const widths = texts.map(
+      (each) => textWidth(each.side) * sideSize + textWidth(each.sideWords) * note,
     );
-    return rooms.map((room, i) => Math.min(room, shape.rows[i].quiet ? shape.unit : common));
+    const widest = Math.max(HEADING * note, USUAL_FIGURE * sideSize, ...widths);
+    const sideWidth = sideSize && space.l + Math.ceil(widest);
+    const rooms = rows.map((row, i) => Math.floor(figureRoom(shape, row, texts[i], sideWidth)));
+    const plain = rooms.filter((_, i) => !texts[i].finer && !rows[i].quiet);
+    const sizes = rows.map((row, i) =>
+      Math.min(rooms[i], row.quiet ? unit : shape.figure, ...plain),
+    );
+    const least = Math.max(shape.least, sideSize + space.xs);
+    const fits = rows.every((row, i) => sizes[i] >= (row.quiet ? textSizes.note : least));
+    if (fits || sideSize === 0) return { sizes, sideSize, sideWidth };
   }
-
-  for (let figure = shape.figure; figure >= shape.leastFigure; figure -= 1) {
-    const sideSize = Math.max(shape.unit, Math.round(SIDE_FIGURE * figure));
-    const sideWidth = sideWidthFor(shape, texts, sideSize);
-    const sizes = sizesBeside(sideWidth, figure);
-    const least = (i) => (texts[i].finer ? Math.max(shape.leastFigure, sideSize + 1) : figure);
-    if (shape.rows.every(({ quiet }, i) => sizes[i] >= (quiet ? textSizes.note : least(i)))) {
-      return { sizes, sideSize, sideWidth };
-    }
-  }
-  return { sizes: sizesBeside(0, shape.figure), sideSize: 0, sideWidth: 0 };
 }

@@ -36,14 +36,21 @@ export const TOUCH_SIZE = 48;
 /** How far a slim control's target reaches below what it shows, to be a full TOUCH_SIZE. */
 export const SLIM_REACH = 30;
 export const CONTENT_WIDTH = 640;
-export const BAR_HEIGHT = space.s;
 export const HEADER_HEIGHT = TOUCH_SIZE + space.s;
 export const TAB_BAR_HEIGHT = 57;
 
 /** A screen under this height is a phone on its side, or a small window. */
 export const LOW_SCREEN = 500;
 
-export const textSizes = { note: 12, small: 14, body: 16, strong: 18, input: 20, figure: 32 };
+export const textSizes = {
+  note: 12,
+  disclaimer: 13,
+  small: 14,
+  body: 16,
+  strong: 18,
+  input: 20,
+  figure: 32,
+};
 
 /** The height of a line of Roboto, as a share of its text size. */
 export const LINE = 1.2;
