@@ -22,7 +22,7 @@ export const dismissToast = (toast) => clearIf((shown) => shown === toast);
 export const clearToast = (action) => clearIf((shown) => shown.action === action);
 
 /** An error is about the page or sheet that raised it, unless its outcome is `standing`. */
-export const clearErrorToast = () =>
+const clearErrorToast = () =>
   clearIf(({ isError, action }) => isError && !strings.outcomes[action].standing);
 
 /** Ends the toast of the page that was left. An Undo waits for the calculator to come back. */

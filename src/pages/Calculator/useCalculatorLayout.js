@@ -61,7 +61,7 @@ export function useCalculatorLayout() {
   const compactFrame = nameHeight(textSizes.small) + SLIM_REACH + 2 * line;
   const { leastRow, labelLine } = cardSizes(width, fontScale);
   const leastRows = AMOUNTS.length * (leastRow + labelLine);
-  const compact = room - fullFrame < leastRows + line;
+  const compact = room - fullFrame < leastRows + 2 * line;
   const most = room - (compact ? compactFrame : fullFrame);
   // Once its rows have what they need, the card leaves room for the modes, or for a wrapped line.
   const spared = showsActions && !sideBySide ? CONTROL + space.s : line;

@@ -86,11 +86,10 @@ export function shapeCard(sizes, rows, height, compact) {
 
 /** The largest size at which a row's leading figure fits beside its words and the side column. */
 function figureRoom(shape, row, { rounded, finer, finerUnit, note }, sideWidth) {
-  const label = row.stacked
-    ? 0
-    : (row.total ? 0 : INDENT) + space.xs + textWidth(row.label) * row.labelSize;
-  const noted = note ? INDENT + textWidth(note) * shape.note : 0;
-  const room = shape.width - sideWidth - (shape.noteUnder ? Math.max(label, noted) : label + noted);
+  const label = row.stacked ? 0 : textWidth(row.label) * row.labelSize + space.xs;
+  const noted = textWidth(note) * shape.note;
+  const words = shape.noteUnder ? Math.max(label, noted) : label + noted;
+  const room = shape.width - sideWidth - words - (row.total || row.stacked ? 0 : INDENT);
   if (!finer) return (room - shape.unitWidth) / textWidth(rounded);
   return room / (textWidth(finer) + SHARES.finerUnit * textWidth(finerUnit));
 }
@@ -112,7 +111,7 @@ export function fitCard(shape, texts) {
     const sizes = rows.map((row, i) =>
       Math.min(rooms[i], row.quiet ? unit : shape.figure, ...plain),
     );
-    const least = Math.max(shape.least, sideSize + space.xs);
+    const least = Math.max(shape.least, Math.floor(sideSize + space.xs));
     const fits = rows.every((row, i) => sizes[i] >= (row.quiet ? textSizes.note : least));
     if (fits || sideSize === 0) return { sizes, sideSize, sideWidth };
   }
