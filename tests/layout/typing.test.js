@@ -13,11 +13,11 @@ import {
   text,
   type,
 } from '../support/app';
-import { useDevice } from '../support/device';
+import { PHONES, hold, useDevice } from '../support/device';
 import { material, record } from '../support/sampleData';
 import { faults } from './engine/faults';
 import { holdersOf } from './engine/mounting';
-import { focus, focusedElement, mounting, pressBack, settle } from './engine/native';
+import { focus, focusedElement, mounting, pressBack, settle, takeMoves } from './engine/native';
 import { inputWith, surveyTyping } from './engine/survey';
 
 // What becomes of the field that is being typed in, while the screen changes around it.
@@ -148,6 +148,18 @@ if (Platform.OS === 'android') {
     await tap(/^Clear/);
     await settle();
     expect([focusedElement().props.testID, keyboardIsUp()]).toEqual(['input-total', true]);
+  });
+}
+
+if (Platform.OS === 'ios') {
+  test('a picker that sends the keyboard away stays open, on the smallest screen', async () => {
+    await launchOn(epoxy);
+    hold(PHONES.small.upright, 2);
+    await tapField('input-total');
+    await tap('Material');
+    await settle();
+    expect([keyboardIsUp(), takeMoves()]).toEqual([false, []]);
+    expect(screen.getByTestId('material-picker-wheel')).toBeVisible();
   });
 }
 
