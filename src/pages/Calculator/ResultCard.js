@@ -14,8 +14,8 @@ import { strings } from '../../utils/words/strings';
 // Each part listens to the store by itself, so that a key renders none of the views around them.
 
 /** As text, so that only a different recipe renders the caption again. */
-const selectPhrases = ({ input, changed }) =>
-  JSON.stringify(recipePhrases(input, decimalMark, changed));
+const selectPhrases = ({ today, changed }) =>
+  JSON.stringify(recipePhrases(today, decimalMark, changed));
 
 function Caption({ compact }) {
   const phrases = JSON.parse(useCalculator(selectPhrases));

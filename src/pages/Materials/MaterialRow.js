@@ -8,14 +8,12 @@ import { useFontScale } from '../../components/screen/useFontScale';
 import { Phrases } from '../../components/text/Phrases';
 import { SplitLine } from '../../components/text/SplitLine';
 import { TOUCH_SIZE, space } from '../../utils/look/theme';
-import { extrasIn } from '../../utils/mix/recipe';
 import {
   describeCoverageValue,
-  describeExtra,
+  describeExtras,
   describeKit,
   describeMeasure,
   describeParts,
-  isInRatio,
 } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
@@ -32,9 +30,7 @@ const DETAILS_WIDTH = 130;
 const detailsOf = (material) =>
   [
     `${material.unit}, ${describeMeasure(material.unit)}`,
-    ...extrasIn(material)
-      .filter((name) => !isInRatio(name, material))
-      .map((name) => describeExtra(name, material, decimalMark)),
+    ...describeExtras(material, decimalMark),
     describeCoverageValue(material, decimalMark),
     describeKit(material, decimalMark),
   ]
