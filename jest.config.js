@@ -44,5 +44,6 @@ module.exports = {
   projects: [project('ios', ''), project('android', ALSO_ON_ANDROID)],
   // Jest would otherwise leave a core idle. Each worker takes about a gigabyte.
   maxWorkers: Math.min(8, require('node:os').availableParallelism()),
+  testSequencer: './tests/support/sequencer.cjs',
   testTimeout: 120000,
 };

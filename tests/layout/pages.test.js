@@ -3,9 +3,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { choose, launch, launchOn, openTab, pause, tap, text, texts, type } from '../support/app';
+import { backupOf } from '../support/backups';
 import { PHONES, hold } from '../support/device';
 import { LARGEST, LONGEST } from '../support/extremes';
 import { engine } from '../support/memoryEngine';
+import { phone } from '../support/phone';
 import { material, record } from '../support/sampleData';
 import { mounting, settle } from './engine/native';
 import { survey } from './engine/survey';
@@ -84,6 +86,16 @@ test('a record', async () => {
 
 test('About, with Back up and Restore', async () => {
   await tap('About');
+  expect(await survey()).toEqual([]);
+});
+
+test('Restore’s question about recipes that differ', async () => {
+  screen.unmount();
+  phone.chosen = { contents: await backupOf({ materials: [{ ...LONGEST, baseParts: 40 }] }) };
+  await launch({ materials: [LONGEST] });
+  await tap('About');
+  await tap('Restore');
+  expect(text('restore-replace')).not.toBeNull();
   expect(await survey()).toEqual([]);
 });
 
