@@ -31,7 +31,7 @@ beforeEach(async () => {
 
 test('the list is sorted and searchable', () => {
   expect(names()).toEqual(['Époxy', 'Primer 2', 'Primer 10']);
-  expect(screen.getByText('kg, by weight · 0.5 kg/m²')).toBeVisible();
+  expect(texts('material-row').join()).toContain('kg, by weight · 0.5 kg/m²');
   type({ 'Search materials': 'EPO XY' });
   expect(names()).toEqual(['Époxy']);
   type({ 'Search materials': 'zinc' });

@@ -28,6 +28,7 @@ export function SameNotes({ inputs }) {
       <Chip
         testID="same-notes"
         label={strings.record.sameNotes(isolate(preview))}
+        endIcon="duplicate"
         chosen={chosen}
         onPress={() => change({ notes })}
       />
