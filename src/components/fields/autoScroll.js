@@ -8,9 +8,10 @@ const MORE_TO_SEE = space.xs + 1;
  * `onContinues` whether there is more below. It holds no React state, so a key renders nothing.
  */
 export function createAutoScroll(onContinues) {
-  // Only the scroll view's own events set these sizes. A request to scroll may fall short, as iOS
-  // limits it to the frame of that moment.
   const view = { scroll: null, content: null, offset: 0, height: 0, contentHeight: 0 };
+  // Where the form is, or was last sent. It may not have arrived, as iOS limits a scroll to the
+  // frame of that moment, so a scroll is never left out for being there already.
+  let position = 0;
   const anchors = new Map();
   let field = [];
   let message = null;
@@ -24,7 +25,7 @@ export function createAutoScroll(onContinues) {
   }
 
   /** Brings each view in by the shortest way. Where they cannot all fit, the last one wins. */
-  function bringIn([first, ...rest], y = view.offset) {
+  function bringIn([first, ...rest], y = position) {
     if (view.height === 0) return;
     if (first) {
       first.measureLayout(view.content, (x, top, width, height) => {
@@ -32,13 +33,16 @@ export function createAutoScroll(onContinues) {
         const ends = [top, top + height + space.xs - view.height];
         bringIn(rest, Math.min(Math.max(...ends), Math.max(y, Math.min(...ends))));
       });
-    } else if (y !== view.offset) view.scroll?.scrollTo({ y, animated: false });
+    } else {
+      position = y;
+      view.scroll?.scrollTo({ y, animated: false });
+    }
   }
 
   function keepInView() {
     const [labelled, box] = field;
     const views = messageFirst ? [labelled, box, message] : [labelled, message, box];
-    if (!movedByUser) bringIn(views.filter(Boolean));
+    if (!movedByUser && views.some(Boolean)) bringIn(views.filter(Boolean));
   }
 
   function resize(changes) {
@@ -100,7 +104,10 @@ export function createAutoScroll(onContinues) {
         view.scroll = scroll;
       },
       scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) => update({ offset: nativeEvent.contentOffset.y }),
+      onScroll({ nativeEvent }) {
+        position = nativeEvent.contentOffset.y;
+        update({ offset: position });
+      },
       onScrollBeginDrag() {
         movedByUser = true;
       },

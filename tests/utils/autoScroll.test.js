@@ -1,0 +1,51 @@
+import { createAutoScroll } from '../../src/components/fields/autoScroll';
+
+// The scroll view here reports late or never, as a busy one does.
+
+const viewAt = (top, height) => ({ measureLayout: (content, done) => done(0, top, 300, height) });
+
+function formOf(height) {
+  const autoScroll = createAutoScroll(() => {});
+  const { ref, onLayout, onScroll } = autoScroll.scrollProps;
+  const form = {
+    ...autoScroll,
+    y: 0,
+    resize: (next) => onLayout({ nativeEvent: { layout: { height: next } } }),
+    report: (y) => onScroll({ nativeEvent: { contentOffset: { y } } }),
+  };
+  ref({ scrollTo: ({ y }) => (form.y = y) });
+  form.resize(height);
+  return form;
+}
+
+test('a late report does not leave the field hidden', () => {
+  const form = formOf(200);
+  form.followField([viewAt(246, 50)]);
+  form.resize(60);
+  form.resize(200);
+  form.toTop();
+  expect(form.y).toBe(100);
+  form.report(240);
+  form.resize(60);
+  expect(form.y).toBe(240);
+});
+
+test('a form that was sent to its top stays there, before it has reported', () => {
+  const form = formOf(200);
+  form.followField([viewAt(100, 50)]);
+  form.report(80);
+  form.toTop();
+  form.resize(210);
+  expect(form.y).toBe(0);
+});
+
+test('a revealed question stays in view until the next key', () => {
+  const form = formOf(200);
+  form.followField([viewAt(10, 50)]);
+  form.addAnchor(viewAt(400, 96), 'coverage');
+  form.reveal('coverage');
+  form.resize(200);
+  expect(form.y).toBe(300);
+  form.noteTyping();
+  expect(form.y).toBe(10);
+});
