@@ -14,7 +14,15 @@ const MAY_IMPORT = {
   utils: [],
 };
 
+/** The folders of src/utils. Each may import only those before it, so arithmetic knows no wording. */
+const UTILS_IN_ORDER =
+  'work look numbers mix fields words search forms materials records calculator backup'.split(' ');
+
 const zones = [
+  ...UTILS_IN_ORDER.slice(0, -1).map((folder, index) => ({
+    target: `src/utils/${folder}`,
+    from: UTILS_IN_ORDER.slice(index + 1).map((later) => `src/utils/${later}`),
+  })),
   ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
     target: `src/${folder}`,
     from: 'src',

@@ -11,9 +11,9 @@ import {
   calculateMix,
   pouringOrder,
 } from '../../src/utils/mix/mix';
-import { sideColumn } from '../../src/utils/mix/sideColumn';
 import { convert, unitsLike } from '../../src/utils/mix/units';
 import { describeConvertedCoverage } from '../../src/utils/words/describe';
+import { sideColumn } from '../../src/utils/words/sideColumn';
 import { anyInput } from '../support/arbitraries';
 import { TWO_TO_ONE, inputFor } from '../support/sampleData';
 

@@ -9,10 +9,10 @@ import { useMargins } from '../../components/screen/useMargins';
 import { Text } from '../../components/text/Text';
 import { space } from '../../utils/look/theme';
 import { calculateMix } from '../../utils/mix/mix';
-import { sideColumn } from '../../utils/mix/sideColumn';
 import { describeMoment } from '../../utils/words/describe';
 import { describeInput } from '../../utils/words/describeInput';
 import { describeKits } from '../../utils/words/describePlan';
+import { sideColumn } from '../../utils/words/sideColumn';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 
 /** Puts a no-break space after each figure, so that no line ends between "3.3" and "kg". */

@@ -1,9 +1,9 @@
+import { leadingText, toFigures } from '../mix/figures';
+import { byAmount, oneCoat } from '../mix/mix';
+import { runningTotals } from '../mix/runningTotals';
+import { familyOf } from '../mix/units';
 import { withMark } from '../numbers/decimal';
-import { strings } from '../words/strings';
-import { leadingText, toFigures } from './figures';
-import { byAmount, oneCoat } from './mix';
-import { runningTotals } from './runningTotals';
-import { familyOf } from './units';
+import { strings } from './strings';
 
 function runningTexts(mix, input, mark) {
   const { readings, unit } = runningTotals(mix, input);
