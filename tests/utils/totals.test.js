@@ -64,8 +64,8 @@ test('totals equal the CSV’s sums after conversion, and count its rows, with A
       const sums = {};
       for (const { digits, unit } of amountsOf(line)) addInLargeUnit(sums, digits, unit);
       expect(amountsOf(line)).toHaveLength(Object.keys(sums).length);
-      const { materialName, mode } = line.record;
-      return [[materialName, mode === 'area'].join(), { records: line.records, sums }];
+      const { materialName, mode } = line[0].record;
+      return [[materialName, mode === 'area'].join(), { records: line.length, sums }];
     });
     expect(shown.sort()).toEqual(Object.entries(inFile).sort());
   };

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   chip: {
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

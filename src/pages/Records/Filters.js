@@ -47,11 +47,12 @@ const PeriodPicker = memo(function PeriodPicker({ period }) {
 });
 
 const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen }) {
+  const label = shorten(name, chosen ? CHIP_LETTERS.chosen : CHIP_LETTERS.offered);
   return (
     <Chip
       testID="records-project"
-      label={shorten(name, chosen ? CHIP_LETTERS.chosen : CHIP_LETTERS.offered)}
-      spokenLabel={chosen ? words.onlyProject(name) : name}
+      label={label}
+      spokenLabel={chosen ? words.onlyProject(label) : undefined}
       chosen={chosen}
       endIcon={chosen ? 'close' : undefined}
       onPress={() => setFilter({ project: chosen ? null : { key, name } })}

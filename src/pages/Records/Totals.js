@@ -31,7 +31,7 @@ function useLineName(record) {
 
 /** Each part is a text of its own, so that a line breaks between them and never inside one. */
 function Line({ line }) {
-  const { record, records } = line;
+  const [{ record }] = line;
   const name = useLineName(record);
   const amounts = amountsOf(line).map(
     ({ digits, unit }, index) =>
@@ -41,7 +41,7 @@ function Line({ line }) {
     <View style={styles.line}>
       <Text style={styles.name}>{name} </Text>
       <Text variant="small">
-        {isByArea(record) ? words.estimates(records) : words.mixes(records)}
+        {isByArea(record) ? words.estimates(line.length) : words.mixes(line.length)}
       </Text>
       <View style={styles.amounts}>
         {amounts.map((amount, index) => (
@@ -74,8 +74,8 @@ export function Totals({ listing: { filter, totals } }) {
   const atFirst = totals.length <= whole ? whole : folded;
   const count = opened?.filter === filter ? opened.count : atFirst;
   const shown = totals.slice(0, count);
-  const mixed = shown.filter(({ record }) => !isByArea(record));
-  const byArea = shown.filter(({ record }) => isByArea(record));
+  const mixed = shown.filter(([{ record }]) => !isByArea(record));
+  const byArea = shown.filter(([{ record }]) => isByArea(record));
 
   return (
     <View testID="records-totals" style={styles.box}>

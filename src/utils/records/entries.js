@@ -1,7 +1,7 @@
 import { nameKey } from '../materials/materialNames';
 import { fold, joinFolded } from '../search/fold';
 import { inTurns } from '../work/inTurns';
-import { summandOf } from './totals';
+import { lineKey, summandOf } from './totals';
 
 const names = new Map();
 
@@ -21,6 +21,7 @@ export class Entry {
     this.record = record;
     this.knownProject = null;
     this.knownText = null;
+    this.knownLine = null;
     this.knownSummand = null;
   }
 
@@ -40,6 +41,10 @@ export class Entry {
       named(this.record.materialName).text,
       fold(this.record.notes),
     ]));
+  }
+
+  get line() {
+    return (this.knownLine ??= lineKey(this.record));
   }
 
   get summand() {
@@ -65,7 +70,7 @@ export function projectNamesOf(entries) {
 /** Does ahead of time what the first key of a search would have to. */
 export async function prepareSearch(entries) {
   await projectNamesOf(entries);
-  await inTurns(entries, (entry) => entry.text && entry.summand);
+  await inTurns(entries, (entry) => entry.text && entry.line && entry.summand);
 }
 
 /** Orders records. The id settles a tie, so that the order never changes by itself. */

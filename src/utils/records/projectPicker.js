@@ -7,7 +7,7 @@ const OFFERED_PROJECTS = 5;
  */
 export function projectPicker(finds) {
   const [byName, latest] = [new Map(), new Map()];
-  let shortest = null;
+  let [shortest, previous] = [null, null];
 
   function add(projects, entry) {
     if (projects.size < OFFERED_PROJECTS && !projects.has(entry.project.key))
@@ -17,7 +17,9 @@ export function projectPicker(finds) {
   return {
     consider(entry) {
       add(latest, entry);
-      if (!finds) return;
+      // A job's batches follow one another, and its name needs searching only once.
+      if (!finds || entry.project === previous) return;
+      previous = entry.project;
       const { text } = entry.project;
       const isShorter = !shortest || text.length < shortest.project.text.length;
       if (!(isShorter || byName.size < OFFERED_PROJECTS) || !finds(text)) return;

@@ -3,39 +3,36 @@ import { UNITS, UNIT_NAMES, convert } from '../mix/units';
 import { countOf, countToDigits, exact, fromDigits, powerOfTen } from '../numbers/decimal';
 import { csvDigits } from './csv';
 
-/**
- * @typedef {object} Summand A record's total as the CSV has it: "28.04" is 2804 at 2 places.
- * @property {string} line Equal for records whose totals stand on one line.
- * @property {string} scale Equal for the same unit and places, whose counts can simply be added.
- * @property {string} unit
- * @property {number} places
- * @property {bigint} count
- */
+// A line of the totals is the entries of one material, either mixed or worked out by area.
 
 /** Equal for calculations of one material. Custom counts as one for each ratio. */
 export const materialKey = ({ materialId, baseParts, hardenerParts }) =>
   materialId ?? exact(hardenerParts).div(exact(baseParts)).toFraction();
 
+export const lineKey = (record) => `${isByArea(record)} ${materialKey(record.inputs)}`;
+
+/** A record's total as the CSV has it: 28.04 is a `count` of 2804 at 2 `places`. */
 export function summandOf(record) {
-  const { unit, inputs } = record;
   const [whole, decimals = ''] = csvDigits(record, 'grandTotal').split('.');
-  return {
-    line: `${isByArea(record)} ${materialKey(inputs)}`,
-    scale: unit + decimals.length,
-    unit,
-    places: decimals.length,
-    count: BigInt(whole + decimals),
-  };
+  return { unit: record.unit, places: decimals.length, count: BigInt(whole + decimals) };
 }
 
-/** Adds an entry to its line in `totals`, a Map. A line keeps the first record that it was given. */
-export function addTo(totals, { record, summand }) {
-  let line = totals.get(summand.line);
-  if (!line) totals.set(summand.line, (line = { record, records: 0, sums: new Map() }));
-  line.records += 1;
-  const sum = line.sums.get(summand.scale);
-  if (sum) sum.count += summand.count;
-  else line.sums.set(summand.scale, { ...summand });
+/** Puts an entry on its line in `totals`, a Map. Only the lines that are shown are added up. */
+export function addTo(totals, entry) {
+  const line = totals.get(entry.line);
+  if (line) line.push(entry);
+  else totals.set(entry.line, [entry]);
+}
+
+/** One summand for each unit and number of places, as those can be added as whole numbers. */
+function sumsOf(line) {
+  const sums = [];
+  for (const { summand } of line) {
+    const sum = sums.find(({ unit, places }) => unit === summand.unit && places === summand.places);
+    if (sum) sum.count += summand.count;
+    else sums.push({ ...summand });
+  }
+  return sums;
 }
 
 /**
@@ -54,7 +51,7 @@ function addUp(sums, unit) {
 
 /** A line's `{ digits, unit }` for each of its units. g joins kg where the line has both. */
 export function amountsOf(line) {
-  const sums = [...line.sums.values()];
+  const sums = sumsOf(line);
   const units = UNIT_NAMES.filter((unit) => sums.some((sum) => sum.unit === unit));
   const shownIn = (unit) => units.find((larger) => UNITS[larger].smaller === unit) ?? unit;
   return units
