@@ -189,8 +189,12 @@ test('Delete asks once, even with an unsaved edit', async () => {
 
 test.each([
   ['a new ratio', [{ ...primer, baseParts: 3 }], 'Primer'],
-  ['a new unit', [{ ...primer, unit: 'g' }], 'Custom'],
-  ['new decimals', [{ ...primer, decimals: 0 }], 'Primer'],
+  ['a new unit', [{ ...primer, unit: 'g' }], 'Primer'],
+  [
+    'gone over to volume',
+    [material(0, { name: 'Primer', unit: 'L', coverageUnit: 'L/m²' })],
+    'Custom',
+  ],
   ['a new coverage', [{ ...primer, coveragePerCoat: 1 }], 'Primer'],
   ['been deleted', [], 'Custom'],
 ])(
@@ -202,3 +206,10 @@ test.each([
     expect(await stored('records')).toContainEqual(roof);
   },
 );
+
+test('Recalculate gives the record’s amounts as finer figures when its preset has no decimals', async () => {
+  await openRoof([{ ...primer, decimals: 0 }]);
+  await tap('Recalculate');
+  const finer = ['base', 'hardener', 'total'].map((name) => text(`result-${name}-fine`));
+  expect([picked('Material'), finer]).toEqual(['Primer', ['136 g', '13.6 g', '150 g']]);
+});
