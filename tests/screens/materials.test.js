@@ -103,7 +103,7 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
   await tap('Edit Hull');
   expect(field('Coverage per coat')).toHaveDisplayValue('3');
   expect(screen.getByText(/That is 0\.333\sL\/m²\.$/)).toBeVisible();
-  expect(screen.getByRole('radio', { name: 'No: base + hardener' })).toBeChecked();
+  expect(screen.getByText('The coverage is of base + hardener.')).toBeVisible();
 });
 
 test('a taken or too-long name is refused inline', async () => {
