@@ -74,7 +74,8 @@ export async function pick(label, option) {
 
 export const { picked } = picker;
 
-const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+const textOf = (node) =>
+  typeof node === 'string' ? node.replace(/\u00a0/g, ' ') : node.children.map(textOf).join('');
 
 export const text = (testID) => {
   const node = screen.queryByTestId(testID);

@@ -16,7 +16,7 @@ export function Covers({ width }) {
   return (
     lines > 0 && (
       <View style={{ height: Math.ceil(lines * 1.2 * size) }}>
-        <Text testID="covers" variant="small" style={contained}>
+        <Text testID="covers" variant="small" style={[contained, { includeFontPadding: false }]}>
           <CoversText />
         </Text>
       </View>
