@@ -1,11 +1,11 @@
 import { AMOUNTS } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
 import { lacksBasis } from '../mix/recipe';
-import { INPUT_FIELDS, MATERIAL_FIELDS, RECORD_FIELDS } from './fields';
+import { INPUT_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS, RECORD_FIELDS } from './fields';
 import { defaultOf, isValid } from './kinds';
 
 // Whether a stored row is whole enough to show and to calculate from. A row of an older version is
-// given its newer fields' defaults in place: a copy of each would double the time to read them all.
+// given its newer fields' defaults in place, as copying each would slow the reading of all.
 
 const DIGITS = /^\d+(\.\d+)?$/;
 const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
@@ -40,8 +40,39 @@ function checkOf(fields) {
 }
 
 const hasMaterialFields = checkOf(MATERIAL_FIELDS);
-const hasInputFields = checkOf(INPUT_FIELDS);
+const hasRecipeFields = checkOf(RECIPE_FIELDS);
+const hasOtherInputFields = checkOf(
+  Object.fromEntries(Object.entries(INPUT_FIELDS).filter(([name]) => !(name in RECIPE_FIELDS))),
+);
 const hasRecordFields = checkOf(RECORD_FIELDS);
+
+const RECIPE_NAMES = Object.keys(RECIPE_FIELDS);
+
+/** By material id: the `values` of its last valid recipe as stored, and the `defaults` it was given. */
+const validRecipes = new Map();
+
+function hasValues(inputs, values) {
+  for (let index = 0; index < values.length; index += 1) {
+    if (inputs[RECIPE_NAMES[index]] !== values[index]) return false;
+  }
+  return true;
+}
+
+/** Most records repeat their material's recipe, and comparing one is much quicker than checking it. */
+function hasValidRecipe({ materialId, inputs }) {
+  if (!inputs) return false;
+  const known = validRecipes.get(materialId);
+  if (known && hasValues(inputs, known.values)) {
+    Object.assign(inputs, known.defaults);
+    return true;
+  }
+  const values = RECIPE_NAMES.map((name) => inputs[name]);
+  if (!hasRecipeFields(inputs)) return false;
+  const missing = RECIPE_NAMES.filter((_, index) => values[index] === undefined);
+  const defaults = Object.fromEntries(missing.map((name) => [name, inputs[name]]));
+  validRecipes.set(materialId, { values, defaults });
+  return true;
+}
 
 const canBeCalculated = (input) =>
   (input.given !== 'hardener' || input.hardenerParts > 0) &&
@@ -55,7 +86,8 @@ export const asMaterial = (row) => (hasMaterialFields(row) && hasDates(row) ? ro
 export function asRecord(row) {
   const isWhole =
     hasRecordFields(row) &&
-    hasInputFields(row.inputs) &&
+    hasValidRecipe(row) &&
+    hasOtherInputFields(row.inputs) &&
     canBeCalculated(row.inputs) &&
     row.mode === row.inputs.mode &&
     row.unit === row.inputs.unit &&

@@ -44,14 +44,14 @@ export async function findJobs(typed, entries) {
 
 /** The notes of a project's last mix of the material in `inputs`. An Area estimate is no mix. */
 export async function findLastNotes(projectName, inputs, entries) {
-  const [project, material] = [nameKey(projectName), materialKey(inputs)];
+  const [project, material] = [nameKey(projectName), materialKey(inputs.materialId, inputs)];
   if (project === '') return { found: '', needsAll: false };
   let last = null;
   await inTurns(entries, (entry) => {
     if (last || entry.project.key !== project) return;
     const { record } = entry;
     const counts = !isByArea(record) || isByArea(inputs);
-    if (counts && materialKey(record.inputs) === material) last = record;
+    if (counts && materialKey(record.materialId, record.inputs) === material) last = record;
   });
   return { found: last?.notes ?? '', needsAll: !last };
 }

@@ -6,10 +6,11 @@ import { csvDigits } from './csv';
 // A line of the totals is the entries of one material, either mixed or worked out by area.
 
 /** Equal for calculations of one material. Custom counts as one for each ratio. */
-export const materialKey = ({ materialId, baseParts, hardenerParts }) =>
+export const materialKey = (materialId, { baseParts, hardenerParts }) =>
   materialId ?? exact(hardenerParts).div(exact(baseParts)).toFraction();
 
-export const lineKey = (record) => `${isByArea(record)} ${materialKey(record.inputs)}`;
+export const lineKey = (record) =>
+  `${isByArea(record)} ${materialKey(record.materialId, record.inputs)}`;
 
 /** A record's total as the CSV has it: 28.04 is a `count` of 2804 at 2 `places`. */
 export function summandOf(record) {
