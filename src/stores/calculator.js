@@ -14,11 +14,11 @@ import { strings } from '../utils/words/strings';
 import { isDeleted, useMaterials } from './materials';
 import { clearToast, reportSuccess } from './toasts';
 
-/** A Calculation, with all that `evaluate` makes of it. */
+/** A Calculation, with all that `evaluate` makes of it. `fresh` counts the times it began anew. */
 const stateFor = (calculation) => ({ ...calculation, ...evaluate(calculation, decimalMark) });
 
 export const useCalculator = create(() =>
-  stateFor(steps.newCalculation(CUSTOM, 'total', decimalMark)),
+  stateFor({ ...steps.newCalculation(CUSTOM, 'total', decimalMark), fresh: 0 }),
 );
 
 const { getState, setState } = useCalculator;
@@ -29,10 +29,10 @@ export function update(changes) {
   setState(stateFor({ ...getState(), ...changes }));
 }
 
-/** Takes a step that may drop typed work. If it does, a toast says what went and offers it back. */
+/** Begins anew. If that drops typed work, a toast says what went and offers it back. */
 function updateWithUndo(changes) {
   const before = getState();
-  update(changes);
+  update({ ...changes, fresh: before.fresh + 1 });
   const dropped = describeDropped(before, getState(), decimalMark);
   if (dropped.length === 0) return;
   function undo() {
@@ -60,11 +60,13 @@ export const changeForm = (changes) => update(steps.edit(getState(), changes, de
 export const pickMaterial = (id) =>
   updateWithUndo(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
 
-/** Chooses the user's only material, unless they are in the middle of a mix in Custom. */
-export function pickIfFirst(id) {
+/** Chooses a material that was just made `fromCustom`, or is the first while Custom has no amount. */
+export function pickNew(id, fromCustom) {
   const { form } = getState();
   const hasAmount = Object.keys(NO_AMOUNTS).some((name) => form[name]?.trim());
-  if (useMaterials.getState().rows.length === 1 && !hasAmount) pickMaterial(id);
+  if (fromCustom || (useMaterials.getState().rows.length === 1 && !hasAmount)) {
+    update(steps.pick(getState(), lookUp(id).stored, decimalMark, form.given));
+  }
 }
 
 export const returnToOwnCustom = () => updateWithUndo(steps.ownCustom(getState()));

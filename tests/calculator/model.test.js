@@ -118,7 +118,9 @@ function leaveKits(model, given) {
 function followEdit(model, id, edited) {
   const before = model.materials[id];
   model.materials[id] = edited;
-  if (model.id === id) setRecipe(model, taking(differing(before, edited), edited, model.today));
+  if (model.id !== id) return;
+  const today = taking(differing(before, edited), edited, model.today);
+  setRecipe(model, today.kitParts === edited.baseParts ? { ...today, kitParts: null } : today);
 }
 
 async function save(id, values) {
@@ -155,6 +157,7 @@ const ACTIONS = {
   },
   typeRecipe(model, { name, number }) {
     model.today = { ...model.today, [name]: numberFor(name, number) };
+    model.stale = model.stale.filter((setting) => !SETTINGS[setting].includes(name));
     changeForm({ [name]: String(numberFor(name, number)) });
   },
   pickMode(model, { mode }) {
@@ -175,6 +178,7 @@ const ACTIONS = {
   },
   pickUnit(model, { unit }) {
     setRecipe(model, { ...model.today, unit });
+    model.stale = model.stale.filter((setting) => setting !== 'unit');
     changeForm({ unit });
   },
   takeBack(model, { number }) {
@@ -185,7 +189,7 @@ const ACTIONS = {
   },
   reset(model) {
     const own = model.materials[model.id] ?? { ...CUSTOM, unit: model.today.unit, baseParts: null };
-    Object.assign(model, { today: own, typed: {}, given: 'base', stale: [], borrowed: false });
+    Object.assign(model, { today: own, typed: {}, given: 'base', stale: [] });
     resetCalculator();
     if (model.id === null) completeCustom(model);
   },

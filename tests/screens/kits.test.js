@@ -157,6 +157,12 @@ describe('a recalculated kit record', () => {
     expect([amounts(), texts('result-changed')]).toEqual(['12.00 6.00 0.54 0.00 18.54', []]);
   });
 
+  test('is unmarked once the material has its ratio again', async () => {
+    await recalculate({ baseParts: 2 });
+    await editMaterial('Membrane', () => type({ 'Base parts': '1' }));
+    expect([text('result-base'), texts('result-changed')]).toEqual(['6.00', []]);
+  });
+
   test('gives its kit up with Kits', async () => {
     await recalculate({ kitSize: 24 });
     await choose('Base');
@@ -192,6 +198,11 @@ describe('an Area job’s kits', () => {
       '28.035',
       '21.09 5.61 1.34 0.00 28.04',
     ]);
+  });
+
+  test('that come to less than one are a part of a kit', () => {
+    type({ Area: '10' });
+    expect(texts('plan-batch')).toEqual([expect.stringMatching(/^Part of a kit3.31 kg/)]);
   });
 
   test('are not counted at another ratio, where one coat is the batch', () => {

@@ -54,7 +54,7 @@ test.each([
   ['another coverage', { coveragePerCoat: 0.4 }, BY_AREA, ['0.3 kg/m²']],
   ['a thickness', { coverageThickness: 1 }, BY_AREA, ['0.3 kg/m²']],
   ['another answer', { coverageBasis: 'unthinned' }, BY_AREA, ['a coverage of the whole mix']],
-  ['another unit', { unit: 'g' }, BY_AREA, ['amounts in kg']],
+  ['another unit', { unit: 'g' }, BY_AREA, ['kg as the unit']],
   [
     'other coats and waste',
     { defaultCoats: 2, defaultWastePct: 5 },
@@ -153,11 +153,13 @@ test('no longer calls a material deleted once it is back', async () => {
   await recalculate({ id: material(1).id, name: 'Other' }, IN_TOTAL);
   expect(screen.getByText(/has been deleted/)).toBeVisible();
   await act(() => saveMaterial(floor.id, floor));
-  expect(text('calculator-notice')).toMatch(/^This is the record’s recipe/);
+  expect(text('calculator-notice')).toMatch(/^Your own Custom recipe is kept aside/);
 });
 
-test('Reset after a record in Custom asks for a ratio, and brings no other back', async () => {
+test('Reset after a record in Custom asks for a ratio, and leaves Custom’s own aside', async () => {
   await recalculate({ id: material(1).id }, IN_TOTAL);
   await tap('Reset');
   expect(text('result-status')).toBe('Enter the ratio by weight');
+  await tap('Use mine');
+  expect(text('result-recipe')).toBe('7 : 1 by weight');
 });

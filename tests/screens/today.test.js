@@ -47,10 +47,13 @@ test('a material is mixed in another unit of its family, with that unit’s deci
   await pause();
   await launch();
   await pick('Unit', 'g');
-  expect([field('Target total').props.value, text('result-changed')]).toEqual(['', 'amounts in g']);
+  expect([field('Target total').props.value, text('result-changed')]).toEqual([
+    '',
+    'g as the unit',
+  ]);
   await choose('Area');
   expect(amounts()).toBe('2000.0 1000.0 150.0 0.0 3150.0');
-  await tap('Back to amounts in kg');
+  await tap('Back to kg as the unit');
   expect(amounts()).toBe('2.000 1.000 0.150 0.000 3.150');
 });
 
@@ -73,14 +76,48 @@ test('the ratio goes back together with what is in parts', async () => {
   expect(amounts()).toBe('4.00 1.00 1.00 0.00 6.00');
 });
 
-test('an answer for today’s sand goes back with the sand', async () => {
+describe('an answer for today’s sand', () => {
+  beforeEach(async () => {
+    await startOn(floor, 'area');
+    type({ Area: '10', Additive: '100' });
+    await pause();
+    await choose(/^Yes/);
+  });
+
+  test('is marked where it reverses the material’s, and goes back with the sand', async () => {
+    expect(text('result-total')).toBe('3.000');
+    expect(texts('result-changed')).toEqual(['100 % additive', 'a coverage of the whole mix']);
+    await tap('Back to no additive');
+    expect([text('result-total'), texts('result-changed')]).toEqual(['3.150', []]);
+  });
+
+  test('outlasts retyping the sand', async () => {
+    type({ Additive: '' });
+    await pause();
+    type({ Additive: '70' });
+    expect(text('result-total')).toBe('3.000');
+  });
+});
+
+test('the material’s answer returns with its own components', async () => {
   await startOn(floor, 'area');
-  type({ Area: '10', Additive: '100' });
+  type({ Area: '10', Thinner: '0', Additive: '100' });
   await pause();
   await choose(/^Yes/);
-  expect([text('result-total'), texts('result-changed')]).toEqual(['3.000', ['100 % additive']]);
-  await tap('Back to no additive');
+  expect(texts('result-changed')).toEqual(['no thinner', '100 % additive']);
+  type({ Thinner: '5', Additive: '0' });
   expect([text('result-total'), texts('result-changed')]).toEqual(['3.150', []]);
+});
+
+test('Save as material keeps a start from the hardener', async () => {
+  await launch();
+  await choose('Base');
+  await pick('I have', 'Hardener');
+  type({ 'Hardener amount': '1.5' });
+  await tap('Save as material');
+  type({ Name: 'New' });
+  await tap('Save');
+  expect([text('toast'), text('result-base')]).toEqual(['Material saved', '3.00']);
 });
 
 test('picking another material offers the changes back, and says nothing without any', async () => {

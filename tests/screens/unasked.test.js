@@ -222,10 +222,18 @@ describe('the calculation', () => {
       await pick('Unit', 'g');
       await leaveFor(61);
       await comeBack[how]();
-      expect(text('away-keep')).toBe('Keep amounts in g and 0.4 kg/m²');
+      expect(text('away-keep')).toBe('Keep g as the unit and 0.4 kg/m²');
       await tap('Use the material’s');
       await choose('Area');
       expect(amounts()).toBe('2.00 1.00 0.30 0.00 3.30');
+    });
+
+    test('does not call a value that is typed now an old one', async () => {
+      type({ 'Target total': '3.24', Thinner: '15' });
+      await leaveFor(61);
+      await comeBack[how]();
+      type({ Thinner: '8' });
+      expect(amounts()).toBe('2.00 1.00 0.24 0.00 3.24');
     });
 
     test('asks nothing of the material’s own recipe, then or later', async () => {

@@ -4,7 +4,7 @@ import { decimalMark } from '../../api/locale';
 import { SaveBar } from '../../components/buttons/SaveBar';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { useConfirm } from '../../components/sheets/useConfirm';
-import { pickIfFirst, pickMaterial, useCalculator } from '../../stores/calculator';
+import { pickNew, useCalculator } from '../../stores/calculator';
 import { saveMaterial, useMaterials } from '../../stores/materials';
 import { withSettingsOnScreen } from '../../utils/calculator/changes';
 import { MATERIAL_FIELDS } from '../../utils/fields/fields';
@@ -54,7 +54,7 @@ export function MaterialEditor({ navigation, route }) {
       saveMaterial(id, values, { opened: base, onGone }),
     );
     if (!saved) return;
-    if (!opened) (fromCalculator ? pickMaterial : pickIfFirst)(id);
+    if (!opened) pickNew(id, fromCalculator);
     leave(navigation.goBack);
   }
 

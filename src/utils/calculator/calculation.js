@@ -1,11 +1,13 @@
 import { AMOUNT_FIELDS, JOB_FIELDS } from '../fields/fields';
 import { pickFields } from '../fields/kinds';
-import { keptThroughEdit, pickSettings } from '../fields/settings';
+import { SETTINGS, keptThroughEdit, pickSettings } from '../fields/settings';
 import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
+import { fromKitRatio } from '../mix/kits';
 import { isByKits } from '../mix/modes';
+import { sameRatio } from '../mix/recipe';
 import { sameFamily } from '../mix/units';
 import { NO_AMOUNTS, blankForm, sampleForm, startingFrom } from './calculatorForm';
-import { changesIn, settingsIn } from './changes';
+import { changesIn, settingsIn, withAnswer } from './changes';
 
 // Each step takes a Calculation, and returns those of its properties that change.
 
@@ -34,13 +36,17 @@ function givenAfter(form, changes) {
   return changes.given ?? (returnsToBase ? 'base' : form.given);
 }
 
-export function edit({ form, material }, changes, mark) {
+export function edit({ form, material, stale }, changes, mark) {
   const next = withChanges(startingFrom(givenAfter(form, changes), form), changes);
   // A record's own kit was brought for Kits, and ends with that.
   if (isByKits(form) && !isByKits(next)) {
     Object.assign(next, pickSettings(['kit'], blankForm(material, form.mode, mark)));
   }
-  return { form: offeringKits(next) };
+  const isTypedNow = (setting) => SETTINGS[setting].some(({ name }) => name in changes);
+  return {
+    form: withAnswer(offeringKits(next), material, mark),
+    stale: stale.filter((setting) => !isTypedNow(setting)),
+  };
 }
 
 /** Kits is a start only while there is a kit size. */
@@ -69,8 +75,11 @@ function carry(fields, form, next, given) {
   return offeringKits(startingFrom(given, clearOtherUnits(form, carried)));
 }
 
-/** Loads a material's own values. Kits and a thickness stay only if it is the chosen one already. */
-export function pick(calculation, material, mark) {
+/**
+ * Loads a material's own values, for a start from `given`. Kits and a thickness stay only if it is
+ * the chosen one already.
+ */
+export function pick(calculation, material, mark, given = 'base') {
   const { form } = calculation;
   const isChosen = material.id === calculation.material.id;
   if (isChosen && material === CUSTOM) return {};
@@ -78,8 +87,8 @@ export function pick(calculation, material, mark) {
     material === CUSTOM
       ? ownCustom(calculation)
       : show(calculation, material, blankForm(material, form.mode, mark));
-  const given = isChosen && isByKits(form) ? 'kits' : 'base';
-  return { ...next, form: carry(isChosen ? JOB_FIELDS : AMOUNT_FIELDS, form, next.form, given) };
+  const start = isChosen && isByKits(form) ? 'kits' : given;
+  return { ...next, form: carry(isChosen ? JOB_FIELDS : AMOUNT_FIELDS, form, next.form, start) };
 }
 
 export function reset({ material, form }, mark) {
@@ -87,7 +96,7 @@ export function reset({ material, form }, mark) {
   if (material !== CUSTOM) return { form: blank, ...SETTLED };
   const { unit, decimals, decimalsPicked } = form;
   const inUnit = { ...withChanges(blank, { unit }), decimals, decimalsPicked };
-  return { form: inUnit, ownCustom: null, ...SETTLED };
+  return { form: inUnit, ...SETTLED };
 }
 
 /** The notice for a material that was not `found`, or that has another `reason` against it. */
@@ -106,10 +115,11 @@ export function follow(calculation, found, mark) {
   const [before, after] = [material, stored].map((each) => blankForm(each, form.mode, mark));
   const kept = keptThroughEdit(...[before, after, form].map((each) => settingsIn(each, mark)));
   const next = carry(JOB_FIELDS, form, { ...after, ...pickSettings(kept, form) }, form.given);
+  if (next.kitRatio && sameRatio(fromKitRatio(next.kitRatio), stored)) next.kitRatio = null;
   const isNewFamily = !sameFamily(material.unit, stored.unit);
   return {
     material: stored,
-    form: next,
+    form: withAnswer(next, stored, mark),
     ...(isNewFamily && { notice: noticeFor(stored, found, 'newFamily') }),
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '../fields/settings';
 import { readField } from '../forms/form';
 import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
-import { answerHolds, basisForOf } from '../mix/basis';
+import { answerHolds, answerTouches, basisForOf } from '../mix/basis';
 import { blankForm } from './calculatorForm';
 
 // A calculation is a material and today's changes to it.
@@ -26,11 +26,28 @@ export function settingsIn(form, mark) {
   return values;
 }
 
-/** To answer a question that the material leaves open is no change to the material. */
+/** Whether today's answer reverses what the material says of a component. Any other is no change. */
 const overrules = (today, material) =>
   material.coverageBasis !== null &&
   today.coverageBasis !== material.coverageBasis &&
-  answerHolds(basisForOf(material), today);
+  answerHolds(today.basisFor, today) &&
+  answerTouches(basisForOf(material), today);
+
+/** The material's answer about the coverage as changes to a form, if it holds for these settings. */
+function materialsAnswer(material, today) {
+  const { coverageBasis } = material;
+  const basisFor = coverageBasis && basisForOf(material);
+  return answerHolds(basisFor, today) ? { coverageBasis, basisFor } : null;
+}
+
+/** Where the form's own answer does not hold, the material's may. */
+export function withAnswer(form, material, mark) {
+  if (material.coverageBasis === null || form.basisFor === basisForOf(material)) return form;
+  const today = settingsIn(form, mark);
+  return answerHolds(form.basisFor, today)
+    ? form
+    : { ...form, ...materialsAnswer(material, today) };
+}
 
 /** The settings in which `today`, from settingsIn, differs from the material. */
 export function changesIn(today, material) {
@@ -67,13 +84,10 @@ export function takenBack({ form, material }, settings, mark) {
   const today = settingsIn(form, mark);
   const own = blankForm(material, form.mode, mark);
   const next = { ...form, ...pickSettings(withLinked(settings, today, settingsOf(material)), own) };
-  // An answer that was given for a component goes with that component.
-  const isAnsweredAgain =
-    answerHolds(own.basisFor, settingsIn(next, mark)) && !overrules(today, material);
-  return clearOtherUnits(form, {
-    ...next,
-    ...(isAnsweredAgain && pickSettings(['coverageBasis'], own)),
-  });
+  // An answer that was given for today's sand goes with the sand.
+  const answer =
+    !materialsAnswer(material, today) && materialsAnswer(material, settingsIn(next, mark));
+  return withAnswer(clearOtherUnits(form, { ...next, ...answer }), material, mark);
 }
 
 /** An editor's `form`, with those settings of a calculation that are on its screen. */

@@ -1,6 +1,7 @@
 import { INPUT_FIELDS, RECORD_FIELDS, UNTYPED_FIELDS } from '../fields/fields';
 import { isValid } from '../fields/kinds';
 import { asMaterial } from '../fields/rowChecks';
+import { SETTING_NAMES } from '../fields/settings';
 import { CUSTOM } from '../forms/recipeForm';
 import { fromKitRatio } from '../mix/kits';
 import { MODE_NAMES } from '../mix/modes';
@@ -67,7 +68,9 @@ function asCalculation(stored, mark, now) {
     ownCustom,
     notice: isNotice(stored.notice) ? stored.notice : null,
     job: isJob(stored.job) ? stored.job : null,
-    stale: Array.isArray(stored.stale) ? stored.stale : [],
+    stale: SETTING_NAMES.filter(
+      (name) => Array.isArray(stored.stale) && stored.stale.includes(name),
+    ),
   };
   const wasAway = isLongAway(stored.leftAt, now);
   return wasAway ? { ...calculation, ...afterLongAway(calculation, mark) } : calculation;

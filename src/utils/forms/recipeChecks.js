@@ -22,10 +22,8 @@ const baseParts = (reading, { form }) =>
 export const coverageKey = (recipe) =>
   [recipe.coveragePerCoat, recipe.coverageUnit, describeThickness(recipe, '.')].join(' ').trim();
 
-function coveragePerCoat({ value, error }, { form, values, mark }) {
-  if (value === null) {
-    return !error && values.coverageThickness && refuse(strings.errors.lacksCoverage);
-  }
+function coveragePerCoat({ value }, { form, values, mark }) {
+  if (value === null) return null;
   const recipe = { ...values, coveragePerCoat: value };
   if (form.confirmedCoverage === coverageKey(recipe) || isUsualCoverage(recipe)) return null;
   const quoted = (unit) => `${formatNumber(value, mark)} ${strings.optionLabel(unit)}`;

@@ -13,10 +13,11 @@ const componentsOf = (recipe) =>
 /** What an answer for this recipe is about, a line each. With nothing added, that is thinner. */
 export const basisForOf = (recipe) => componentsOf(recipe).join('\n') || 'thinner';
 
+const isNamedIn = (basisFor) => (component) => basisFor?.split('\n').includes(component) === true;
+
 /** Whether an answer that was given for `basisFor` holds for this recipe. */
-export function answerHolds(basisFor, recipe) {
-  const named = basisFor?.split('\n') ?? [];
-  return basisForOf(recipe)
-    .split('\n')
-    .every((component) => named.includes(component));
-}
+export const answerHolds = (basisFor, recipe) =>
+  basisForOf(recipe).split('\n').every(isNamedIn(basisFor));
+
+/** Whether it says anything of this recipe's components. */
+export const answerTouches = (basisFor, recipe) => componentsOf(recipe).some(isNamedIn(basisFor));

@@ -54,10 +54,11 @@ export function describePreview(recipe, mark) {
   };
 }
 
-function describeBatch({ times, mix }, input, mark) {
+function describeBatch({ times, mix }, isAlone, input, mark) {
   const total = describeTotal(mix, input, mark);
   if (times) return { title: words.whole(times), amount: words.each(total, times) };
-  return { title: input.kitSize ? words.rest : words.oneCoat, amount: total };
+  if (!isAlone) return { title: words.rest, amount: total };
+  return { title: input.kitSize ? words.partOfKit : words.oneCoat, amount: total };
 }
 
 /** `{ kits, batches }`: a sentence, or null without kits, and each batch with a `title` and `amount`. */
@@ -65,7 +66,10 @@ export function describePlan(mix, input, mark) {
   const { kits = strings.noAmount, batches = [] } = mix ? planBatches(mix, input) : {};
   return {
     kits: input.kitSize && words.kits(kits, describeKitSize(input, mark)),
-    batches: batches.map((batch) => ({ ...batch, ...describeBatch(batch, input, mark) })),
+    batches: batches.map((batch) => ({
+      ...batch,
+      ...describeBatch(batch, batches.length === 1, input, mark),
+    })),
   };
 }
 

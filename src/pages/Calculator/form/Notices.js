@@ -81,7 +81,7 @@ export function Notices() {
   const borrowed = useCalculator(
     ({ material, ownCustom }) => material === CUSTOM && ownCustom !== null,
   );
-  const notice = borrowed ? words.ownKept(reason ?? words.ofRecord) : reason;
+  const notice = borrowed ? words.ownKept(reason) : reason;
   const asksToKeep = useCalculator((state) => state.asksToKeep);
   return (
     <>

@@ -35,8 +35,10 @@ export const calculator = {
       newFamily: (name, measure) =>
         `“${name}” is now mixed ${measure}, so the values that you had typed for it were dropped.`,
     },
-    ofRecord: 'This is the record’s recipe.',
-    ownKept: (notice) => `${notice} Your own Custom recipe is kept.`,
+    ownKept: (notice) =>
+      notice
+        ? `${notice} Your own Custom recipe is kept.`
+        : 'Your own Custom recipe is kept aside.',
   },
 
   outcomes: {

@@ -37,7 +37,7 @@ export const mix = {
     kit: (size) => `${size} kit`,
     kits: (number) => (number === '1' ? 'kit' : 'kits'),
     noKit: 'no kit size',
-    inUnit: (unit) => `amounts in ${unit}`,
+    inUnit: (unit) => `${unit} as the unit`,
     decimals: (number) => count(number, 'decimal'),
     coats: (number) => count(number, 'coat'),
     waste: (percent) => `${percent} % waste`,
@@ -61,6 +61,7 @@ export const mix = {
     each: (amount, times) => (times > 1 ? `${amount} each` : amount),
     eachOf: (kits) => `Each of the ${kits}`,
     rest: 'The rest',
+    partOfKit: 'Part of a kit',
     oneCoat: 'One coat',
     batches: (batches) =>
       list(batches.map(({ title, amount }) => `${title.toLowerCase()} (${amount})`)),
