@@ -1,20 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { OnDark } from '../buttons/OnDark';
+import { useFontScale } from '../screen/useFontScale';
 import { Icon } from '../text/Icon';
 import { LiveText } from './LiveText';
 
-/** It takes its own place in the layout, and so never covers a button. */
+/** With less room than this for the text, Undo drops to a line of its own. */
+const TEXT_WIDTH = 100;
+
+/** It takes its own place in the layout, and so never covers a button. A long text scrolls. */
 export function Toast({ text, isError, undo, onDismiss }) {
+  const room = {
+    flexBasis: TEXT_WIDTH * useFontScale(),
+    maxHeight: useWindowDimensions().height / 4,
+  };
   return (
     <View style={[styles.toast, isError && styles.error]}>
       <Icon name={isError ? 'error' : 'done'} tone="surface" />
-      <LiveText testID="toast" variant="button" tone="surface" style={styles.text}>
-        {text}
-      </LiveText>
+      <ScrollView tabIndex={0} style={room} bounces={false}>
+        <LiveText testID="toast" variant="button" tone="surface" style={styles.text}>
+          {text}
+        </LiveText>
+      </ScrollView>
       <OnDark value>
         {undo && (
           <Button testID="toast-undo" variant="plain" label={strings.actions.undo} onPress={undo} />
@@ -36,7 +46,10 @@ const styles = StyleSheet.create({
   toast: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     marginHorizontal: space.m,
     marginVertical: space.xs,
     paddingLeft: space.m,
@@ -44,5 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   error: { backgroundColor: colors.error },
-  text: { flex: 1, padding: space.s },
+  text: { padding: space.s },
 });

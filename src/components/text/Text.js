@@ -1,9 +1,17 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, typography } from '../../utils/look/theme';
+import { withUnitsKept } from './withUnitsKept';
 
-/** `variant` is a key of the theme's typography; `tone` replaces its colour. */
-export function Text({ variant = 'body', tone, style, ...props }) {
-  return <NativeText style={[variants[variant], tones[tone], style]} {...props} />;
+const keep = (child) => (typeof child === 'string' ? withUnitsKept(child) : child);
+
+/** `variant` is a key of the theme's typography; `tone` replaces its colour. A figure keeps its unit. */
+export function Text({ variant = 'body', tone, style, children, ...props }) {
+  return (
+    <NativeText style={[variants[variant], tones[tone], style]} {...props}>
+      {Array.isArray(children) ? Children.map(children, keep) : keep(children)}
+    </NativeText>
+  );
 }
 
 const variants = StyleSheet.create(typography);

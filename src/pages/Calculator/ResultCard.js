@@ -1,13 +1,14 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Text as Span, StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { MixBar } from '../../components/MixBar';
 import { MixAmounts } from '../../components/MixCard/MixAmounts';
 import { MixCard } from '../../components/MixCard/MixCard';
-import { Phrases } from '../../components/text/Phrases';
+import { Text } from '../../components/text/Text';
+import { withUnitsKept } from '../../components/text/withUnitsKept';
 import { useCalculator } from '../../stores/calculator';
-import { textSize } from '../../utils/look/fonts';
-import { SLIM_REACH, space, textSizes } from '../../utils/look/theme';
+import { fonts, textSize } from '../../utils/look/fonts';
+import { SLIM_REACH, colors, space, textSizes } from '../../utils/look/theme';
 import { recipePhrases } from '../../utils/words/describeSettings';
 import { strings } from '../../utils/words/strings';
 
@@ -19,14 +20,23 @@ const selectPhrases = ({ today, changed }) =>
 
 function Caption({ compact }) {
   const phrases = JSON.parse(useCalculator(selectPhrases));
+  const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
+  const marked = (text) => (
+    <Span key={text} testID="result-changed" style={styles.changed}>
+      {withUnitsKept(text)}
+    </Span>
+  );
   return (
-    <Phrases
+    <Text
       testID="result-recipe"
-      phrases={phrases.length > 0 ? phrases : [{ text: strings.noAmount }]}
       variant="label"
       tone="ink"
-      textStyle={compact && styles.compactText}
-    />
+      accessibilityLabel={phrases.some(({ changed }) => changed) ? spoken.join(', ') : undefined}
+      style={compact && styles.compactText}
+    >
+      {phrases.length === 0 && strings.noAmount}
+      {phrases.flatMap(({ text, changed }, i) => [i > 0 && ' · ', changed ? marked(text) : text])}
+    </Text>
   );
 }
 
@@ -64,5 +74,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.m,
   },
-  compactText: { fontSize: textSize(textSizes.note) },
+  compactText: { fontSize: textSize(textSizes.note), includeFontPadding: false },
+  changed: {
+    ...fonts.bold,
+    color: colors.notice,
+    backgroundColor: colors.noticeGround,
+    textDecorationLine: 'underline',
+  },
 });

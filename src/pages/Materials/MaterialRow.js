@@ -5,8 +5,8 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { Tappable } from '../../components/buttons/Tappable';
 import { MixBar } from '../../components/MixBar';
 import { useFontScale } from '../../components/screen/useFontScale';
-import { Phrases } from '../../components/text/Phrases';
 import { SplitLine } from '../../components/text/SplitLine';
+import { Text } from '../../components/text/Text';
 import { TOUCH_SIZE, space } from '../../utils/look/theme';
 import {
   describeCoverageValue,
@@ -14,6 +14,7 @@ import {
   describeKit,
   describeMeasure,
   describeParts,
+  joinPhrases,
 } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
@@ -26,16 +27,6 @@ export const ROW_HEIGHT = 2 * TOUCH_SIZE + 1;
 
 /** With less room than this for the details, the buttons drop to a line of their own. */
 const DETAILS_WIDTH = 130;
-
-const detailsOf = (material) =>
-  [
-    `${material.unit}, ${describeMeasure(material.unit)}`,
-    ...describeExtras(material, decimalMark),
-    describeCoverageValue(material, decimalMark),
-    describeKit(material, decimalMark),
-  ]
-    .filter(Boolean)
-    .map((text) => ({ text }));
 
 /** `actions` has `use`, `edit`, `duplicate` and `delete`, each taking the material. */
 export const MaterialRow = memo(function MaterialRow({ material, actions, ...place }) {
@@ -81,11 +72,14 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
         <MixBar recipe={material} />
       </Tappable>
       <View style={styles.foot}>
-        <Phrases
-          phrases={detailsOf(material)}
-          variant="small"
-          style={[styles.details, { flexBasis }]}
-        />
+        <Text variant="small" style={[styles.details, { flexBasis }]}>
+          {joinPhrases(
+            `${material.unit}, ${describeMeasure(material.unit)}`,
+            ...describeExtras(material, decimalMark),
+            describeCoverageValue(material, decimalMark),
+            describeKit(material, decimalMark),
+          )}
+        </Text>
         <View style={styles.buttons}>
           {button('edit', words.edit)}
           {button('duplicate', words.duplicate)}

@@ -15,9 +15,6 @@ import { describeKits } from '../../utils/words/describePlan';
 import { sideColumn } from '../../utils/words/sideColumn';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 
-/** Puts a no-break space after each figure, so that no line ends between "3.3" and "kg". */
-const withUnitsKept = (line) => line.replace(/(\d) /g, '$1\u00a0');
-
 /** A record's frozen inputs and figures. The side column and the kits follow from those inputs. */
 export const RecordCard = memo(function RecordCard({ record }) {
   const { inputs, figures } = record;
@@ -33,7 +30,7 @@ export const RecordCard = memo(function RecordCard({ record }) {
           <Text variant="label">{describeMoment(record.createdAt)}</Text>
           {lines.filter(Boolean).map((line) => (
             <Text key={line} variant="small">
-              {withUnitsKept(line)}
+              {line}
             </Text>
           ))}
         </View>
