@@ -1,20 +1,13 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, componentColors, space } from '../utils/look/theme';
 import { COMPONENTS } from '../utils/mix/mix';
-import { numberOf, shareField, sharesOf } from '../utils/mix/recipe';
-
-const sameShares = ({ recipe: a }, { recipe: b }) =>
-  COMPONENTS.every(
-    (name) =>
-      shareField(name, a) === shareField(name, b) && numberOf(name, a) === numberOf(name, b),
-  );
+import { sharesOf } from '../utils/mix/recipe';
 
 /**
  * The recipe's shares in the components' colours, or an empty track while its ratio is not typed.
  * The words beside it say the same, so a screen reader passes over it.
  */
-export const MixBar = memo(function MixBar({ recipe }) {
+export function MixBar({ recipe }) {
   const shares = recipe.baseParts > 0 && recipe.hardenerParts !== null ? sharesOf(recipe) : null;
   const present = shares ? COMPONENTS.filter((name) => shares[name].gt(0)) : [];
   return (
@@ -31,7 +24,7 @@ export const MixBar = memo(function MixBar({ recipe }) {
       ))}
     </View>
   );
-}, sameShares);
+}
 
 const styles = StyleSheet.create({
   bar: {

@@ -14,7 +14,7 @@ const Digits = ({ name, part }) => useContext(DigitsContext)[name][part];
 
 /** One amount. With a `finerUnit` the finer figure leads, and the rounded one is a note. */
 export const AmountRow = memo(function AmountRow(props) {
-  const { row, shape, size, blank, finerUnit, sideWords, sideSize, sideWidth } = props;
+  const { row, shape, size, finerUnit, sideWords, sideSize, sideWidth } = props;
   const { name, unit, quiet, total, typed, stacked } = row;
   const id = `result-${total ? 'total' : name}`;
   // The total of an Area job is the required total too, and answers to both names.
@@ -73,7 +73,7 @@ export const AmountRow = memo(function AmountRow(props) {
           <View style={styles.inline}>
             <CardText
               testID={finer ? `${id}-fine` : id}
-              look={quiet || blank ? 'quiet' : 'strong'}
+              look={quiet ? 'quiet' : 'strong'}
               size={size}
             >
               {finer ? alsoRequired('-fine', finer) : rounded}
@@ -84,7 +84,7 @@ export const AmountRow = memo(function AmountRow(props) {
                 size={shape.unit}
                 style={[styles.unit, { minWidth: shape.unitWidth }]}
               >
-                {!blank && unit}
+                {unit}
               </CardText>
             )}
           </View>

@@ -59,7 +59,7 @@ function useShape({ input, pageWidth, rowsHeight = Infinity, compact }) {
  * Without `figures` each shows a dash, under the `status`. `pageWidth` includes the card's margins.
  */
 export function MixAmounts(props) {
-  const { input, figures, side, status, onStatusPress, compact } = props;
+  const { input, side, status, onStatusPress, compact } = props;
   const shape = useShape(props);
   const texts = byAmount((name) => textsOf(name, props));
   const { sizes, sideSize, sideWidth } = fitCard(shape, Object.values(texts));
@@ -69,7 +69,6 @@ export function MixAmounts(props) {
       row={shape.rows[AMOUNTS.indexOf(name)]}
       size={sizes[AMOUNTS.indexOf(name)]}
       shape={shape}
-      blank={!figures}
       finerUnit={texts[name].finerUnit || null}
       sideWords={texts[name].sideWords}
       sideSize={sideSize}

@@ -14,11 +14,11 @@ import { strings } from '../../utils/words/strings';
 
 // Each part listens to the store by itself, so that a key renders none of the views around them.
 
-/** As text, so that only a different recipe renders the caption again. */
+/** As text, so that only a different recipe renders the caption and the bar again. */
 const selectPhrases = ({ today, changed }) =>
   JSON.stringify(recipePhrases(today, decimalMark, changed));
 
-function Caption({ compact }) {
+function Recipe({ compact }) {
   const phrases = JSON.parse(useCalculator(selectPhrases));
   const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
   const marked = (text) => (
@@ -27,20 +27,21 @@ function Caption({ compact }) {
     </Span>
   );
   return (
-    <Text
-      testID="result-recipe"
-      variant="label"
-      tone="ink"
-      accessibilityLabel={phrases.some(({ changed }) => changed) ? spoken.join(', ') : undefined}
-      style={compact && styles.compactText}
-    >
-      {phrases.length === 0 && strings.noAmount}
-      {phrases.flatMap(({ text, changed }, i) => [i > 0 && ' · ', changed ? marked(text) : text])}
-    </Text>
+    <View style={compact ? styles.compactRecipe : styles.recipe}>
+      <Text
+        testID="result-recipe"
+        variant="label"
+        tone="ink"
+        accessibilityLabel={phrases.some(({ changed }) => changed) ? spoken.join(', ') : undefined}
+        style={compact && styles.compactText}
+      >
+        {phrases.length === 0 && strings.noAmount}
+        {phrases.flatMap(({ text, changed }, i) => [i > 0 && ' · ', changed ? marked(text) : text])}
+      </Text>
+      {!compact && <MixBar recipe={useCalculator.getState().input} />}
+    </View>
   );
 }
-
-const Bar = () => <MixBar recipe={useCalculator(({ input }) => input)} />;
 
 function Amounts(props) {
   const { input, figures, side, obstacle } = useCalculator();
@@ -50,13 +51,9 @@ function Amounts(props) {
 
 /** The recipe and its five amounts. */
 export const ResultCard = memo(function ResultCard(props) {
-  const { compact } = props;
   return (
     <MixCard>
-      <View style={compact ? styles.compactRecipe : styles.recipe}>
-        <Caption compact={compact} />
-        {!compact && <Bar />}
-      </View>
+      <Recipe compact={props.compact} />
       <Amounts {...props} />
     </MixCard>
   );

@@ -11,7 +11,10 @@ export const SHARES = { finerUnit: 0.7, side: 0.62, label: 0.66 };
 /** From the page's edge to the card's text: a margin, a border and a padding. */
 const INSET = space.m + 1 + space.m;
 const INDENT = DOT_SIZE + space.s;
-const [USUAL_LABEL, USUAL_FIGURE, HEADING] = ['Hardener', '000.00', 'Scale reads'].map(textWidth);
+const USUAL_LABEL = textWidth('Hardener');
+const USUAL_FIGURE = textWidth('000.00');
+const USUAL_SIDE = textWidth('0000.00');
+const HEADING = textWidth('Scale reads');
 /** Notes and units stop growing here, and leave the width to the figures. */
 const MAX_NOTE_SCALE = 1.5;
 
@@ -104,7 +107,7 @@ export function fitCard(shape, texts) {
     const widths = texts.map(
       (each) => textWidth(each.side) * sideSize + textWidth(each.sideWords) * note,
     );
-    const widest = Math.max(HEADING * note, USUAL_FIGURE * sideSize, ...widths);
+    const widest = Math.max(HEADING * note, USUAL_SIDE * sideSize, ...widths);
     const sideWidth = sideSize && space.l + Math.ceil(widest);
     const rooms = rows.map((row, i) => Math.floor(figureRoom(shape, row, texts[i], sideWidth)));
     const plain = rooms.filter((_, i) => !texts[i].finer && !rows[i].quiet);
