@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { StatusBar, StyleSheet } from 'react-native';
+import { Text } from '../../src/components/text/Text';
 import { App } from '../../src/router/App';
 import { colors } from '../../src/utils/look/theme';
 import {
@@ -61,6 +62,20 @@ describe('the card', () => {
     type({ Area: '10' });
     expect([text('result-running'), text('result-base-side')]).toEqual([null, '4.00 kg']);
   });
+});
+
+test('a figure is joined to its unit, so that no line ends between them', () => {
+  render(<Text testID="line">Mix 2.9 fl oz with 5 % thinner in 2 goes</Text>);
+  expect(screen.getByTestId('line').children.join('').split(' ')).toEqual([
+    'Mix',
+    '2.9\u00a0fl\u00a0oz',
+    'with',
+    '5\u00a0%',
+    'thinner',
+    'in',
+    '2',
+    'goes',
+  ]);
 });
 
 describe('the status bar’s light text has a dark ground', () => {

@@ -34,7 +34,8 @@ export function linesFor(text, fontSize, width) {
   const size = REGULAR * fontSize;
   if (textWidth(text) * size <= width) return 1;
   let [lines, used] = [1, 0];
-  for (const word of text.split(' ')) {
+  // A figure stays on one line with the word after it, which may be its unit.
+  for (const word of text.split(/(?<!\d) /)) {
     if (used > 0 && used + textWidth(word) * size > width) [lines, used] = [lines + 1, 0];
     used += textWidth(`${word} `) * size;
   }

@@ -2,12 +2,16 @@ import { View } from 'react-native';
 import { contained } from '../../../components/screen/contained';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { Text } from '../../../components/text/Text';
+import { withUnitsKept } from '../../../components/text/withUnitsKept';
 import { useCalculator } from '../../../stores/calculator';
 import { linesFor } from '../../../utils/look/textWidth';
 import { textSizes } from '../../../utils/look/theme';
 
 /** A bare string, so that a keystroke renders no view for it. */
-const CoversText = () => useCalculator(({ covers }) => covers);
+function CoversText({ wraps }) {
+  const text = useCalculator(({ covers }) => covers);
+  return wraps && text ? withUnitsKept(text) : text;
+}
 
 /** The area that the mix covers, in a line of this `width`. */
 export function Covers({ width }) {
@@ -17,7 +21,7 @@ export function Covers({ width }) {
     lines > 0 && (
       <View style={{ height: Math.ceil(lines * 1.2 * size) }}>
         <Text testID="covers" variant="small" style={[contained, { includeFontPadding: false }]}>
-          <CoversText />
+          <CoversText wraps={lines > 1} />
         </Text>
       </View>
     )

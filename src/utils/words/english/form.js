@@ -64,7 +64,7 @@ export const form = {
     clear: (label) => `Clear ${label.toLowerCase()}`,
     hardenerOrNone: 'Hardener parts (0 for none)',
     extrasHint: '% is of base + hardener. Parts are as in 4 : 1 : 1.',
-    coverageHint: 'As the data sheet prints it. For “per mm”, type 1\u00a0mm.',
+    coverageHint: 'As the data sheet prints it. For “per mm”, type 1 mm.',
     coverageAt: (thickness) => `Coverage at ${thickness}`,
     kitsOf: (size) => `Kits of ${size}`,
     converted: (coverage) => `That is ${coverage}.`,
