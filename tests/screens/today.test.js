@@ -68,6 +68,15 @@ test('a coverage changed in Area is marked, shared, and named by Covers', async 
   expect(text('covers')).toBe('One coat covers 10 m² at 0.6 kg/m², before waste.');
 });
 
+test('Covers names an answer that differs from the material’s', async () => {
+  await startOn(floor, 'area');
+  await tap('Change what the coverage counts');
+  await choose(/^Yes/);
+  await choose('Total');
+  type({ 'Target total': '3' });
+  expect(text('covers')).toBe('One coat covers 10 m² at 0.3 kg/m² of the whole mix, before waste.');
+});
+
 test('the ratio goes back together with what is in parts', async () => {
   await startOn(clear);
   type({ 'Target total': '6', 'Base parts': '100', 'Hardener parts': '25', Thinner: '30' });
@@ -150,6 +159,13 @@ describe('Save to material', () => {
     await tap('Save to material');
     await tap('Save');
     expect(await storedFloor()).toMatchObject({ thinnerPct: 8, defaultCoats: 1 });
+  });
+
+  test('does not leave the decimals of today’s unit on another', async () => {
+    await pick('Unit', 'g');
+    await tap('Save to material');
+    await pick('Unit', 'kg');
+    expect(picked('Decimals')).toBe('2');
   });
 
   test('opens the editor already edited', async () => {

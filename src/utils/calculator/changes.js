@@ -91,9 +91,9 @@ export function takenBack({ form, material }, settings, mark) {
 }
 
 /** An editor's `form`, with those settings of a calculation that are on its screen. */
-export const withSettingsOnScreen = (editorForm, { form, input }) => ({
+export const withSettingsOnScreen = (editorForm, { form, input, changed }) => ({
   ...withChanges(editorForm, { unit: form.unit }),
   ...pickForMaterial(shaping(SETTING_NAMES, input), form),
   decimals: input.decimals,
-  decimalsPicked: form.decimalsPicked,
+  decimalsPicked: form.decimalsPicked && !changed.includes('unit'),
 });

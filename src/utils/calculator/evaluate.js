@@ -79,7 +79,7 @@ function coversLine({ form }, mix, input, changes, mark) {
   const thickness = hasThickness(input)
     ? readField(INPUT_FIELDS.thickness, 'thickness', form, mark).value
     : null;
-  return describeCovers(mix, { ...input, thickness }, mark, changes.includes('coverage'));
+  return describeCovers(mix, { ...input, thickness }, mark, changes);
 }
 
 /**

@@ -23,15 +23,18 @@ const words = strings.plan;
 export const describeTotal = (mix, recipe, mark) =>
   leadingText(toFigure(mix.grandTotal, recipe), recipe.unit, mark);
 
-/** It names the thickness that it used, or the coverage. A `changed` coverage is always named. */
-export function describeCovers(mix, input, mark, changed) {
+/** It names the thickness that it used, or the coverage. What is among today's `changes` is always named. */
+export function describeCovers(mix, input, mark, changes) {
   const area = mix ? withMark(threeDigits(areaCovered(mix, input)), mark) : strings.noAmount;
   const thickness = describeTyped(
     'thickness',
     { ...input, thickness: input.thickness ?? input.coverageThickness },
     mark,
   );
-  const coverage = (changed || !hasThickness(input)) && describeCoverageValue(input, mark);
+  const basis = changes.includes('coverageBasis') && strings.describe.basis[input.coverageBasis];
+  const namesCoverage = basis || changes.includes('coverage') || !hasThickness(input);
+  const coverage =
+    namesCoverage && [describeCoverageValue(input, mark), basis].filter(Boolean).join(' ');
   return strings.describe.covers(`${area} ${areaUnitOf(input)}`, thickness, coverage);
 }
 

@@ -31,7 +31,7 @@ export const about = {
         heading: 'Rounding',
         paragraphs: [
           'Amounts are calculated exactly. Each is rounded on its own, half up, only to be shown, so the parts may not add up to the total’s last digit.',
-          'Where rounding would move an amount by more than 1 %, a finer figure takes its place, with its unit in colour if that is another. Mix by that one.',
+          'Where rounding would move an amount by more than 1 %, a finer figure takes its place, with its unit in colour. Mix by that one.',
         ],
       },
       {
