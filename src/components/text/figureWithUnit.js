@@ -1,6 +1,8 @@
 import { AREA_UNITS, THICKNESS_UNITS, UNITS } from '../../utils/mix/units';
 
-const units = ['%', ...Object.keys({ ...UNITS, ...AREA_UNITS, ...THICKNESS_UNITS })].join('|');
+const FIGURE = '\\d[\\d.,]*';
+const measures = Object.keys({ ...UNITS, ...AREA_UNITS, ...THICKNESS_UNITS });
+const units = [...measures, '%', 'parts?', 'kits?', 'coats?', `: ${FIGURE}`].join('|');
 
-/** Splits a text so that its odd pieces are figures with their units, such as "2.9 fl oz". */
-export const FIGURE_WITH_UNIT = new RegExp(`(\\d[\\d.,]* (?:US )?(?:${units})(?![a-z]))`);
+/** Splits a text so that its odd pieces are such as "2.9 fl oz", "3 coats" or "4 : 1". */
+export const FIGURE_WITH_UNIT = new RegExp(`(${FIGURE} (?:US )?(?:${units})(?![a-z]))`);
