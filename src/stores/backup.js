@@ -13,7 +13,7 @@ import { strings } from '../utils/words/strings';
 import { showMaterials } from './materials';
 import { withProgress } from './progress';
 import { reloadRecords } from './records';
-import { clearToast, reportFailure, reportSuccess } from './toasts';
+import { clearToast, orReport, reportSuccess } from './toasts';
 
 /**
  * Kept outside the pages, so that the work and its question outlast the page that began them.
@@ -23,26 +23,16 @@ export const useBackup = create(() => ({ busy: false, question: null, backup: nu
 
 const { getState, setState } = useBackup;
 
-/** Resolves to what `work` does, or reports its failure and resolves to null. */
-function orReport(action, work) {
-  clearToast(action);
-  return work().catch((error) => {
-    reportFailure(action, error);
-    return null;
-  });
-}
-
 /** As `orReport`, one at a time and with the screen on: Android stops timers while it sleeps. */
 async function whileBusy(action, work) {
   if (getState().busy) return null;
+  clearToast(action);
   const release = keepAwake();
   setState({ busy: true });
-  try {
-    return await orReport(action, work);
-  } finally {
-    release();
-    setState({ busy: false });
-  }
+  const result = await orReport(action, work);
+  release();
+  setState({ busy: false });
+  return result;
 }
 
 function writeFile(scan) {
@@ -60,8 +50,11 @@ export const backUp = () =>
     if (outcome) reportSuccess('backUp', { text: strings.backup[outcome] });
   });
 
-/** Resolves to the file that the user chose, or to null. Not busy: a browser may never answer. */
-export const chooseBackup = () => orReport('restore', chooseFile);
+/** Resolves to the user's file, if any. It is not `busy`, as a browser's dialog may never answer. */
+export function chooseBackup() {
+  clearToast('restore');
+  return orReport('restore', chooseFile);
+}
 
 async function checkFile(file, upTo) {
   upTo(0.4);

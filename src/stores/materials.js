@@ -7,7 +7,10 @@ import { copyName, nameIsTaken, sortByName } from '../utils/materials/materialNa
 import { Refusal } from '../utils/Refusal';
 import { attempt, clearToast } from './toasts';
 
-/** `status` is 'loading', 'ready' or 'failed'. `rows` are sorted by name. */
+/**
+ * `status` is 'loading', 'ready' or 'failed', and `rows` are sorted by name. `saved` is a new
+ * `{ id }` after each save. api/storage/scan.js describes what is said of damage.
+ */
 export const useMaterials = create(() => ({
   status: 'loading',
   rows: [],
@@ -15,7 +18,7 @@ export const useMaterials = create(() => ({
   unreadable: 0,
   unreadableIds: [],
   newDamage: [],
-  lastSavedId: null,
+  saved: null,
 }));
 
 /** Whether a material is known to be gone, as opposed to unreadable or not loaded. */
@@ -25,7 +28,7 @@ export const isDeleted = ({ status, byId, unreadableIds }, id) =>
   !byId.has(id) &&
   !unreadableIds.some((start) => id.startsWith(start));
 
-export function showMaterials(stored, lastSavedId = null) {
+export function showMaterials(stored, savedId) {
   const byId = new Map(stored.rows.map((material) => [material.id, material]));
   clearToast('loadMaterials');
   useMaterials.setState({
@@ -33,7 +36,7 @@ export function showMaterials(stored, lastSavedId = null) {
     rows: sortByName(stored.rows),
     status: 'ready',
     byId,
-    lastSavedId,
+    saved: savedId ? { id: savedId } : null,
   });
 }
 

@@ -5,9 +5,9 @@ import { createRecord, recordText } from '../utils/records/record';
 import { strings } from '../utils/words/strings';
 import { withProgress } from './progress';
 import { changeEntries } from './records';
-import { attempt, reportFailure, reportSuccess } from './toasts';
+import { attempt, orReport, reportSuccess } from './toasts';
 
-// Each action resolves to whether it worked.
+// Each action resolves to true if it worked.
 
 function showSaved(record) {
   const entry = new Entry(record);
@@ -48,33 +48,30 @@ async function storeText({ get, put }, record, text, evenIfDeleted) {
 }
 
 /** Changes a record's text. If the record is gone, it changes nothing and calls `onDeleted`. */
-export async function editRecord(record, text, { onDeleted, evenIfDeleted } = {}) {
-  let edited;
-  try {
-    edited = await storage.transaction((rows) => storeText(rows, record, text, evenIfDeleted));
-  } catch (error) {
-    reportFailure('saveRecord', error);
-    return false;
-  }
-  if (edited) {
-    showSaved(edited);
-    reportSuccess('saveRecord');
-  } else {
-    showDeleted([record.id]);
-    onDeleted?.();
-  }
-  return Boolean(edited);
-}
+export const editRecord = (record, text, { onDeleted, evenIfDeleted } = {}) =>
+  orReport('saveRecord', async () => {
+    const edited = await storage.transaction((rows) =>
+      storeText(rows, record, text, evenIfDeleted),
+    );
+    if (edited) {
+      showSaved(edited);
+      reportSuccess('saveRecord');
+    } else {
+      showDeleted([record.id]);
+      onDeleted?.();
+    }
+    return Boolean(edited);
+  });
 
 /** Deletes all of them, or none. */
-export async function deleteRecords(ids) {
+export function deleteRecords(ids) {
   const action = ids.length === 1 ? 'deleteRecord' : 'deleteRecords';
-  const deleted = await attempt(action, async () => {
+  return orReport(action, async () => {
     await withProgress('deleteRecords', () =>
       storage.transaction(({ removeMany }) => removeMany('records', ids)),
     );
     showDeleted(ids);
+    reportSuccess(action, { text: strings.records.deleted(ids.length) });
+    return true;
   });
-  if (deleted) reportSuccess(action, { text: strings.records.deleted(ids.length) });
-  return deleted;
 }

@@ -9,7 +9,7 @@ const UNDO_MS = 10000;
 /** These actions open or close a page, so their success is told on the page that comes next. */
 const LEAD_TO_ANOTHER_PAGE = ['saveMaterial', 'duplicateMaterial', 'deleteRecord'];
 
-/** One toast at a time: the latest outcome. An error has no time limit. */
+/** The latest outcome, as a `toast` of `{ action, text, isError, undo }`. An error has no time limit. */
 export const useToasts = create(() => ({ toast: null, forNextPage: false, sheetIsOpen: false }));
 
 function clearIf(test) {
@@ -21,9 +21,9 @@ export const dismissToast = (toast) => clearIf((shown) => shown === toast);
 
 export const clearToast = (action) => clearIf((shown) => shown.action === action);
 
-/** An error is about the page or sheet that raised it, unless its outcome is `standing`. */
+/** An error ends with the page or sheet that raised it. Missing materials concern every page. */
 const clearErrorToast = () =>
-  clearIf(({ isError, action }) => isError && !strings.outcomes[action].standing);
+  clearIf(({ isError, action }) => isError && action !== 'loadMaterials');
 
 /** Ends the toast of the page that was left. An Undo waits for the calculator to come back. */
 export function enterPage() {
@@ -47,23 +47,28 @@ export function reportSuccess(action, { text = strings.outcomes[action].done, un
 
 /** A refusal is told with its reason. Any other error is unexpected, and is logged too. */
 export function reportFailure(action, error) {
-  const { failed, minor } = strings.outcomes[action];
+  const { failed } = strings.outcomes[action];
   const refused = error instanceof Refusal;
   if (!refused || error.cause) logError(action, error.cause ?? error);
-  // The user did not ask for a minor action, so it must not hide how one of theirs went.
-  if (minor && useToasts.getState().toast) return;
+  // The user did not ask for this one, so it must not hide how an action of theirs went.
+  if (action === 'remember' && useToasts.getState().toast) return;
   const text = refused ? `${failed}. ${strings.refusals[error.reason]}` : failed;
   useToasts.setState({ toast: { action, text, isError: true } });
 }
 
-/** Runs `work`, tells the user how `action` went, and resolves to whether it succeeded. */
-export async function attempt(action, work) {
+/** Resolves to what `work` does. If that fails, it tells the user and resolves to null. */
+export async function orReport(action, work) {
   try {
-    await work();
+    return await work();
   } catch (error) {
     reportFailure(action, error);
-    return false;
+    return null;
   }
-  reportSuccess(action);
-  return true;
+}
+
+/** Runs `work`, tells the user how `action` went, and resolves to whether it succeeded. */
+export async function attempt(action, work) {
+  const succeeded = await orReport(action, () => work().then(() => true));
+  if (succeeded) reportSuccess(action);
+  return Boolean(succeeded);
 }

@@ -6,9 +6,9 @@ import { strings } from '../../utils/words/strings';
 import { ActionBar } from '../buttons/ActionBar';
 import { Button } from '../buttons/Button';
 import { Tappable } from '../buttons/Tappable';
+import { controlStyles } from '../fields/controlStyles';
 import { Sheet, SheetTitle } from '../sheets/Sheet';
 import { chosenLabel, pickerItems } from './pickerItems';
-import { pickerStyles } from './pickerStyles';
 
 /**
  * On iOS the picker is a tall wheel, so a field opens it in a sheet. The choice is reported only
@@ -40,7 +40,7 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
         aria-label={label}
         aria-valuetext={text}
         onPress={show}
-        style={[pickerStyles.picker, style]}
+        style={[controlStyles.picker, style]}
       >
         {({ pressed }) => face({ text, highlighted: pressed })}
       </Tappable>

@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { controlStyles } from '../fields/controlStyles';
 import { chosenLabel, pickerItems } from './pickerItems';
-import { pickerStyles } from './pickerStyles';
 
 /**
  * The platform's picker behind a face of ours, `face({ text, highlighted })`. `options` are
@@ -30,7 +30,7 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
   }
 
   return (
-    <View style={[pickerStyles.picker, style]}>
+    <View style={[controlStyles.picker, style]}>
       {face({ text, highlighted: open })}
       <Picker
         testID={testID}

@@ -2,15 +2,15 @@ import { Picker } from '@react-native-picker/picker';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { typography } from '../../utils/look/theme';
+import { controlStyles } from '../fields/controlStyles';
 import { chosenLabel, pickerItems } from './pickerItems';
-import { pickerStyles } from './pickerStyles';
 
 /** A real `<select>`, laid unseen over the face. */
 export function PickerField({ label, options, value, onChange, testID, face, style }) {
   const [focused, setFocused] = useState(false);
   const items = useMemo(() => pickerItems(options), [options]);
   return (
-    <View style={[pickerStyles.picker, style]}>
+    <View style={[controlStyles.picker, style]}>
       {face({ text: chosenLabel(options, value), highlighted: focused })}
       <Picker
         testID={testID}

@@ -6,25 +6,31 @@ import { Text } from '../text/Text';
 import { OnDark } from './OnDark';
 import { Tappable } from './Tappable';
 
+/** A variant with a `box` has a ground of its own, and takes its share of a row's width. */
 const VARIANTS = {
-  primary: { tone: 'surface', box: 'primary', pressed: 'primaryPressed' },
-  danger: { tone: 'surface', box: 'danger', pressed: 'dangerPressed' },
-  secondary: { tone: 'action', box: 'secondary', pressed: 'pressed' },
-  plain: { tone: 'action', box: 'plain', pressed: 'pressed' },
-  link: { tone: 'action', box: 'plain', pressed: 'pressed', type: 'label' },
+  primary: {
+    tone: 'surface',
+    box: { flexGrow: 3, backgroundColor: colors.action },
+    down: { backgroundColor: colors.actionPressed },
+  },
+  danger: {
+    tone: 'surface',
+    box: { flexGrow: 1, backgroundColor: colors.error },
+    down: { backgroundColor: colors.errorPressed },
+  },
+  secondary: { box: { flexGrow: 1, backgroundColor: colors.tint } },
+  plain: {},
+  link: { type: 'label' },
 };
 
 /** `spokenLabel` is for a label that needs its context, such as "Edit" in a row. */
-export function Button({
-  label,
-  spokenLabel,
-  icon,
-  endIcon,
-  variant = 'secondary',
-  disabled,
-  ...props
-}) {
-  const { box, pressed: pressedBox, tone: enabledTone, type = 'button' } = VARIANTS[variant];
+export function Button({ label, spokenLabel, icon, variant = 'secondary', disabled, ...props }) {
+  const {
+    box,
+    down = styles.pressed,
+    tone: enabledTone = 'action',
+    type = 'button',
+  } = VARIANTS[variant];
   const [usual, muted] = useContext(OnDark) ? ['surface', 'headerMuted'] : [enabledTone, 'muted'];
   const tone = disabled ? muted : usual;
   return (
@@ -34,10 +40,9 @@ export function Button({
       disabled={disabled}
       style={({ pressed }) => [
         styles.button,
-        box !== 'plain' && styles.boxed,
-        styles[box],
-        pressed && styles[pressedBox],
-        disabled && box !== 'plain' && styles.disabled,
+        box,
+        pressed && down,
+        disabled && box && styles.disabled,
       ]}
       {...props}
     >
@@ -45,7 +50,6 @@ export function Button({
       <Text variant={type} tone={tone} style={styles.label}>
         {label}
       </Text>
-      {endIcon && <Icon name={endIcon} tone={tone} size={22} />}
     </Tappable>
   );
 }
@@ -59,20 +63,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    paddingHorizontal: space.s,
     paddingVertical: space.xs,
     borderRadius: radius.control,
-    // Unseen, except in forced colours.
+    // A browser's high-contrast mode drops grounds, and draws this border instead.
     borderWidth: 1,
     borderColor: 'transparent',
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  boxed: { flexGrow: 1, paddingHorizontal: space.s },
-  primary: { flexGrow: 3, backgroundColor: colors.action },
-  primaryPressed: { backgroundColor: colors.actionPressed },
-  danger: { backgroundColor: colors.error },
-  dangerPressed: { backgroundColor: colors.errorPressed },
-  secondary: { backgroundColor: colors.tint },
-  plain: { paddingHorizontal: space.s },
   pressed: { opacity: 0.6 },
   disabled: { backgroundColor: colors.disabled },
 });

@@ -2,16 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../utils/look/theme';
 import { Text } from '../text/Text';
 
-/** Fields under a heading, with a `note` at its end such as "Optional". */
-export function FieldGroup({ title, note, children }) {
+/** Fields under a heading. */
+export function FieldGroup({ title, children }) {
   return (
     <View style={styles.group}>
-      <View style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
-          {title}
-        </Text>
-        {note && <Text variant="small">{note}</Text>}
-      </View>
+      <Text role="heading" aria-level={2} variant="strong">
+        {title}
+      </Text>
       {children}
     </View>
   );
@@ -25,6 +22,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
-  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Chip } from '../../components/buttons/Chip';
-import { space } from '../../utils/look/theme';
 import { NO_JOB, findJobs, jobKey } from '../../utils/records/jobs';
 import { joinPhrases } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
@@ -23,7 +22,7 @@ export function JobChips() {
   const colorCode = useFormValue('colorCode') ?? '';
   const present = jobKey({ projectName, colorCode });
 
-  // What was filled in is no search: the others stay on offer, in case it was the wrong one.
+  // Text that a chip filled in is not searched for, so the others stay on offer after a wrong tap.
   const [filled, setFilled] = useState({ key: present, typed: NO_JOB });
   const typed = present === filled.key ? filled.typed : { projectName, colorCode };
   const jobs = useJobs(typed);
@@ -35,7 +34,7 @@ export function JobChips() {
 
   if (jobs.length === 0) return null;
   return (
-    <View style={styles.chips}>
+    <ButtonRow>
       {jobs.map((job) => (
         <Chip
           key={jobKey(job)}
@@ -45,10 +44,6 @@ export function JobChips() {
           onPress={() => fill(job)}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-});

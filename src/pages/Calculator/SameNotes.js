@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Chip } from '../../components/buttons/Chip';
 import { findLastNotes } from '../../utils/records/jobs';
 import { visibleText } from '../../utils/words/invisible';
@@ -24,7 +24,7 @@ export function SameNotes({ inputs }) {
   const chosen = typedNotes === notes;
   if (!preview || (typedNotes.trim() !== '' && !chosen)) return null;
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Chip
         testID="same-notes"
         label={strings.record.sameNotes(isolate(preview))}
@@ -32,8 +32,6 @@ export function SameNotes({ inputs }) {
         chosen={chosen}
         onPress={() => change({ notes })}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -19,7 +19,7 @@ const words = strings.materials;
 
 export function Materials({ navigation }) {
   const state = useMaterials();
-  const { query, setQuery, matches, saved } = useMaterialSearch(state);
+  const { query, setQuery, matches } = useMaterialSearch(state);
   const [dialog, ask] = useConfirm();
 
   const add = () => navigation.navigate('MaterialEditor');
@@ -45,10 +45,6 @@ export function Materials({ navigation }) {
       delete: ({ id, name }) => ask(words.confirmDelete(isolate(name)), () => deleteMaterial(id)),
     }),
     [ask, duplicate, edit, navigation],
-  );
-  const renderRow = useCallback(
-    (material, place) => <MaterialRow material={material} actions={actions} {...place} />,
-    [actions],
   );
 
   return (
@@ -77,8 +73,10 @@ export function Materials({ navigation }) {
         }
         matches={matches}
         filter={query}
-        saved={saved}
-        renderRow={renderRow}
+        saved={state.saved}
+        renderRow={(material, place) => (
+          <MaterialRow material={material} actions={actions} {...place} />
+        )}
         rowHeight={ROW_HEIGHT}
       />
       {dialog}

@@ -3,10 +3,10 @@ import { fold } from '../../utils/search/fold';
 import { searchFor } from '../../utils/search/search';
 
 /**
- * The search box's `query`, and its `matches` among `rows`. `saved` is a new `{ id }` after each
- * save, and a query that would hide that material is cleared. So is one that has no rows left.
+ * The search box's `query`, and its `matches` among `rows`. The query is cleared when it would hide
+ * the material that was just `saved`, and when the last material goes.
  */
-export function useMaterialSearch({ rows, lastSavedId }) {
+export function useMaterialSearch({ rows, saved }) {
   const [query, setQuery] = useState('');
   const names = useMemo(() => rows.map(({ name }) => fold(name)), [rows]);
   const matches = useMemo(() => {
@@ -14,12 +14,12 @@ export function useMaterialSearch({ rows, lastSavedId }) {
     return rows.filter((_, index) => finds(names[index]));
   }, [names, query, rows]);
 
-  const [seen, setSeen] = useState({ rows, saved: lastSavedId && { id: lastSavedId } });
-  if (seen.rows !== rows) {
-    setSeen({ rows, saved: lastSavedId && { id: lastSavedId } });
-    const hidesSaved = lastSavedId && !matches.some(({ id }) => id === lastSavedId);
+  const [lastRows, setLastRows] = useState(rows);
+  if (lastRows !== rows) {
+    setLastRows(rows);
+    const hidesSaved = saved && !matches.some(({ id }) => id === saved.id);
     if (hidesSaved || rows.length === 0) setQuery('');
   }
 
-  return { query, setQuery, matches, saved: seen.saved };
+  return { query, setQuery, matches };
 }

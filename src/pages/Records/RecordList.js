@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { SearchField } from '../../components/fields/SearchField';
 import { setFilter, useRecordList } from '../../stores/recordList';
@@ -14,7 +14,7 @@ import { Totals } from './Totals';
 const words = strings.records;
 
 /** It has the query to itself, so that a key shows at once, however long its search takes. */
-function RecordSearch() {
+const RecordSearch = memo(function RecordSearch() {
   const query = useRecordList(({ filter }) => filter.query);
   return (
     <SearchField
@@ -25,24 +25,12 @@ function RecordSearch() {
       onChangeText={(text) => setFilter({ query: text })}
     />
   );
-}
-
-const SEARCH_FIELD = <RecordSearch />;
-const SHOW_ALL = (
-  <Button testID="records-show-all" label={words.showAll} onPress={() => setFilter(NO_FILTER)} />
-);
+});
 
 /** The search, the filters, the totals and the rows. `ticks` is null outside selection mode. */
 export function RecordList({ ticks, onPress }) {
   const { status, entries } = useRecords();
   const listing = useRecordList((state) => state.listing);
-
-  const renderRow = useCallback(
-    ({ id, record }, place) => (
-      <RecordRow record={record} ticked={ticks?.has(id)} onPress={onPress} {...place} />
-    ),
-    [onPress, ticks],
-  );
 
   return (
     <StoredList
@@ -50,14 +38,22 @@ export function RecordList({ ticks, onPress }) {
       status={status === 'failed' || listing.all ? status : 'loading'}
       isEmpty={entries.length === 0}
       onRetry={loadRecords}
-      searchField={SEARCH_FIELD}
-      noMatchAction={SHOW_ALL}
+      searchField={<RecordSearch />}
+      noMatchAction={
+        <Button
+          testID="records-show-all"
+          label={words.showAll}
+          onPress={() => setFilter(NO_FILTER)}
+        />
+      }
       filters={<Filters listing={listing} />}
       header={listing.all && listing.totals.length > 0 && <Totals listing={listing} />}
       matches={listing.matches}
       filter={listing.filter}
       saved={listing.saved}
-      renderRow={renderRow}
+      renderRow={({ id, record }, place) => (
+        <RecordRow record={record} ticked={ticks?.has(id)} onPress={onPress} {...place} />
+      )}
       rowHeight={ROW_HEIGHT}
     />
   );

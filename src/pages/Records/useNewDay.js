@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { watchAppState } from '../../api/appState';
 
 const MINUTE = 60000;
 
@@ -14,18 +14,18 @@ export function useNewDay(onNewDay) {
     const dayStart = () => +dayjs().startOf('day');
     let day = dayStart();
     let timer;
-    function look() {
+    function checkDate() {
       clearTimeout(timer);
-      timer = setTimeout(look, MINUTE - (Date.now() % MINUTE));
+      timer = setTimeout(checkDate, MINUTE - (Date.now() % MINUTE));
       if (day === dayStart()) return;
       day = dayStart();
       onNewDay();
     }
-    look();
-    const listener = AppState.addEventListener('change', look);
+    checkDate();
+    const stopWatching = watchAppState({ onReturn: checkDate });
     return () => {
       clearTimeout(timer);
-      listener.remove();
+      stopWatching();
     };
   }, [onNewDay]);
 }

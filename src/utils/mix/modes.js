@@ -15,7 +15,6 @@ export const STARTS = { base: 'baseAmount', hardener: 'hardenerAmount', kits: 'k
  *
  * - `amountField(input)` is the one number that the user types.
  * - `findMix(amount, input, shares)` turns it into base + hardener.
- * - `byArea` says that the mode takes coats and waste, and needs a coverage.
  */
 export const MODES = {
   total: {
@@ -28,7 +27,6 @@ export const MODES = {
       isByKits(input) ? amount.mul(kitAmount(input)) : amount.div(shares[input.given]),
   },
   area: {
-    byArea: true,
     amountField: (input) => AREA_UNITS[areaUnitOf(input)].field,
     findMix: (area, input, shares) =>
       area
@@ -43,4 +41,4 @@ export const MODE_NAMES = Object.keys(MODES);
 
 export const amountFieldOf = (input) => MODES[input.mode].amountField(input);
 export const isByKits = ({ given }) => given === 'kits';
-export const isByArea = ({ mode }) => MODES[mode]?.byArea === true;
+export const isByArea = ({ mode }) => mode === 'area';

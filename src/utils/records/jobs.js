@@ -14,7 +14,7 @@ const OFFERED_JOBS = 3;
 
 export const NO_JOB = { projectName: '', colorCode: '' };
 
-export const jobOf = ({ projectName, colorCode }) => ({ projectName, colorCode });
+const jobOf = ({ projectName, colorCode }) => ({ projectName, colorCode });
 
 const keyOf = (projectKey, colourKey) => `${projectKey}\n${colourKey}`;
 

@@ -1,11 +1,17 @@
 import { isSearch, searchFor } from '../search/search';
 import { inTurns } from '../work/inTurns';
 import { projectNamesOf } from './entries';
-import { ALL_DATES, entriesIn, spanOf } from './periods';
-import { projectPicker } from './projectPicker';
+import { ALL_DATES, periodTest } from './periods';
+import { projectOffers } from './projectOffers';
 import { addTo } from './totals';
 
-/** `project` is null, or the `{ key, name }` of the one project to list. */
+/**
+ * @typedef {object} Filter
+ * @property {string} query The search, as typed.
+ * @property {?{key: string, name: string}} project The one project to list.
+ * @property {string} period See periods.js.
+ */
+
 export const NO_FILTER = { query: '', project: null, period: ALL_DATES };
 
 /** Resolves to a test of folded text for `query`, or to null if it asks for nothing. */
@@ -18,7 +24,7 @@ export async function changesToShow(entry, entries, { query, project, period }, 
   return {
     ...(finds && !finds(entry.text) && { query: '' }),
     ...(project && project.key !== entry.project.key && { project: null }),
-    ...(entriesIn([entry], spanOf(period, now)).length === 0 && { period: ALL_DATES }),
+    ...(!periodTest(period, now)(entry) && { period: ALL_DATES }),
   };
 }
 
@@ -32,19 +38,20 @@ export async function narrow(entries, { query, project, period }, now) {
   const call = (latestCall += 1);
   const isWanted = () => call === latestCall;
   const finds = await searchIn(entries, query);
-  const projects = projectPicker(finds);
+  const isInPeriod = periodTest(period, now);
+  const projects = projectOffers(finds);
   const isNarrowed = finds !== null || project !== null || period !== ALL_DATES;
   const totals = new Map();
   const matches = [];
 
   function step(entry) {
-    if (project && entry.project.key !== project.key) return;
+    if (!isInPeriod(entry) || (project && entry.project.key !== project.key)) return;
     if (finds && !finds(entry.text)) return;
     matches.push(entry);
     projects.consider(entry);
     if (isNarrowed) addTo(totals, entry);
   }
 
-  if (!(await inTurns(entriesIn(entries, spanOf(period, now)), step, { isWanted }))) return null;
+  if (!(await inTurns(entries, step, { isWanted }))) return null;
   return { matches, projects: projects.picked(), totals: [...totals.values()] };
 }

@@ -18,7 +18,7 @@ import { strings } from './strings';
 
 const words = strings.describe;
 
-export const settingLabel = (setting) => strings.settings[setting] ?? strings.fields[setting];
+const settingLabel = (setting) => strings.settings[setting] ?? strings.fields[setting];
 
 /** "ratio", "kit size" or "Sand", for within a sentence. */
 export const settingNoun = (setting, recipe) =>
@@ -54,7 +54,7 @@ function plainPhrase(setting, recipe, mark) {
 }
 
 /** "4 : 1", "5 % thinner" or "3 coats". Null if the recipe has no value for it. */
-export const describeSetting = (setting, recipe, mark) =>
+const describeSetting = (setting, recipe, mark) =>
   (PHRASES[setting] ? PHRASES[setting](recipe, mark) : plainPhrase(setting, recipe, mark)) || null;
 
 /** A phrase for each of these settings. Thinner in parts is said once, in the ratio. */

@@ -5,7 +5,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { COLLECTION_STORES, dismissDamage } from '../../../stores/damage';
 import { strings } from '../../../utils/words/strings';
 
-const countToShow = ({ newDamage, unreadable }) => (newDamage?.length > 0 ? unreadable : 0);
+const countToShow = ({ newDamage, unreadable }) => (newDamage.length > 0 ? unreadable : 0);
 
 /** Says how many 'materials' or 'records' could not be loaded, until that is dismissed. */
 export function DamageNotice({ name, style }) {

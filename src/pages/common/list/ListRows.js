@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { space } from '../../../utils/look/theme';
@@ -22,17 +22,15 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
   const [scrolled, setScrolled] = useState(false);
   const { Cell, getItemLayout, onHeaderLayout } = useRowPlaces(rowHeight * useFontScale());
 
+  // Only if it has moved, as a browser lays the page out for any scroll.
   useLayoutEffect(() => {
     if (offset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
   const onLayout = useReveal(list, matches, saved);
 
   const keyOf = useRowKeys(matches, filter, saved);
-  const lastId = matches[matches.length - 1]?.id;
-  const renderItem = useCallback(
-    ({ item, index }) => renderRow(item, { first: index === 0, last: item.id === lastId }),
-    [lastId, renderRow],
-  );
+  const renderItem = ({ item, index }) =>
+    renderRow(item, { first: index === 0, last: index === matches.length - 1 });
 
   function onScroll({ nativeEvent }) {
     offset.current = nativeEvent.contentOffset.y;

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 const SCREENFUL = 16;
 
@@ -13,6 +13,5 @@ export function useRowKeys(rows, filter, saved) {
     const top = rows.slice(0, SCREENFUL).map(({ id }, place) => [id, String(place)]);
     setLast({ filter, saved, places: last.saved === saved ? new Map(top) : last.places });
   }
-  const { places } = last;
-  return useCallback(({ id }) => places.get(id) ?? id, [places]);
+  return ({ id }) => last.places.get(id) ?? id;
 }

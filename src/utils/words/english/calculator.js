@@ -42,7 +42,7 @@ export const calculator = {
   },
 
   outcomes: {
-    remember: { failed: 'Could not remember this calculation', minor: true },
+    remember: { failed: 'Could not remember this calculation' },
     undo: {},
   },
 };

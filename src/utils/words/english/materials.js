@@ -29,7 +29,7 @@ export const materials = {
     saveMaterial: { done: 'Material saved', failed: 'Could not save material' },
     duplicateMaterial: { done: 'Material duplicated', failed: 'Could not duplicate material' },
     deleteMaterial: { done: 'Material deleted', failed: 'Could not delete material' },
-    loadMaterials: { failed: 'Could not load materials', standing: true },
+    loadMaterials: { failed: 'Could not load materials' },
   },
 
   refusals: {

@@ -1,6 +1,13 @@
 import { MAX_RECORDS } from '../../fields/limits';
 import { count } from './count';
 
+const confirmDelete = (what) => ({
+  title: `Delete ${what}?`,
+  body: 'This cannot be undone.',
+  yes: 'Delete',
+  no: 'Cancel',
+});
+
 export const records = {
   records: {
     title: 'Records',
@@ -20,12 +27,7 @@ export const records = {
     moreTotals: (number) => `Show more totals (${number})`,
     showAll: 'Show all records',
     deleted: (number) => (number === 1 ? 'Record deleted' : `${number} records deleted`),
-    confirmDelete: (number) => ({
-      title: `Delete ${count(number, 'record')}?`,
-      body: 'This cannot be undone.',
-      yes: 'Delete',
-      no: 'Cancel',
-    }),
+    confirmDelete: (number) => confirmDelete(count(number, 'record')),
     export: (number) => (number === 0 ? 'Export CSV' : `Export CSV (${number})`),
     empty: 'No saved records',
     emptyHint: 'Work out a mix in the calculator, then tap “Save as record”.',
@@ -42,7 +44,6 @@ export const records = {
     title: 'Record',
     delete: 'Delete record',
     recalculate: 'Recalculate',
-    required: 'Required total',
     sameNotes: (notes) => `Same notes: ${notes}`,
     confirmSaveDeleted: {
       title: 'This record has been deleted',
@@ -51,12 +52,7 @@ export const records = {
       no: 'Cancel',
     },
     edited: (moment) => `Text edited ${moment}`,
-    confirmDelete: (name) => ({
-      title: `Delete the record “${name}”?`,
-      body: 'This cannot be undone.',
-      yes: 'Delete',
-      no: 'Cancel',
-    }),
+    confirmDelete: (name) => confirmDelete(`the record “${name}”`),
   },
 
   progress: {

@@ -5,7 +5,7 @@ const OFFERED_PROJECTS = 5;
  * a search `finds` by name. The shortest of these leads, or "Plot 1" could be lost among Plot 10
  * to 19.
  */
-export function projectPicker(finds) {
+export function projectOffers(finds) {
   const [byName, latest] = [new Map(), new Map()];
   let [shortest, previous] = [null, null];
 
