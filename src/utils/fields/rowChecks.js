@@ -2,7 +2,7 @@ import { AMOUNTS } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
 import { lacksBasis } from '../mix/recipe';
 import { INPUT_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS, RECORD_FIELDS } from './fields';
-import { defaultOf, isValid } from './kinds';
+import { applies, defaultOf, isValid } from './kinds';
 
 // Whether a stored row is whole enough to show and to calculate from. A row of an older version is
 // given its newer fields' defaults in place, as copying each would slow the reading of all.
@@ -19,33 +19,20 @@ const isFigure = (figure) =>
 const hasDates = ({ createdAt, updatedAt }) =>
   isMoment(createdAt) && (updatedAt === createdAt || isMoment(updatedAt));
 
-/** Makes a test for whether a row has a valid value in each of `fields` that applies to it. */
-function checkOf(fields) {
-  // The table's entries come in many shapes. An engine reads objects of one shape faster.
-  const checks = Object.entries(fields).map(([name, field]) => {
-    const { since, optional, usedIf } = field;
-    return { name, field, since, optional, usedIf };
-  });
-  return (row) => {
-    if (typeof row !== 'object' || row === null) return false;
-    for (let index = 0; index < checks.length; index += 1) {
-      const { name, field, since, optional, usedIf } = checks[index];
-      let value = row[name];
-      if (value === undefined && since) row[name] = value = defaultOf(field, row);
-      if (value === null && optional) continue;
-      if (!usedIf || usedIf(row) ? !isValid(field, value, row) : value !== null) return false;
-    }
-    return true;
-  };
+/** Whether a row has a valid value in each of `fields` that applies to it. */
+function hasFields(fields, row) {
+  if (typeof row !== 'object' || row === null) return false;
+  for (const name in fields) {
+    const field = fields[name];
+    if (row[name] === undefined && field.since) row[name] = defaultOf(field, row);
+    if (applies(field, row) ? !isValid(field, row[name], row) : row[name] !== null) return false;
+  }
+  return true;
 }
 
-const hasMaterialFields = checkOf(MATERIAL_FIELDS);
-const hasRecipeFields = checkOf(RECIPE_FIELDS);
-const hasOtherInputFields = checkOf(
-  Object.fromEntries(Object.entries(INPUT_FIELDS).filter(([name]) => !(name in RECIPE_FIELDS))),
+const OTHER_INPUT_FIELDS = Object.fromEntries(
+  Object.entries(INPUT_FIELDS).filter(([name]) => !(name in RECIPE_FIELDS)),
 );
-const hasRecordFields = checkOf(RECORD_FIELDS);
-
 const RECIPE_NAMES = Object.keys(RECIPE_FIELDS);
 
 /** By material id: the `values` of its last valid recipe as stored, and the `defaults` it was given. */
@@ -67,7 +54,7 @@ function hasValidRecipe({ materialId, inputs }) {
     return true;
   }
   const values = RECIPE_NAMES.map((name) => inputs[name]);
-  if (!hasRecipeFields(inputs)) return false;
+  if (!hasFields(RECIPE_FIELDS, inputs)) return false;
   const missing = RECIPE_NAMES.filter((_, index) => values[index] === undefined);
   const defaults = Object.fromEntries(missing.map((name) => [name, inputs[name]]));
   validRecipes.set(materialId, { values, defaults });
@@ -80,14 +67,14 @@ const canBeCalculated = (input) =>
   (!isByArea(input) || (input.coveragePerCoat !== null && !lacksBasis(input)));
 
 /** A stored row as a material, or null if it is unreadable. */
-export const asMaterial = (row) => (hasMaterialFields(row) && hasDates(row) ? row : null);
+export const asMaterial = (row) => (hasFields(MATERIAL_FIELDS, row) && hasDates(row) ? row : null);
 
 /** A stored row as a record, or null if it is unreadable. */
 export function asRecord(row) {
   const isWhole =
-    hasRecordFields(row) &&
+    hasFields(RECORD_FIELDS, row) &&
     hasValidRecipe(row) &&
-    hasOtherInputFields(row.inputs) &&
+    hasFields(OTHER_INPUT_FIELDS, row.inputs) &&
     canBeCalculated(row.inputs) &&
     row.mode === row.inputs.mode &&
     row.unit === row.inputs.unit &&

@@ -1,5 +1,5 @@
 import { exact } from '../numbers/decimal';
-import { AREA_UNITS, THICKNESS_UNITS, UNITS, convert, familyOf } from './units';
+import { AREA_UNITS, THICKNESS_UNITS, UNITS, convert, sameFamily } from './units';
 
 /** A `spreads` unit is area per amount; the others are amount per area. */
 const COVERAGE_UNITS = {
@@ -22,12 +22,8 @@ const USUAL_PER_MM = { least: 900, most: 15000 };
 /** What a coverage counts: base + hardener only, or the whole mix. */
 export const COVERAGE_BASES = ['unthinned', 'ready'];
 
-const UNITS_BY_FAMILY = { weight: [], volume: [] };
-for (const [name, { unit }] of Object.entries(COVERAGE_UNITS)) {
-  UNITS_BY_FAMILY[familyOf(unit)].push(name);
-}
-
-export const coverageUnitsFor = (unit) => UNITS_BY_FAMILY[familyOf(unit)];
+export const coverageUnitsFor = (unit) =>
+  Object.keys(COVERAGE_UNITS).filter((name) => sameFamily(COVERAGE_UNITS[name].unit, unit));
 
 /** An area is typed in the coverage's own m² or ft². */
 export const areaUnitOf = ({ coverageUnit }) => COVERAGE_UNITS[coverageUnit].area;

@@ -39,10 +39,7 @@ export const UNIT_NAMES = Object.keys(UNITS);
 export const familyOf = (unit) => UNITS[unit].family;
 export const sameFamily = (a, b) => familyOf(a) === familyOf(b);
 
-const UNITS_BY_FAMILY = { weight: [], volume: [] };
-for (const name of UNIT_NAMES) UNITS_BY_FAMILY[familyOf(name)].push(name);
-
-export const unitsLike = (unit) => UNITS_BY_FAMILY[familyOf(unit)];
+export const unitsLike = (unit) => UNIT_NAMES.filter((name) => sameFamily(name, unit));
 
 /** An exact amount in another unit of its family. */
 export const convert = (amount, from, to) => amount.mul(UNITS[from].size).div(UNITS[to].size);

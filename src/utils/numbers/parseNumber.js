@@ -9,27 +9,22 @@ const THOUSANDS = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$
 const LAKHS = /^([1-9]\d?(,)(?:\d\d,)+\d{3})(?:\.(\d*))?$/;
 const THREE_PLACES = /^([1-9]\d{0,2})([.,])(\d{3})((?!\2)[.,])?$/;
 const LEADING_ZERO = /^0(0*[1-9]\d*)[.,]?$/;
-const ONLY_DIGITS_AND_MARKS = /^[\d.,]*$/;
 
 /** No number within the limits is this long, however it is grouped. */
 const MAX_LENGTH = 40;
 
-function toAscii(text, mark) {
-  if (ONLY_DIGITS_AND_MARKS.test(text)) return text;
-  return (
-    text
-      .replace(INVISIBLE, '')
-      .trim()
-      // Each of these scripts has its zero at a multiple of 16.
-      .replace(FOREIGN_DIGIT, (digit) => digit.charCodeAt(0) % 16)
-      .replace(/[．。｡]/g, '.')
-      .replace(/[，、،]/g, ',')
-      .replace(/٫/g, mark)
-      .replace(/[’‘＇٬]/g, "'")
-      .replace(/[−–－]/g, '-')
-      .replace(/[^\S\t\r\n]/g, ' ')
-  );
-}
+const toAscii = (text, mark) =>
+  text
+    .replace(INVISIBLE, '')
+    .trim()
+    // Each of these scripts has its zero at a multiple of 16.
+    .replace(FOREIGN_DIGIT, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/[．。｡]/g, '.')
+    .replace(/[，、،]/g, ',')
+    .replace(/٫/g, mark)
+    .replace(/[’‘＇٬]/g, "'")
+    .replace(/[−–－]/g, '-')
+    .replace(/[^\S\t\r\n]/g, ' ');
 
 function splitAtMark(text) {
   const plain = PLAIN.exec(text);
