@@ -7,7 +7,7 @@ import { backupFileName, writeBackup } from '../utils/backup/backupFormat';
 import { checkBackup } from '../utils/backup/checkBackup';
 import { parseBackup } from '../utils/backup/parseBackup';
 import { planMaterials, planRecords, withBackupRecipes } from '../utils/backup/planRestore';
-import { NO_HINTS } from '../utils/records/hints';
+import { NO_NEWEST_IDS } from '../utils/records/newestIds';
 import { restoreQuestion } from '../utils/words/restoreQuestion';
 import { strings } from '../utils/words/strings';
 import { showMaterials } from './materials';
@@ -79,7 +79,7 @@ async function storePlan(transaction, name, plan, replaced = []) {
   await transaction.keepDamage(name, plan.carriedDamage);
 }
 
-// Planned again, as the data may have changed while the question was open.
+/** Plans the restore again, as the data may have changed while the question was open. */
 async function storeBackup(transaction, backup, recipesToReplace, upTo) {
   upTo(0.05);
   const materials = await planMaterials(backup, transaction.scan);
@@ -89,7 +89,7 @@ async function storeBackup(transaction, backup, recipesToReplace, upTo) {
   const records = await planRecords(backup, transaction.scan);
   upTo(1);
   await storePlan(transaction, 'records', records);
-  if (records.added.length > 0) await transaction.putSettings(NO_HINTS);
+  if (records.added.length > 0) await transaction.putSettings(NO_NEWEST_IDS);
   return transaction.getAll('materials');
 }
 

@@ -1,6 +1,6 @@
 import { storage } from '../api/storage';
 import { Entry, withEntry, without } from '../utils/records/entries';
-import { hintsAfterSaving } from '../utils/records/hints';
+import { newestIdsAfterSaving } from '../utils/records/newestIds';
 import { createRecord, recordText } from '../utils/records/record';
 import { strings } from '../utils/words/strings';
 import { withProgress } from './progress';
@@ -25,7 +25,7 @@ export const addRecord = (id, text, mix) =>
     const record = createRecord({ ...mix, id, text, now: new Date().toISOString() });
     await storage.transaction(async ({ put, settings, putSettings }) => {
       await put('records', record);
-      await putSettings(hintsAfterSaving(record, settings));
+      await putSettings(newestIdsAfterSaving(record, settings));
     });
     showSaved(record);
   });

@@ -4,9 +4,9 @@ import { withProgress } from './progress';
 import { useRecords } from './records';
 
 /**
- * What the Records page lists. The `listing` follows the `filter` and the records, a little behind
- * when they are many. So it says which `filter` it is for, whether it is of `all` records, and
- * which was the last to be `saved`.
+ * What the Records page lists. The `listing` is what `narrow` makes of the `filter` and the records,
+ * and lags a little when they are many. So it also says which `filter` it is for, whether `all`
+ * records had been read, and which was the last to be `saved`.
  */
 export const useRecordList = create(() => ({
   filter: NO_FILTER,
@@ -18,7 +18,7 @@ const { getState, setState } = useRecordList;
 const sameItems = (a, b, keyOf = (item) => item) =>
   a.length === b.length && a.every((item, index) => keyOf(item) === keyOf(b[index]));
 
-/** Many keys, such as the last ones of a word, find what the one before found. */
+/** A search key often finds what the one before it found. The list then need not be drawn again. */
 const looksTheSame = (a, b) =>
   a.all === b.all &&
   a.filter.project === b.filter.project &&
@@ -41,7 +41,8 @@ export function setFilter(changes) {
   return refreshListing();
 }
 
-// No filter hides what has just been saved, or stays out of sight when the last record has gone.
+// A filter is cleared if it would hide a record that has just been saved. All are cleared when the
+// last record goes, as the empty page has no controls for them.
 useRecords.subscribe(async ({ listed, status, entries, saved }, previous) => {
   if (!listed) return;
   if (status === 'ready' && entries.length === 0) setFilter(NO_FILTER);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { logError } from '../api/log';
 import { storage } from '../api/storage';
 import { Entry, newestFirst } from '../utils/records/entries';
-import { newestRecordIds } from '../utils/records/hints';
+import { newestRecordIds } from '../utils/records/newestIds';
 import { sortInTurns } from '../utils/work/sortInTurns';
 import { withProgress } from './progress';
 import { clearToast, reportFailure } from './toasts';
@@ -14,7 +14,7 @@ import { clearToast, reportFailure } from './toasts';
  * - `status` is 'unread', 'newest' (only those are read), 'loading', 'ready' or 'failed'.
  * - `entries` are newest first, and `saved` is the one that was saved last.
  * - `listed` says that the Records page has asked for them.
- * - `missed` holds the changes made since the read under way began.
+ * - `missed` holds the changes made since the read under way began. Replacing it ends that read.
  */
 export const useRecords = create(() => ({
   status: 'unread',
@@ -30,7 +30,7 @@ const { getState, setState } = useRecords;
 
 export const findRecord = ({ entries }, id) => entries.find((entry) => entry.id === id)?.record;
 
-/** Shows a change that has been stored. Making it twice must do no more than making it once. */
+/** Shows a stored change. It must be safe to repeat, as a read under way applies it again. */
 export function changeEntries(change, saved = getState().saved) {
   getState().missed?.push(change);
   setState({ entries: change(getState().entries), saved });

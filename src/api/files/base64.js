@@ -1,5 +1,5 @@
-// The file library converts 'utf8' in JavaScript, at seconds for every few megabytes and dozens of
-// times their size in memory. It passes base64 straight through, and these use the engine's own code.
+// The file library converts 'utf8' in JavaScript, which is slow and takes much memory. It passes
+// base64 straight through, so text is converted here, with the engine's built-in functions.
 
 /** Well under the number of arguments that a call can take. */
 const BYTES_PER_CALL = 8192;

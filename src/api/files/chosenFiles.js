@@ -10,7 +10,7 @@ export const chooseFile = () => unlessCancelled(pick());
 
 /** Gives a chosen file to `onText` piece by piece, as `readPieces` describes. */
 export async function readFile(file, onText) {
-  // Judged before any copy is made, which on Android would fail for an empty file.
+  // The size is checked first, as on Android copying an empty file fails.
   checkSize(file.size);
   const [copy] = await keepLocalCopy({
     files: [{ uri: file.uri, fileName: 'chosen' }],
@@ -20,7 +20,7 @@ export async function readFile(file, onText) {
   const path = decodeURIComponent(copy.localUri);
   try {
     const source = {
-      // The dialog does not always know it.
+      // The file dialog does not always tell the size.
       size: Number((await stat(path)).size),
       read: (start, length) => read(path, length, start, 'base64'),
       decode: createDecoder(),

@@ -20,7 +20,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** Each write is a round trip to the native side, so short pieces wait for more. */
 const CHARACTERS_PER_WRITE = 24000;
 
-/** What cannot be removed now goes with the old files, so its failure is no news to the user. */
+/** A failure is not reported, as `clearOldFiles` will try again. */
 const remove = (folder) => unlink(folder).catch(() => {});
 
 async function fill(path, write) {
@@ -58,7 +58,9 @@ export async function createFile(name, type, write) {
   async function save() {
     const sourceUris = [encodeURI(`file://${path}`)];
     const saving = saveDocuments({ sourceUris, fileName: name, mimeType: type, copy: true });
-    const saved = await unlessCancelled(saving).catch(nameFullStorage).finally(() => remove(folder));
+    const saved = await unlessCancelled(saving)
+      .catch(nameFullStorage)
+      .finally(() => remove(folder));
     if (saved?.error) nameFullStorage(new Error(saved.error));
     return saved && 'saved';
   }

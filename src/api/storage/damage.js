@@ -1,15 +1,17 @@
 import { inPieces, isDamage } from '../../utils/backup/damage';
 import { parseJson } from '../../utils/work/parseJson';
 
+/** The start of the keys under which a collection's damage is set aside. */
 export const asidePrefix = (name) => `damaged:${name}:`;
 
-/** In place of a bucket's digits: the key holds a list of damage, not one damaged value. */
+/** A key that has this in place of a bucket's digits holds a list of damage, not one value. */
 const LIST = 'list';
 
 /** Room for the longest piece of damage, and under 2 MB at three bytes for a character. */
 const LIST_LENGTH = 650000;
 
 export const damagedRow = (text) => ({ text, count: 1 });
+/** A whole value that cannot be parsed. Its rows are counted by their ids. */
 export const damagedValue = (text) => ({
   text,
   count: Math.max(1, text.split('"id":').length - 1),

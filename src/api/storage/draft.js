@@ -33,7 +33,7 @@ export function openDraft(engine) {
     write(key, text) {
       const old = texts.get(key) ?? '';
       if (text === old) return;
-      // A value that was read although it is over the limit shows that this device has none.
+      // If the old value was over the limit and could still be read, this device has no such limit.
       if (old === TOO_LARGE || (!fits(text) && fits(old))) throw new Refusal('valueTooLarge');
       texts.set(key, text);
       changed.add(key);

@@ -37,7 +37,7 @@ export function openEngine(name) {
       try {
         request = transaction.store.put(text, key);
       } catch (error) {
-        // A request that fails undoes the others, but one that is not even accepted does not.
+        // A failed request rolls the transaction back by itself, but a `put` that throws does not.
         transaction.abort();
         throw error;
       }

@@ -15,7 +15,7 @@ export function openTransaction(draft) {
     return parseBucket(name, key, text)?.rows.get(id);
   }
 
-  /** A stored count spares each save from reading every row. It never decides a refusal. */
+  /** A stored count spares a save from reading every row. Before a refusal, they are counted anew. */
   async function changeCount(name, change) {
     const { limit, refusal } = COLLECTIONS[name];
     if (!limit || change === 0) return;
@@ -49,7 +49,7 @@ export function openTransaction(draft) {
       for (const row of own) {
         if (!readRow(name, row)) throw new Error(`This row of ${name} would not load again`);
         if (!bucket.rows.has(row.id)) added += 1;
-        // The id leads, as that is how the rows of a damaged value are counted.
+        // The id is written first, so that even a row that is cut off can be counted by it.
         bucket.rows.set(row.id, { id: row.id, ...row });
       }
       draft.write(key, bucketText(bucket));

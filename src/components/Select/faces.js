@@ -23,7 +23,7 @@ const faceOf = ({ box, variant = 'button', tone = 'action', textStyle, iconSize 
 };
 
 const styles = StyleSheet.create({
-  // Only in a parent of a set width: Yoga grows a view to all the room that its parent could take.
+  // Use it only in a parent of a set width: Yoga grows a view to all that its parent could take.
   wide: { flexGrow: 1 },
   face: {
     flexShrink: 1,

@@ -1,4 +1,4 @@
-// eslint-disable-next-line no-restricted-imports -- the one place that may
+// eslint-disable-next-line no-restricted-imports -- everything else uses this wrapper
 import { Pressable } from 'react-native';
 import { unlessDoubleTap } from './doubleTap';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../utils/look/theme';
 
-/** What the result card and the rows of both lists have in common. */
+/** The white card of a result, of the editor's preview and of a recipe in the restore question. */
 export const cardStyles = StyleSheet.create({
   card: {
     borderWidth: 1,

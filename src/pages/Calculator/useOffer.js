@@ -7,7 +7,7 @@ import {
 } from '../../stores/records';
 import { useFormState } from '../common/form/FormContext';
 
-/** Reads the newest records for the save sheet. Reading more ends with it, or when it is `saving`. */
+/** Reads the newest records for the save sheet. Any further reading ends when it saves or closes. */
 export function useRecordsForOffers(saving) {
   useEffect(() => {
     if (saving) return undefined;

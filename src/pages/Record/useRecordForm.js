@@ -20,14 +20,14 @@ export function useRecordForm(id, ask) {
     start: recordText(record),
   }));
 
-  async function store(options) {
+  async function saveWith(options) {
     const opened = { ...record, ...binding.store.getState().start };
     if (await binding.submit((values) => editRecord(opened, values, options))) {
       binding.restart(recordText(findRecord(useRecords.getState(), id)));
     }
   }
 
-  const saveAgain = () => store({ evenIfDeleted: true });
+  const saveAgain = () => saveWith({ evenIfDeleted: true });
   const onDeleted = () => ask(strings.record.confirmSaveDeleted, saveAgain, { safe: true });
 
   /** The record as the screen shows it, with what has been typed but not saved. */
@@ -36,5 +36,5 @@ export function useRecordForm(id, ask) {
     return { ...record, ...mapFields(RECORD_FIELDS, (_, name) => form[name].trim()) };
   }
 
-  return { ...state, binding, record, asShown, save: () => store({ onDeleted }) };
+  return { ...state, binding, record, asShown, save: () => saveWith({ onDeleted }) };
 }

@@ -65,7 +65,7 @@ export function Filters({ listing: { filter, projects } }) {
   const strip = useRef(null);
   const offset = useRef(0);
 
-  // The likeliest project is the first.
+  // Back to the start, where the likeliest project is. A browser lays the page out for any scroll.
   useLayoutEffect(() => {
     if (offset.current > 0) strip.current.scrollTo({ x: 0, animated: false });
   }, [filter]);

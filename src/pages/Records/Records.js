@@ -30,7 +30,7 @@ export function Records({ navigation }) {
   }, []);
   useNewDay(refreshListing);
 
-  // A long list is a moment behind the records, and may still show one that has gone.
+  // A long list lags behind the records, so a tapped row may have been deleted already.
   const open = useCallback(
     (id) => findRecord(useRecords.getState(), id) && navigation.navigate('Record', { id }),
     [navigation],

@@ -21,8 +21,9 @@ const WITH_USABLE_IDS = {
 };
 
 /**
- * A parsed file as `{ materials, records }`, each `{ rows, damage }` with the rows by id, or a
- * refusal if any of it is wrong. `rowReader` is the storage's.
+ * Checks every row of a parsed file, and refuses the file if any is wrong. Resolves to
+ * `{ materials, records }`, each `{ rows, damage }` with the rows by id.
+ * `rowReader` is the storage's.
  */
 export async function checkBackup(file, rowReader) {
   const isCarried = (item) => isDamage(item) && BACKED_UP.includes(item.collection);

@@ -7,8 +7,8 @@ const { nameSuffix, nameSuffixPattern, unnamed } = strings.backup;
 const stemOf = (name) => (nameKey(name) === '' ? unnamed : name);
 
 /**
- * The materials to be `added` beside the `stored` ones, each under a name that the editor would
- * accept. `renamed` lists, as `{ from, to }`, those whose own was taken, reserved or blank.
+ * The `incoming` materials as they are `added` beside the `stored` ones, each under a name that the
+ * editor would accept. `renamed` has a `{ from, to }` for each name that was taken, reserved or blank.
  */
 export async function withFreeNames(incoming, stored) {
   const taken = new Set(['', ...stored.map(({ name }) => nameKey(name))]);

@@ -60,7 +60,7 @@ export const RECIPE_FIELDS = {
     ...COVERAGE,
     optional: true,
     id: 'coverage',
-    along: 'confirmedCoverage',
+    companion: 'confirmedCoverage',
   }),
   coverageBasis: choice(COVERAGE_BASES, {
     shapesIf: (input) => isByArea(input) && extrasIn(input).length > 0,

@@ -11,7 +11,7 @@ import { isTypable } from '../numbers/decimal';
  * @property {string} [emptiedBy] Another field, any change of which clears it too.
  * @property {string} [setting] What it is compared, marked and taken back with, if not by itself.
  * @property {function} [shapesIf] Given a calculation, whether it shapes the amounts, if not always.
- * @property {string} [along] A value of the form's own that goes wherever the field goes.
+ * @property {string} [companion] A value that only a form has, and that is copied with this field.
  * @property {string} [onMaterial] Its name on a material, if that is another.
  * @property {string} [id] The end of its test ID, if not its name in kebab case.
  */
@@ -44,7 +44,7 @@ const CHECKS = {
       (field.whole ? Number.isInteger(value) : isTypable(value))
     );
   },
-  // Any length: text that is too long to type is still worth showing.
+  // A stored text may be of any length: one that is too long to type is still worth showing.
   text: (field, value) => typeof value === 'string',
   choice: (field, value, row) => optionsFor(field, row).includes(value),
 };

@@ -19,7 +19,7 @@ export const shapesAmounts = ({ shapesIf }, input) => shapesIf?.(input) ?? true;
 export const shaping = (settings, input) =>
   settings.filter((setting) => SETTINGS[setting].some((field) => shapesAmounts(field, input)));
 
-/** The fields of one setting that differ. No thinner is the same in % and in parts. */
+/** The fields of one setting that differ. 0 % of thinner does not differ from 0 parts. */
 function differingFields(setting, a, b) {
   const numbers = SETTINGS[setting].filter(({ kind }) => kind === 'number');
   const figureOf = (recipe) => numbers.reduce((found, { name }) => found ?? recipe[name], null);
@@ -60,7 +60,7 @@ function pickNames(settings, source, nameOf, newNameOf) {
   const picked = {};
   for (const field of settings.flatMap((setting) => SETTINGS[setting])) {
     if (nameOf(field) in source) picked[newNameOf(field)] = source[nameOf(field)];
-    if (field.along in source) picked[field.along] = source[field.along];
+    if (field.companion in source) picked[field.companion] = source[field.companion];
   }
   return picked;
 }

@@ -9,7 +9,7 @@ import { strings } from '../words/strings';
 import { toForm } from './form';
 import { coverageKey } from './recipeChecks';
 
-/** It has no ratio, so that none is ever used or saved by oversight. */
+/** It has no ratio, so that a default one is never used or saved by oversight. */
 export const NEW_MATERIAL = { ...defaultsOf(MATERIAL_FIELDS), id: null };
 
 export const CUSTOM = { ...NEW_MATERIAL, name: strings.custom };
@@ -25,7 +25,7 @@ export const recipeForm = (recipe, mark) => ({
 const isBlank = (text) => text === null || text.trim() === '';
 const isZero = (text) => text !== null && (isBlank(text) || parseNumber(text, '.').value === 0);
 
-/** A setting's fields that hold a figure by weight or by volume. No thinner is none either way. */
+/** A setting's fields that hold a figure by weight or by volume. A thinner of 0 is 0 either way. */
 const figuresIn = (setting, form) =>
   SETTINGS[setting].filter(
     ({ name, kind, whenEmpty }) =>
@@ -35,7 +35,7 @@ const figuresIn = (setting, form) =>
       !(whenEmpty === 0 && isZero(form[name])),
   );
 
-/** The settings that going to `unit` empties. The first start's sample ratio alone is no loss. */
+/** The settings that going to `unit` empties. None, if all it holds is the first start's 2 : 1. */
 export function emptiedByUnit(form, unit) {
   if (sameFamily(form.unit, unit)) return [];
   const typed = SETTING_NAMES.filter((setting) => figuresIn(setting, form).length > 0);

@@ -18,7 +18,7 @@ const COLUMNS = [
 
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Small enough, even with the longest notes, for the engine to free each piece at once. */
+/** Small pieces keep an export's memory low, even with the longest notes. */
 export const RECORDS_PER_PIECE = 25;
 
 /** The digits of a record's amount that the file holds: the ones to mix by, in the record's unit. */

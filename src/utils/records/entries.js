@@ -67,7 +67,7 @@ export function projectNamesOf(entries) {
   return projectNamesByList.get(entries);
 }
 
-/** Does ahead of time what the first key of a search would have to. */
+/** Fills in every entry ahead of time, so that the first key of a search is not slow. */
 export async function prepareSearch(entries) {
   await projectNamesOf(entries);
   await inTurns(entries, (entry) => entry.text && entry.line && entry.summand);

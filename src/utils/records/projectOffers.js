@@ -1,9 +1,9 @@
 const OFFERED_PROJECTS = 5;
 
 /**
- * Picks the projects to offer from the entries it is shown: the latest, and before them those that
- * a search `finds` by name. The shortest of these leads, or "Plot 1" could be lost among Plot 10
- * to 19.
+ * Collects the projects to offer as chips, from entries that are newest first: the latest, and
+ * before them those that a search `finds` by name. The shortest of these leads, or "Plot 1" could
+ * be lost among Plot 10 to 19.
  */
 export function projectOffers(finds) {
   const [byName, latest] = [new Map(), new Map()];

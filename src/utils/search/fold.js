@@ -2,7 +2,7 @@ import { visibleText } from '../words/invisible';
 
 const ASCII = /^[\s -~]*$/;
 
-// They go first, as Unicode would spell "™" out as "TM", and "´" as a space with an accent.
+// Removed first, as Unicode would spell "™" out as "TM", and "´" as a space with an accent.
 const SIGNS = /[®™©℠´]/g;
 
 // Accents, Hebrew and Arabic vowel signs, Arabic's stretching stroke, and what draws nothing.
@@ -12,7 +12,7 @@ const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\
 // Letters whose accent or ligature Unicode does not split off.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'oE', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
-// ASCII's own, Latin-1's, Arabic's, the general block, "−", and Chinese and Japanese marks.
+// The punctuation of ASCII, Latin-1, Arabic, Chinese and Japanese, Unicode's general block, and "−".
 const PUNCTUATION = /[!-/:-@[-`{-~¡-¿×÷\u05be،؛؟٫٬۔\u2010-\u205e\u2212、。\u3008-\u301f・]+/g;
 
 const plainLetters = (text) =>

@@ -1,4 +1,5 @@
-// A typed word becomes a pattern over folded text. Folding leaves no sign that a pattern reads.
+// A typed word becomes a pattern over folded text. It needs no escaping, as folding has
+// taken out every character that is special in a pattern.
 
 export const isDigit = (letter) => letter >= '0' && letter <= '9';
 const areDigits = (a, b) => isDigit(a) && isDigit(b);

@@ -17,7 +17,7 @@ const SHEET_CLOSING_MS = 400;
 const keep = () => confirmRestore({ replaceRecipes: false });
 const replace = () => confirmRestore({ replaceRecipes: true });
 
-/** It comes after the recipes, so that none is passed over. Neither answer is the usual one. */
+/** The two answers follow the recipes, so that the user scrolls past each. Neither is a default. */
 function RecipeChoice() {
   return (
     <View style={styles.choice}>

@@ -10,7 +10,8 @@ import { ListRows, listStyles } from './ListRows';
 
 /**
  * A stored collection in each of its states: loading, failed, empty, or its rows under a
- * `searchField` and `filters` that stay in view. `name` is 'materials' or 'records'. The remaining props go to ListRows.
+ * `searchField` and `filters` that stay in view. `name` is 'materials' or 'records'. The remaining
+ * props go to ListRows.
  */
 export function StoredList({
   name,

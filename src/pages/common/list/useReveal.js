@@ -15,7 +15,7 @@ export function useReveal(list, rows, saved) {
 
   const jump = useEffectEvent(() => {
     const index = rows.findIndex(({ id }) => id === saved.id);
-    // The first row shows as much of what is above it as it can.
+    // For the first row the list goes as far up as it can, so that its header shows too.
     const viewPosition = index === 0 ? 1 : 0.5;
     if (index >= 0) list.current.scrollToIndex({ index, viewPosition, animated: false });
   });

@@ -5,7 +5,7 @@ import { Toast } from '../../../components/feedback/Toast';
 import { useCramped } from '../../../components/screen/useKeyboardShown';
 import { dismissToast, enterPage, setSheetIsOpen, useToasts } from '../../../stores/toasts';
 
-/** Where a toast and the keyboard cannot both fit, the later of the two has the room. */
+/** Where both cannot fit, a new toast closes the keyboard, and a rising keyboard hides the toast. */
 function LatestToast({ belongsHere }) {
   const toast = useToasts(({ toast }) => (toast && belongsHere(toast) ? toast : null));
   const cramped = useCramped();

@@ -27,5 +27,5 @@ export function RecordTextFields({ binding, firstInput, children }) {
   );
 }
 
-// Has a browser's field grow with its text, as a phone's does.
+// Makes a browser's field grow with its text, as a phone's does.
 const styles = StyleSheet.create({ notes: { fieldSizing: 'content' } });

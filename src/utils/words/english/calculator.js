@@ -1,4 +1,4 @@
-import { list } from './count';
+import { list } from './grammar';
 
 export const calculator = {
   calculator: {

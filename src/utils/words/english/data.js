@@ -1,5 +1,5 @@
 import { MAX_BACKUP_MB, MAX_MATERIALS, MAX_RECORDS } from '../../fields/limits';
-import { count } from './count';
+import { count } from './grammar';
 
 /** "2 materials and 1 record", leaving out what there is none of. */
 const rows = (materials, records) =>

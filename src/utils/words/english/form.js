@@ -1,4 +1,4 @@
-import { list } from './count';
+import { list } from './grammar';
 
 const fields = {
   totalAmount: 'Target total',

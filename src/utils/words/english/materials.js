@@ -1,5 +1,5 @@
 import { MAX_MATERIALS } from '../../fields/limits';
-import { count } from './count';
+import { count } from './grammar';
 
 export const materials = {
   materials: {

@@ -1,4 +1,4 @@
-import { count, list } from './count';
+import { count, list } from './grammar';
 
 const amounts = {
   base: 'Base',

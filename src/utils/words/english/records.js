@@ -1,5 +1,5 @@
 import { MAX_RECORDS } from '../../fields/limits';
-import { count } from './count';
+import { count } from './grammar';
 
 const confirmDelete = (what) => ({
   title: `Delete ${what}?`,

@@ -6,9 +6,9 @@ const SCREENFUL = 7;
 export const newestRecordIds = ({ newestRecordIds: ids }) =>
   Array.isArray(ids) ? ids.filter((id) => typeof id === 'string').slice(0, SCREENFUL) : [];
 
-export const hintsAfterSaving = ({ id }, settings) => ({
+export const newestIdsAfterSaving = ({ id }, settings) => ({
   newestRecordIds: [...new Set([id, ...newestRecordIds(settings)])].slice(0, SCREENFUL),
 });
 
-/** For after records of any age have been added. */
-export const NO_HINTS = { newestRecordIds: [] };
+/** For after a restore, whose records may be newer than any that the list names. */
+export const NO_NEWEST_IDS = { newestRecordIds: [] };
