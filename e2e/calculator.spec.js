@@ -46,4 +46,27 @@ test.describe('in a German browser', () => {
     await app.page.getByRole('button', { name: 'Use 1250' }).click();
     await app.expectAmounts('833,33 416,67 0,00 0,00 1250,00');
   });
+
+  test('the decimal mark follows a change of language', async ({ app }) => {
+    await app.open();
+    await app.page.addInitScript(() =>
+      Object.defineProperty(navigator, 'language', { value: 'en-GB' }),
+    );
+    await app.page.reload();
+    await app.enter({ 'input-total': '3' });
+    await app.expectAmounts('2.00 1.00 0.00 0.00 3.00');
+  });
+
+  test('it is right where site data is blocked', async ({ app }) => {
+    await app.page.addInitScript(() =>
+      Object.defineProperty(window, 'localStorage', {
+        get() {
+          throw new DOMException('Access is denied', 'SecurityError');
+        },
+      }),
+    );
+    await app.open();
+    await app.enter({ 'input-total': '3' });
+    await app.expectAmounts('2,00 1,00 0,00 0,00 3,00');
+  });
 });

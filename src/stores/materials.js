@@ -8,12 +8,13 @@ import { Refusal } from '../utils/Refusal';
 import { attempt, clearToast } from './toasts';
 
 /**
- * `status` is 'loading', 'ready' or 'failed', and `rows` are sorted by name. `saved` is a new
+ * `status` is 'loading', 'ready' or 'failed', and `inNameOrder()` sorts the `rows` when first asked, so the start need not. `saved` is a new
  * `{ id }` after each save. api/storage/scan.js describes what is said of damage.
  */
 export const useMaterials = create(() => ({
   status: 'loading',
   rows: [],
+  inNameOrder: () => [],
   byId: new Map(),
   unreadable: 0,
   unreadableIds: [],
@@ -30,10 +31,11 @@ export const isDeleted = ({ status, byId, unreadableIds }, id) =>
 
 export function showMaterials(stored, savedId) {
   const byId = new Map(stored.rows.map((material) => [material.id, material]));
+  let sorted;
   clearToast('loadMaterials');
   useMaterials.setState({
     ...stored,
-    rows: sortByName(stored.rows),
+    inNameOrder: () => (sorted ??= sortByName(stored.rows)),
     status: 'ready',
     byId,
     saved: savedId ? { id: savedId } : null,

@@ -24,13 +24,15 @@ const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });
  */
 export const CalculatorHeader = memo(function CalculatorHeader({ slim }) {
   const navigation = useNavigation();
-  const rows = useMaterials((state) => state.rows);
+  const inNameOrder = useMaterials((state) => state.inNameOrder);
   const material = useCalculator((state) => state.material);
   const unitChanged = useCalculator(({ changed }) => changed.includes('unit'));
   // The first frame needs only the chosen material. With 1,000 the others would hold up the start.
   const started = useDeferredValue(true, false);
-  const listed = started ? rows : material;
-  const options = useMemo(() => [...new Set([CUSTOM].concat(listed))].map(optionFor), [listed]);
+  const options = useMemo(
+    () => [...new Set([CUSTOM, ...(started ? inNameOrder() : [material])])].map(optionFor),
+    [started, inNameOrder, material],
+  );
   const faces = HEADER_FACES[slim ? 'slim' : 'full'];
   const nameSize = useFontScale() * (slim ? textSizes.small : textSizes.input);
   const flexBasis = TOUCH_SIZE + nameSize * Math.min(LONG_WORD, textWidth(material.name));

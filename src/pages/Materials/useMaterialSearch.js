@@ -3,10 +3,11 @@ import { fold } from '../../utils/search/fold';
 import { searchFor } from '../../utils/search/search';
 
 /**
- * The search box's `query`, and its `matches` among `rows`. The query is cleared when it would hide
- * the material that was just `saved`, and when the last material goes.
+ * The search box's `query`, and its `matches` by name. The query is cleared when it would hide the
+ * material that was just `saved`, and when the last material goes.
  */
-export function useMaterialSearch({ rows, saved }) {
+export function useMaterialSearch({ inNameOrder, saved }) {
+  const rows = useMemo(() => inNameOrder(), [inNameOrder]);
   const [query, setQuery] = useState('');
   const names = useMemo(() => rows.map(({ name }) => fold(name)), [rows]);
   const matches = useMemo(() => {
