@@ -77,7 +77,10 @@ export const takeBack = (settings) =>
 
 export const keepChanges = () => update({ stale: [] });
 export const dismissNotice = () => update({ notice: null });
-export const forgetJob = () => update({ job: null });
+
+/** After a mix is saved, its project is done with, and a sample ratio has become a real one. */
+export const noteSaved = () =>
+  update({ job: null, form: { ...getState().form, hasSampleRatio: false } });
 
 /** Opens a batch of whole kits as one kit, and any other as its total. */
 export function openBatch({ times, mix }) {

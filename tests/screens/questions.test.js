@@ -11,6 +11,7 @@ import {
   pause,
   pick,
   picked,
+  saveRecord,
   stored,
   tap,
   text,
@@ -260,6 +261,14 @@ describe('weight to volume', () => {
     await pick('Unit', 'US gal');
     await tap('Change to US gal');
     expect(text('result-status')).toBe('Enter the ratio by volume');
+  });
+
+  test('in Custom asks about the first 2 : 1 once a mix has been saved with it', async () => {
+    await launch();
+    type({ 'Target total': '3' });
+    await saveRecord({ 'Project name': 'Hall' });
+    await pick('Unit', 'L');
+    expect(screen.getByText('Mix by volume?')).toBeVisible();
   });
 
   test('in a new material asks before it drops a coverage', async () => {

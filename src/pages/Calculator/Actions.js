@@ -7,17 +7,17 @@ import { strings } from '../../utils/words/strings';
 
 const selectInvalid = ({ figures }) => !figures;
 
-export const Actions = memo(function Actions({ onSave, onReset }) {
+export const Actions = memo(function Actions({ onSave }) {
   const invalid = useCalculator(selectInvalid);
-
-  function reset() {
-    resetCalculator();
-    onReset();
-  }
 
   return (
     <ActionBar>
-      <Button testID="reset" variant="plain" label={strings.calculator.reset} onPress={reset} />
+      <Button
+        testID="reset"
+        variant="plain"
+        label={strings.calculator.reset}
+        onPress={resetCalculator}
+      />
       <Button
         testID="share"
         icon="share"

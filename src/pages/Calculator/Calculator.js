@@ -1,4 +1,4 @@
-import { useCallback, useReducer, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FormScroll } from '../../components/fields/FormScroll';
 import { Header } from '../../components/screen/Header';
@@ -27,8 +27,9 @@ export function Calculator() {
   const revealNeed = useCallback(() => form.current.reveal(useCalculator.getState().needs), []);
   const [saving, setSaving] = useState(false);
   const openSheet = useCallback(() => setSaving(true), []);
-  const [resets, countReset] = useReducer((count) => count + 1, 0);
-  const subject = useCalculator(({ material, form }) => `${material.id} ${form.mode} ${resets}`);
+  const subject = useCalculator(
+    ({ fresh, material, form }) => `${fresh} ${material.id} ${form.mode}`,
+  );
   useStayAwake();
 
   return (
@@ -50,7 +51,7 @@ export function Calculator() {
           </View>
           <PageToast offersUndo />
           <View collapsable={false} style={!showsActions && styles.actionsAway}>
-            <Actions onSave={openSheet} onReset={countReset} />
+            <Actions onSave={openSheet} />
           </View>
           <SpokenResult />
         </View>

@@ -9,7 +9,7 @@ import { FormScroll } from '../../components/fields/FormScroll';
 import { ConfirmButtons } from '../../components/sheets/ConfirmButtons';
 import { Sheet, SheetTitle } from '../../components/sheets/Sheet';
 import { Text } from '../../components/text/Text';
-import { currentMix, forgetJob, useCalculator } from '../../stores/calculator';
+import { currentMix, noteSaved, useCalculator } from '../../stores/calculator';
 import { addRecord } from '../../stores/recordChanges';
 import { RECORD_FIELDS } from '../../utils/fields/fields';
 import { defaultsOf } from '../../utils/fields/kinds';
@@ -43,7 +43,7 @@ export function SaveRecordSheet({ onClose }) {
 
   async function save() {
     if (!(await binding.submit((values) => addRecord(id, values, mix)))) return;
-    forgetJob();
+    noteSaved();
     onClose();
   }
 
