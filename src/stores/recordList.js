@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { NO_FILTER, changesToShow, narrow } from '../utils/records/narrow';
+import { useMaterials } from './materials';
 import { withProgress } from './progress';
 import { useRecords } from './records';
 
@@ -14,6 +15,8 @@ export const useRecordList = create(() => ({
 }));
 
 const { getState, setState } = useRecordList;
+
+const materialsById = () => useMaterials.getState().byId;
 
 const sameItems = (a, b, keyOf = (item) => item) =>
   a.length === b.length && a.every((item, index) => keyOf(item) === keyOf(b[index]));
@@ -30,7 +33,9 @@ const looksTheSame = (a, b) =>
 export async function refreshListing() {
   const { filter } = getState();
   const { status, entries, saved } = useRecords.getState();
-  const found = await withProgress('searchRecords', () => narrow(entries, filter, Date.now()));
+  const found = await withProgress('searchRecords', () =>
+    narrow(entries, filter, Date.now(), materialsById()),
+  );
   if (!found) return;
   const listing = { ...found, filter, all: status === 'ready', saved };
   if (!looksTheSame(listing, getState().listing)) setState({ listing });
@@ -47,5 +52,9 @@ useRecords.subscribe(async ({ listed, status, entries, saved }, previous) => {
   if (!listed) return;
   if (status === 'ready' && entries.length === 0) setFilter(NO_FILTER);
   else if (!saved || saved === previous.saved) refreshListing();
-  else setFilter(await changesToShow(saved, entries, getState().filter, Date.now()));
+  else
+    setFilter(await changesToShow(saved, entries, getState().filter, Date.now(), materialsById()));
 });
+
+// A search also looks in each material's present name.
+useMaterials.subscribe(() => getState().filter.query !== '' && refreshListing());

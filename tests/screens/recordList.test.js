@@ -57,6 +57,17 @@ describe('narrowing', () => {
     expect(rows()).toHaveLength(8);
   });
 
+  test('a renamed material’s records are found by both names, also by a search left open', async () => {
+    await search('ep primer');
+    expect(rows()).toEqual([]);
+    await editMaterial(primer.name, () => type({ Name: 'EP primer' }));
+    await openTab('Records');
+    expect(rows()).toHaveLength(3);
+    expect(text('records-totals')).toBe('MixedEP primer 3 mixes41.0136 kg');
+    await search('floor primer');
+    expect(rows()).toHaveLength(3);
+  });
+
   test('a project’s chip lists and exports that project alone', async () => {
     await search('plot 1');
     await tap('Plot 1');

@@ -8,7 +8,7 @@ import { dated } from '../support/sampleSite';
 
 const entriesOf = (records) => [...records].sort(newestFirst).map((row) => new Entry(row));
 const narrowed = (records, filter, now = 0) =>
-  narrow(entriesOf(records), { ...NO_FILTER, ...filter }, now);
+  narrow(entriesOf(records), { ...NO_FILTER, ...filter }, now, new Map());
 const named = (...names) => names.map((projectName, index) => record(index, { projectName }));
 const namesIn = ({ matches }) => matches.map((entry) => entry.record.projectName);
 

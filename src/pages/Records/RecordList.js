@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { SearchField } from '../../components/fields/SearchField';
+import { useMaterials } from '../../stores/materials';
 import { setFilter, useRecordList } from '../../stores/recordList';
 import { loadRecords, useRecords } from '../../stores/records';
 import { prepareSearch } from '../../utils/records/entries';
@@ -21,7 +22,7 @@ const RecordSearch = memo(function RecordSearch() {
       testID="records-search"
       label={words.search}
       value={query}
-      onFocus={() => prepareSearch(useRecords.getState().entries)}
+      onFocus={() => prepareSearch(useRecords.getState().entries, useMaterials.getState().byId)}
       onChangeText={(text) => setFilter({ query: text })}
     />
   );

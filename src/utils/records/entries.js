@@ -20,6 +20,7 @@ export class Entry {
     this.id = record.id;
     this.record = record;
     this.knownProject = null;
+    this.knownMaterials = null;
     this.knownText = null;
     this.knownLine = null;
     this.knownSummand = null;
@@ -33,14 +34,21 @@ export class Entry {
     return named(this.record.colorCode);
   }
 
-  /** All that is searched, folded. */
-  get text() {
-    return (this.knownText ??= joinFolded([
-      this.project.text,
-      this.colour.text,
-      named(this.record.materialName).text,
-      fold(this.record.notes),
-    ]));
+  /** All that is searched, folded. A renamed material is there by its present name too. */
+  textAmong(materialsById) {
+    if (this.knownMaterials !== materialsById) {
+      const { materialId, materialName, notes } = this.record;
+      const present = materialsById.get(materialId)?.name ?? materialName;
+      this.knownMaterials = materialsById;
+      this.knownText = joinFolded([
+        this.project.text,
+        this.colour.text,
+        named(materialName).text,
+        present === materialName ? '' : named(present).text,
+        fold(notes),
+      ]);
+    }
+    return this.knownText;
   }
 
   get line() {
@@ -68,9 +76,9 @@ export function projectNamesOf(entries) {
 }
 
 /** Fills in every entry ahead of time, so that the first key of a search is not slow. */
-export async function prepareSearch(entries) {
+export async function prepareSearch(entries, materialsById) {
   await projectNamesOf(entries);
-  await inTurns(entries, (entry) => entry.text && entry.line && entry.summand);
+  await inTurns(entries, (entry) => entry.textAmong(materialsById) && entry.line && entry.summand);
 }
 
 /** Orders records. The id settles a tie, so that the order never changes by itself. */

@@ -19,10 +19,16 @@ const searchIn = async (entries, query) =>
   isSearch(query) ? searchFor(query, await projectNamesOf(entries)) : null;
 
 /** The changes to `filter` that clear whichever of its parts hide one of `entries`. */
-export async function changesToShow(entry, entries, { query, project, period }, now) {
+export async function changesToShow(
+  entry,
+  entries,
+  { query, project, period },
+  now,
+  materialsById,
+) {
   const finds = await searchIn(entries, query);
   return {
-    ...(finds && !finds(entry.text) && { query: '' }),
+    ...(finds && !finds(entry.textAmong(materialsById)) && { query: '' }),
     ...(project && project.key !== entry.project.key && { project: null }),
     ...(!periodTest(period, now)(entry) && { period: ALL_DATES }),
   };
@@ -34,7 +40,7 @@ let latestCall = 0;
  * What `filter` leaves of `entries`: its `matches`, the `projects` to offer, and the `totals`,
  * latest first, if it narrows at all. Null if a later call has ended this one.
  */
-export async function narrow(entries, { query, project, period }, now) {
+export async function narrow(entries, { query, project, period }, now, materialsById) {
   const call = (latestCall += 1);
   const isWanted = () => call === latestCall;
   const finds = await searchIn(entries, query);
@@ -46,7 +52,7 @@ export async function narrow(entries, { query, project, period }, now) {
 
   function step(entry) {
     if (!isInPeriod(entry) || (project && entry.project.key !== project.key)) return;
-    if (finds && !finds(entry.text)) return;
+    if (finds && !finds(entry.textAmong(materialsById))) return;
     matches.push(entry);
     projects.consider(entry);
     if (isNarrowed) addTo(totals, entry);
