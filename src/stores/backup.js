@@ -23,7 +23,10 @@ export const useBackup = create(() => ({ busy: false, question: null, backup: nu
 
 const { getState, setState } = useBackup;
 
-/** As `orReport`, one at a time and with the screen on: Android stops timers while it sleeps. */
+/**
+ * Resolves to what `work` does, or to null if it fails or other work is under way. The screen stays
+ * on, as Android stops timers while it sleeps.
+ */
 async function whileBusy(action, work) {
   if (getState().busy) return null;
   clearToast(action);
@@ -32,7 +35,7 @@ async function whileBusy(action, work) {
   const result = await orReport(action, work);
   release();
   setState({ busy: false });
-  return result;
+  return result || null;
 }
 
 function writeFile(scan) {

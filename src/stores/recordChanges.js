@@ -7,7 +7,7 @@ import { withProgress } from './progress';
 import { changeEntries } from './records';
 import { attempt, orReport, reportSuccess } from './toasts';
 
-// Each action resolves to true if it worked.
+// Each action resolves to whether it worked.
 
 function showSaved(record) {
   const entry = new Entry(record);

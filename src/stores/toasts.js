@@ -56,19 +56,20 @@ export function reportFailure(action, error) {
   useToasts.setState({ toast: { action, text, isError: true } });
 }
 
-/** Resolves to what `work` does. If that fails, it tells the user and resolves to null. */
+/** Resolves to what `work` does. If that fails, it tells the user and resolves to false. */
 export async function orReport(action, work) {
   try {
     return await work();
   } catch (error) {
     reportFailure(action, error);
-    return null;
+    return false;
   }
 }
 
 /** Runs `work`, tells the user how `action` went, and resolves to whether it succeeded. */
-export async function attempt(action, work) {
-  const succeeded = await orReport(action, () => work().then(() => true));
-  if (succeeded) reportSuccess(action);
-  return Boolean(succeeded);
-}
+export const attempt = (action, work) =>
+  orReport(action, async () => {
+    await work();
+    reportSuccess(action);
+    return true;
+  });
