@@ -11,8 +11,11 @@ export function NumberInput({ ref, source, onFocus, ...props }) {
   useImperativeHandle(ref, () => input.current, []);
 
   useLayoutEffect(() => {
+    let shown;
     function show() {
-      if (input.current.value !== source.getText()) input.current.value = source.getText();
+      if (shown === source.getText()) return;
+      shown = source.getText();
+      if (input.current.value !== shown) input.current.value = shown;
     }
     show();
     selectIfFocused(input.current);
