@@ -14,8 +14,21 @@ import { strings } from '../utils/words/strings';
 import { isDeleted, useMaterials } from './materials';
 import { clearToast, reportSuccess } from './toasts';
 
-/** A Calculation, with all that `evaluate` makes of it. `fresh` counts the times it began anew. */
-const stateFor = (calculation) => ({ ...calculation, ...evaluate(calculation, decimalMark) });
+const unlessSame = (next, last) => (shallow(next, last) ? last : next);
+
+/**
+ * A Calculation, with all that `evaluate` makes of it. `fresh` counts the times it began anew.
+ * Typing an amount leaves `today` and `changed` the same objects, so what shows them is left alone.
+ */
+function stateFor(calculation) {
+  const outcome = evaluate(calculation, decimalMark);
+  return {
+    ...calculation,
+    ...outcome,
+    today: unlessSame(outcome.today, calculation.today),
+    changed: unlessSame(outcome.changed, calculation.changed),
+  };
+}
 
 export const useCalculator = create(() =>
   stateFor({ ...steps.newCalculation(CUSTOM, 'total', decimalMark), fresh: 0 }),
@@ -69,7 +82,7 @@ export function pickNew(id, fromCustom) {
   }
 }
 
-export const returnToOwnCustom = () => updateWithUndo(steps.ownCustom(getState()));
+export const returnToOwnCustom = () => updateWithUndo(steps.toOwnCustom(getState()));
 
 /** Takes these changed settings back to the material's. */
 export const takeBack = (settings) =>

@@ -14,12 +14,10 @@ import { strings } from '../../utils/words/strings';
 
 // Each part listens to the store by itself, so that a key renders none of the views around them.
 
-/** As text, so that only a different recipe renders the caption and the bar again. */
-const selectPhrases = ({ today, changed }) =>
-  JSON.stringify(recipePhrases(today, decimalMark, changed));
-
 function Recipe({ compact }) {
-  const phrases = JSON.parse(useCalculator(selectPhrases));
+  const today = useCalculator((state) => state.today);
+  const changes = useCalculator((state) => state.changed);
+  const phrases = recipePhrases(today, decimalMark, changes);
   const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
   const marked = (text) => (
     <Span key={text} testID="result-changed" style={styles.changed}>
@@ -38,7 +36,7 @@ function Recipe({ compact }) {
         {phrases.length === 0 && strings.noAmount}
         {phrases.flatMap(({ text, changed }, i) => [i > 0 && ' · ', changed ? marked(text) : text])}
       </Text>
-      {!compact && <MixBar recipe={useCalculator.getState().input} />}
+      {!compact && <MixBar recipe={today} />}
     </View>
   );
 }

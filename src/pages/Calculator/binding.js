@@ -3,7 +3,7 @@ import { INPUT_FIELDS } from '../../utils/fields/fields';
 import { CUSTOM } from '../../utils/forms/recipeForm';
 import { UNIT_NAMES, unitsLike } from '../../utils/mix/units';
 
-/** Of the ratio, only the side that differs. */
+/** A changed setting marks its fields. With 4 : 1 changed to 5 : 1, that is base parts alone. */
 function isMarked({ changed, input, material }, name) {
   const setting = INPUT_FIELDS[name].setting ?? name;
   return changed.includes(setting) && (setting !== 'ratio' || input[name] !== material[name]);

@@ -54,7 +54,7 @@ export const offeringKits = (form) =>
   isByKits(form) && !form.kitSize ? startingFrom('base', form) : form;
 
 /** Shows another recipe, and puts Custom's own aside. */
-export const show = (calculation, material, form) => ({
+export const showRecipe = (calculation, material, form) => ({
   material,
   form,
   ownCustom: calculation.ownCustom ?? calculation.form,
@@ -62,7 +62,7 @@ export const show = (calculation, material, form) => ({
 });
 
 /** Back to Custom's own recipe, with no amount. */
-export const ownCustom = ({ form, ownCustom: own }) => ({
+export const toOwnCustom = ({ form, ownCustom: own }) => ({
   material: CUSTOM,
   form: { ...own, ...NO_AMOUNTS, given: 'base', mode: form.mode },
   ownCustom: null,
@@ -70,7 +70,7 @@ export const ownCustom = ({ form, ownCustom: own }) => ({
 });
 
 /** `next`, with those of `fields` that mean the same in it as they did in `form`. */
-function carry(fields, form, next, given) {
+function withAmountsOf(fields, form, next, given) {
   const carried = { ...next, ...pickFields(fields, form), given: form.given };
   return offeringKits(startingFrom(given, clearOtherUnits(form, carried)));
 }
@@ -85,10 +85,13 @@ export function pick(calculation, material, mark, given = 'base') {
   if (isChosen && material === CUSTOM) return {};
   const next =
     material === CUSTOM
-      ? ownCustom(calculation)
-      : show(calculation, material, blankForm(material, form.mode, mark));
+      ? toOwnCustom(calculation)
+      : showRecipe(calculation, material, blankForm(material, form.mode, mark));
   const start = isChosen && isByKits(form) ? 'kits' : given;
-  return { ...next, form: carry(isChosen ? JOB_FIELDS : AMOUNT_FIELDS, form, next.form, start) };
+  return {
+    ...next,
+    form: withAmountsOf(isChosen ? JOB_FIELDS : AMOUNT_FIELDS, form, next.form, start),
+  };
 }
 
 export function reset({ material, form }, mark) {
@@ -110,11 +113,16 @@ export const noticeFor = ({ id, name }, found, reason) => ({
 export function follow(calculation, found, mark) {
   const { material, form } = calculation;
   const { stored } = found;
-  if (!stored) return { ...ownCustom(calculation), notice: noticeFor(material, found) };
+  if (!stored) return { ...toOwnCustom(calculation), notice: noticeFor(material, found) };
 
   const [before, after] = [material, stored].map((each) => blankForm(each, form.mode, mark));
   const kept = keptThroughEdit(...[before, after, form].map((each) => settingsIn(each, mark)));
-  const next = carry(JOB_FIELDS, form, { ...after, ...pickSettings(kept, form) }, form.given);
+  const next = withAmountsOf(
+    JOB_FIELDS,
+    form,
+    { ...after, ...pickSettings(kept, form) },
+    form.given,
+  );
   if (next.kitRatio && sameRatio(fromKitRatio(next.kitRatio), stored)) next.kitRatio = null;
   const isNewFamily = !sameFamily(material.unit, stored.unit);
   return {

@@ -57,7 +57,7 @@ export function changesIn(today, material) {
   );
 }
 
-/** A setting's first number that must be filled and differs, or else its nearest field. */
+/** The field that stands for a changed setting: `hardenerParts` if 4 : 1 has become 4 : 2. */
 function leadingField(setting, today, own) {
   const typed = SETTINGS[setting].filter(({ name }) => name in SETTING_FIELDS);
   const numbers = typed.filter(({ kind, optional }) => kind === 'number' && !optional);

@@ -10,7 +10,7 @@ import { calculateMix } from '../mix/mix';
 import { isByKits } from '../mix/modes';
 import { extrasIn, sameRatio } from '../mix/recipe';
 import { sameFamily } from '../mix/units';
-import { noticeFor, show } from './calculation';
+import { noticeFor, showRecipe } from './calculation';
 import { NO_AMOUNTS, blankForm, offersMode } from './calculatorForm';
 
 const formFor = (values, mark) => ({
@@ -64,7 +64,7 @@ function withoutMaterial(inputs) {
 /** Shows a record's recipe in Custom, whose own recipe is put aside unless it is the same. */
 function inCustom(calculation, inputs, notice, mark) {
   const form = formFor(withoutMaterial(inputs), mark);
-  const next = show(calculation, CUSTOM, form);
+  const next = showRecipe(calculation, CUSTOM, form);
   // Where the record had no use for an answer, Custom's own may stand.
   const answer = pickSettings(['coverageBasis'], form.coverageBasis ? form : next.ownCustom);
   const asOwn = { ...form, ...answer };
@@ -78,7 +78,7 @@ function open(calculation, { materialId: id, materialName, inputs }, found, mark
   const { stored } = found;
   const isSameFamily = stored && sameFamily(stored.unit, inputs.unit);
   if (isSameFamily && offersMode(stored, inputs.mode)) {
-    return show(calculation, stored, onMaterial(inputs, stored, mark));
+    return showRecipe(calculation, stored, onMaterial(inputs, stored, mark));
   }
   const reason = isSameFamily ? 'noCoverage' : 'otherFamily';
   const notice = noticeFor(stored ?? { id, name: materialName }, found, reason);

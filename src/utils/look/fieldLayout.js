@@ -6,13 +6,14 @@ export const FIELD_PADDING = 10;
 export const CLEAR_WIDTH = 36;
 
 const SMALLEST = 14;
-const BORDERS = 2;
+export const BORDERS = 2;
 /** A line of Roboto as a share of its size, with the room that Android adds above and below. */
-const LINE = 1.33;
+const INPUT_LINE = 1.33;
 
 /** The height of a field's or a picker's box with one line of text. */
 export const boxHeight = (fontScale) =>
-  Math.max(TOUCH_SIZE, Math.ceil(LINE * textSizes.input * fontScale) + 2 * space.xs) + BORDERS;
+  Math.max(TOUCH_SIZE, Math.ceil(INPUT_LINE * textSizes.input * fontScale) + 2 * space.xs) +
+  BORDERS;
 
 /** What a unit takes of a field, at the standard text size. */
 export const suffixWidth = (suffix) =>

@@ -4,7 +4,9 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { contained } from '../../../components/screen/contained';
 import { useFontScale } from '../../../components/screen/useFontScale';
 import { changeForm, useCalculator } from '../../../stores/calculator';
+import { slowScale } from '../../../utils/look/cardLayout';
 import {
+  BORDERS,
   CLEAR_WIDTH,
   FIELD_PADDING,
   sizeToShow,
@@ -52,10 +54,11 @@ export function AmountInput({ name, compact }) {
   const input = useRef(null);
   const [boxWidth, setBoxWidth] = useState(Infinity);
   const fontScale = useFontScale();
-  const largest = Math.round((sizesFor(compact).text * (fontScale + 1)) / 2);
+  const largest = Math.round(sizesFor(compact).text * slowScale(fontScale));
   const suffix = useCalculator(({ form }) => suffixOf(name, form, form[name]));
   const label = useCalculator(selectKitsLabel);
-  const room = boxWidth - 2 * FIELD_PADDING - 2 - CLEAR_WIDTH - suffixWidth(suffix) * fontScale;
+  const room =
+    boxWidth - 2 * FIELD_PADDING - BORDERS - CLEAR_WIDTH - suffixWidth(suffix) * fontScale;
   const fontSize = useCalculator(({ form }) => sizeToShow(form[name] || '0', room, largest));
 
   return (

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useCalculator } from '../../../stores/calculator';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
 import { isByArea } from '../../../utils/mix/modes';
-import { AmountRow } from './AmountRow';
+import { AmountFields } from './AmountFields';
 import { AreaFields } from './AreaFields';
 import { CustomRecipe } from './CustomRecipe';
 import { ModeSelector } from './ModeSelector';
@@ -16,7 +16,7 @@ export const CalculatorForm = memo(function CalculatorForm({ compact, width }) {
     <>
       <Notices />
       <ModeSelector />
-      <AmountRow compact={compact} width={width} />
+      <AmountFields compact={compact} width={width} />
       {byArea && <AreaFields />}
       {isCustom ? <CustomRecipe /> : <PresetRecipe />}
     </>

@@ -13,14 +13,13 @@ import { LinkRow } from './LinkRow';
 
 const words = strings.calculator;
 
-/** As text, so that only different changes render again. */
-const selectWays = (state) => JSON.stringify(waysBack(state));
-
 /** The way back from each of today's changes, and the way to make them last. */
 export function Changes() {
   const navigation = useNavigation();
   const material = useCalculator((state) => state.material);
-  const ways = JSON.parse(useCalculator(selectWays));
+  const today = useCalculator((state) => state.today);
+  const changed = useCalculator((state) => state.changed);
+  const ways = waysBack({ changed, today, material });
   if (ways.length === 0) return null;
   return (
     <LinkRow>

@@ -5,7 +5,7 @@ import { Text } from '../../../components/text/Text';
 import { withUnitsKept } from '../../../components/text/withUnitsKept';
 import { useCalculator } from '../../../stores/calculator';
 import { linesFor } from '../../../utils/look/textWidth';
-import { textSizes } from '../../../utils/look/theme';
+import { LINE, textSizes } from '../../../utils/look/theme';
 
 /** A bare string, so that a keystroke renders no view for it. */
 function CoversText({ wraps }) {
@@ -19,7 +19,7 @@ export function Covers({ width }) {
   const lines = useCalculator(({ covers }) => (covers ? linesFor(covers, size, width) : 0));
   return (
     lines > 0 && (
-      <View style={{ height: Math.ceil(lines * 1.2 * size) }}>
+      <View style={{ height: Math.ceil(lines * LINE * size) }}>
         <Text testID="covers" variant="small" style={[contained, { includeFontPadding: false }]}>
           <CoversText wraps={lines > 1} />
         </Text>

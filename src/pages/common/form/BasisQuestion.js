@@ -15,7 +15,7 @@ import { endTyping, useSettled } from './typing';
 
 const words = strings.form.basis;
 
-/** As text, so that only a different question renders again. Null if there is nothing to ask. */
+/** The question, or null, as JSON: two texts are equal where two objects would not be. */
 function questionIn(recipe) {
   const extras = recipe.coveragePerCoat === null ? [] : extrasIn(recipe);
   const names = extras.map((name) => extraName(name, recipe));

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { NumberInput } from '../../../components/fields/NumberInput';
 import { TextField } from '../../../components/fields/TextField';
 import { WordsInput } from '../../../components/fields/WordsInput';
-import { testIDOf, useFieldLabel, useForm, useFormState } from './FormContext';
+import { messageIdOf, testIDOf, useFieldLabel, useForm, useFormState } from './FormContext';
 import { noteKey, noteLeaving, useMessage } from './typing';
 
 /**
@@ -43,7 +43,7 @@ export function BoundField({ name, label, shownLabel, ...props }) {
       readOnly={locked}
       error={message?.error}
       asks={message?.asks}
-      errorId={`${testID}-error`}
+      errorId={messageIdOf(form, name)}
       onBlur={noteLeaving}
       {...props}
     />

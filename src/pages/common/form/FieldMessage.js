@@ -7,17 +7,17 @@ import { controlStyles } from '../../../components/fields/controlStyles';
 import { useKeptInView } from '../../../components/fields/FormScroll';
 import { Question } from '../../../components/fields/Question';
 import { Text } from '../../../components/text/Text';
-import { testIDOf, useFieldLabel, useForm } from './FormContext';
+import { messageIdOf, testIDOf, useFieldLabel, useForm } from './FormContext';
 import { useMessage } from './typing';
 
-function Fault({ label, text, id, children }) {
+function Fault({ label, text, id, testID, children }) {
   const view = useRef(null);
   useKeptInView(view, true, false);
   return (
     <View ref={view} collapsable={false} style={controlStyles.field}>
       <Text variant="label" tone="error">
         {label && `${label}: `}
-        <LiveText id={id} testID={id} variant="label" tone="error">
+        <LiveText id={id} testID={testID} variant="label" tone="error">
           {text}
         </LiveText>
       </Text>
@@ -34,7 +34,7 @@ export function FieldMessage({ name, named }) {
   const message = useMessage(name);
   if (!message) return null;
 
-  const id = `${testID}-error`;
+  const ids = { id: messageIdOf(form, name), testID: `${testID}-error` };
   const answers = message.answers && (
     <ButtonRow>
       {message.answers.map((answer) => (
@@ -49,11 +49,11 @@ export function FieldMessage({ name, named }) {
     </ButtonRow>
   );
   return message.asks ? (
-    <Question anchor={name} id={id} testID={id} text={message.error}>
+    <Question anchor={name} {...ids} text={message.error}>
       {answers}
     </Question>
   ) : (
-    <Fault id={id} label={named && label} text={message.error}>
+    <Fault {...ids} label={named && label} text={message.error}>
       {answers}
     </Fault>
   );

@@ -22,4 +22,7 @@ const kebabCase = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowe
 export const testIDOf = ({ fields, idPrefix }, name) =>
   `${idPrefix}-${fields[name].id ?? kebabCase(name)}`;
 
+/** How a field points a screen reader to its message. */
+export const messageIdOf = ({ idPrefix }, name) => `${idPrefix}-${name}-message`;
+
 export const useFieldLabel = (name) => useFormState(({ form }) => fieldLabel(name, form));

@@ -18,7 +18,7 @@ function GivenChoice() {
 }
 
 /** The one amount input of all modes, between what it is of and Area's coats and waste. */
-export function AmountRow({ compact, width }) {
+export function AmountFields({ compact, width }) {
   const name = useCalculator(({ input }) => amountFieldOf(input));
   const byArea = useCalculator(({ input }) => isByArea(input));
   const offersGiven = useCalculator(
