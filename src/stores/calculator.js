@@ -14,21 +14,11 @@ import { strings } from '../utils/words/strings';
 import { isDeleted, useMaterials } from './materials';
 import { clearToast, reportSuccess } from './toasts';
 
-const unlessSame = (next, last) => (shallow(next, last) ? last : next);
-
-/**
- * A Calculation, with all that `evaluate` makes of it. `fresh` counts the times it began anew.
- * Typing an amount leaves `today` and `changed` the same objects, so what shows them is left alone.
- */
-function stateFor(calculation) {
-  const outcome = evaluate(calculation, decimalMark);
-  return {
-    ...calculation,
-    ...outcome,
-    today: unlessSame(outcome.today, calculation.today),
-    changed: unlessSame(outcome.changed, calculation.changed),
-  };
-}
+/** A Calculation, with all that `evaluate` makes of it. `fresh` counts the times it began anew. */
+const stateFor = (calculation, last) => ({
+  ...calculation,
+  ...evaluate(calculation, decimalMark, last),
+});
 
 export const useCalculator = create(() =>
   stateFor({ ...steps.newCalculation(CUSTOM, 'total', decimalMark), fresh: 0 }),
@@ -39,7 +29,7 @@ const { getState, setState } = useCalculator;
 /** Takes a step. Undo ends with it, as undoing would then take this step back too. */
 export function update(changes) {
   clearToast('undo');
-  setState(stateFor({ ...getState(), ...changes }));
+  setState(stateFor({ ...getState(), ...changes }, getState()));
 }
 
 /** Begins anew. If that drops typed work, a toast says what went and offers it back. */

@@ -106,7 +106,7 @@ export const AmountRow = memo(function AmountRow(props) {
 });
 
 const styles = StyleSheet.create({
-  total: { borderTopWidth: 1, borderTopColor: colors.divider },
+  total: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   line: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.m },
   dot: { width: DOT_SIZE, height: DOT_SIZE, marginRight: space.s, borderRadius: DOT_SIZE / 2 },
   faint: { opacity: 0.35 },

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardSizes, fitCard, shapeCard } from '../../utils/look/cardLayout';
 import { colors, radius, space } from '../../utils/look/theme';
@@ -54,6 +54,11 @@ function useShape({ input, pageWidth, rowsHeight = Infinity, compact }) {
   }, [unit, additiveName, given, required, lacking, pageWidth, rowsHeight, compact, fontScale]);
 }
 
+/** The ground of the running readings. The total's row covers its end. */
+const Tint = memo(function Tint({ width }) {
+  return <View testID="result-running" style={[styles.tint, { width }]} />;
+});
+
 /**
  * The five amounts of `input` in pouring order, with their `side` column, in about `rowsHeight`.
  * Without `figures` each shows a dash, under the `status`. `pageWidth` includes the card's margins.
@@ -78,21 +83,17 @@ export function MixAmounts(props) {
 
   return (
     <DigitsContext value={texts}>
-      <View>
-        {side?.running && sideWidth > 0 && (
-          <View testID="result-running" style={[styles.tint, { width: sideWidth + space.xs }]} />
-        )}
-        <Headings
-          status={status}
-          onStatusPress={onStatusPress}
-          amounts={input.coats > 1 ? words.allCoats(input.coats) : ''}
-          side={side?.heading}
-          sideWidth={sideWidth}
-          shape={shape}
-          compact={compact}
-        />
-        {pouringOrder(input).map((name) => rows[name])}
-      </View>
+      {side?.running && sideWidth > 0 && <Tint width={sideWidth + space.xs} />}
+      <Headings
+        status={status}
+        onStatusPress={onStatusPress}
+        amounts={input.coats > 1 ? words.allCoats(input.coats) : ''}
+        side={side?.heading}
+        sideWidth={sideWidth}
+        shape={shape}
+        compact={compact}
+      />
+      {pouringOrder(input).map((name) => rows[name])}
       {rows.grandTotal}
     </DigitsContext>
   );

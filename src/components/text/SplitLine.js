@@ -7,10 +7,10 @@ import { Text } from './Text';
 const START_WIDTH = 130;
 
 /** A text at either end of a line. `endProps` go to the second. */
-export function SplitLine({ variant, tone, start, end, endProps, style }) {
+export function SplitLine({ variant, tone, start, end, endProps }) {
   const flexBasis = START_WIDTH * useFontScale();
   return (
-    <View style={[styles.line, style]}>
+    <View style={styles.line}>
       <Text variant={variant} tone={tone} style={[styles.start, { flexBasis }]}>
         {start}
       </Text>

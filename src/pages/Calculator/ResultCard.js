@@ -50,8 +50,7 @@ function Amounts(props) {
 /** The recipe and its five amounts. */
 export const ResultCard = memo(function ResultCard(props) {
   return (
-    <MixCard>
-      <Recipe compact={props.compact} />
+    <MixCard caption={<Recipe compact={props.compact} />}>
       <Amounts {...props} />
     </MixCard>
   );

@@ -22,21 +22,25 @@ export const RecordCard = memo(function RecordCard({ record }) {
   const { width } = useMargins();
   const mix = calculateMix(inputs);
   const lines = [...describeInput(inputs, decimalMark), describeKits(mix, inputs, decimalMark)];
+  const caption = (
+    <>
+      <View style={styles.caption}>
+        <Text variant="strong">{materialName}</Text>
+        <Text variant="label">{describeMoment(record.createdAt)}</Text>
+        {lines.filter(Boolean).map((line) => (
+          <Text key={line} variant="small">
+            {line}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.bar}>
+        <MixBar recipe={inputs} />
+      </View>
+    </>
+  );
   return (
     <View style={styles.record}>
-      <MixCard>
-        <View style={styles.caption}>
-          <Text variant="strong">{materialName}</Text>
-          <Text variant="label">{describeMoment(record.createdAt)}</Text>
-          {lines.filter(Boolean).map((line) => (
-            <Text key={line} variant="small">
-              {line}
-            </Text>
-          ))}
-        </View>
-        <View style={styles.bar}>
-          <MixBar recipe={inputs} />
-        </View>
+      <MixCard caption={caption}>
         <MixAmounts
           input={inputs}
           figures={figures}

@@ -1,4 +1,4 @@
-import { AMOUNT_FIELDS, INPUT_FIELDS } from '../fields/fields';
+import { AMOUNT_FIELDS, INPUT_FIELDS, JOB_FIELDS } from '../fields/fields';
 import { pickSettings, shaping } from '../fields/settings';
 import { readField, readForm, toForm } from '../forms/form';
 import { ask } from '../forms/readValue';
@@ -82,19 +82,29 @@ function coversLine({ form }, mix, input, changes, mark) {
   return describeCovers(mix, { ...input, thickness }, mark, changes);
 }
 
+function differsOnlyInJob({ form, material }, last) {
+  for (const name in form) if (form[name] !== last.form[name] && !JOB_FIELDS[name]) return false;
+  return material === last.material;
+}
+
+function compareSettings({ form, material }, mark) {
+  const today = settingsIn(form, mark);
+  const changes = changesIn(today, material);
+  return { today, changes, changed: shaping(changes, today), starts: startsFor(form, mark) };
+}
+
 /**
  * Everything that follows from a calculation's text. `input` has null for whatever cannot be read.
  * While it does, `obstacle` says why, `needs` names the field, and there is no `mix`, `figures` or
- * `side`. `today` has the settings as typed, `changed` names the marked ones, and `asksToKeep` tells
- * whether a stale one is among them.
+ * `side`. `today` has the settings as typed, `changes` names those that differ from the material's,
+ * and `changed` those of them that this mode marks. Typing an amount leaves these as they were in
+ * the `last` evaluated calculation, so that nothing draws them again.
  */
-export function evaluate(calculation, mark) {
-  const starts = startsFor(calculation.form, mark);
+export function evaluate(calculation, mark, last) {
+  const { today, changes, changed, starts } =
+    last && differsOnlyInJob(calculation, last) ? last : compareSettings(calculation, mark);
   const { values, readings, blocked, obstacle } = read(calculation, starts, mark);
   const input = { ...values, materialId: calculation.material.id };
-  const today = settingsIn(calculation.form, mark);
-  const changes = changesIn(today, calculation.material);
-  const changed = shaping(changes, input);
   const stale = calculation.stale.filter((setting) => changes.includes(setting));
   const asksToKeep = stale.some((setting) => changed.includes(setting));
   const needs = asksToKeep ? 'stale' : blocked[0];
@@ -104,6 +114,7 @@ export function evaluate(calculation, mark) {
     today,
     readings,
     starts,
+    changes,
     changed,
     stale,
     asksToKeep,
