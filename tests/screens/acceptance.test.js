@@ -71,7 +71,7 @@ test('check 4: Area mode', async () => {
     'Coverage per coat': '0.5',
   });
   await choose('Area');
-  type({ Area: '20', Coats: '2', Waste: '10' });
+  type({ Area: '20', Coats: '2', 'Extra waste': '10' });
   expect(text('result-required')).toBe('22.00');
   expect(amounts()).toBe('17.60 4.40 0.00 0.00 22.00');
 });

@@ -38,7 +38,7 @@ test.each(MIX_CASES)('$about', async (mix) => {
   if (mix.given) await pick('I have', mix.given);
   if (mix.mode === 'area') {
     await pick('Coverage unit', inPicker(mix.coverageUnit));
-    type({ Coats: mix.coats, Waste: mix.waste, 'Coverage per coat': mix.coverage });
+    type({ Coats: mix.coats, 'Extra waste': mix.waste, 'Coverage per coat': mix.coverage });
   }
   type({
     [mix.given ? 'Hardener amount' : amountLabel]: mix.amount,

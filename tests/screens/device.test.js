@@ -28,7 +28,7 @@ beforeEach(() => launch({ materials: [epoxy], records, settings: { lastMaterialI
 describe('Share', () => {
   test('from the calculator gives all that a colleague needs', async () => {
     await choose('Area');
-    type({ Area: '12', Coats: '2', Waste: '10' });
+    type({ Area: '12', Coats: '2', 'Extra waste': '10' });
     await tap('Share');
     expect(phone.shares[0].message.split('\n')).toEqual([
       'Epoxy',

@@ -45,7 +45,7 @@ test('the material and mode are remembered, so a result takes one number', async
   expect(amounts()).toBe('17.60 4.40 0.00 0.00 22.00');
   expect([field('Coverage per coat').props.value, picked('Coverage unit')]).toEqual(['2', 'm²/kg']);
   expect(field('Flow aid')).toHaveDisplayValue('0');
-  type({ Coats: '1', Waste: '0' });
+  type({ Coats: '1', 'Extra waste': '0' });
   await tap('Back to 10 % waste');
   await tap('Back to 2 coats');
   expect(text('result-total')).toBe('22.00');

@@ -182,7 +182,7 @@ test.each([
 ])('Save as material in %s takes what is on screen', async (mode, expected) => {
   await launch();
   await choose('Area');
-  type({ 'Coverage per coat': '0.3', Coats: '3', Waste: '20', 'Base parts': '5' });
+  type({ 'Coverage per coat': '0.3', Coats: '3', 'Extra waste': '20', 'Base parts': '5' });
   await choose(mode);
   await tap('Save as material');
   type({ Name: 'New' });

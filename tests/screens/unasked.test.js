@@ -41,7 +41,7 @@ const startOn = (chosen, mode) => launchOn(chosen, [floor, clear], mode);
 describe('saving the chosen material', () => {
   test('changes only what the edit changed', async () => {
     await startOn(floor, 'area');
-    type({ Area: '40', Coats: '3', Waste: '10', Thinner: '20' });
+    type({ Area: '40', Coats: '3', 'Extra waste': '10', Thinner: '20' });
     await editMaterial('Floor', () => type({ Notes: 'Stir' }));
     await editMaterial('Clear', () => type({ 'Base parts': '9' }));
     expect([amounts(), text('preset-notes')]).toEqual(['22.00 11.00 6.60 0.00 39.60', 'Stir']);
@@ -203,7 +203,7 @@ describe('the calculation', () => {
 
     test('asks about coats and waste only in Area, and takes them back', async () => {
       await choose('Area');
-      type({ Area: '11', Coats: '3', Waste: '20' });
+      type({ Area: '11', Coats: '3', 'Extra waste': '20' });
       await choose('Total');
       await leaveFor(61);
       await comeBack[how]();

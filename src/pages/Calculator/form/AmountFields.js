@@ -30,7 +30,7 @@ export function AmountFields({ compact, width }) {
         {offersGiven && <GivenChoice />}
         <AmountInput name={name} compact={compact} />
         {byArea && <FieldInput name="coats" width={56} />}
-        {byArea && <FieldInput name="wastePct" width={80} />}
+        {byArea && <FieldInput name="wastePct" width={82} />}
       </Fields>
       <FieldMessage name="kitSize" />
       <Covers width={width} />

@@ -10,7 +10,7 @@ const fields = {
   areaFt2: 'Area',
   thickness: 'Thickness per coat',
   coats: 'Coats',
-  wastePct: 'Waste',
+  wastePct: 'Extra waste',
   baseParts: 'Base parts',
   hardenerParts: 'Hardener parts',
   thinnerMeasure: 'Thinner measure',
@@ -58,6 +58,7 @@ export const form = {
     coverage: 'Coverage',
     coverageBasis: 'Answer about the coverage',
     kit: 'Kit size',
+    wastePct: 'Waste',
   },
 
   form: {
