@@ -18,6 +18,8 @@ export function createAutoScroll(onContinues) {
   let messageFirst = false;
   // Once the user has gone elsewhere, the form stays where it was put.
   let movedByUser = false;
+  // A form on a hidden page has no height, and cannot scroll until it is back.
+  let owesTop = false;
 
   function update(changes) {
     Object.assign(view, changes);
@@ -45,8 +47,15 @@ export function createAutoScroll(onContinues) {
     if (!movedByUser && views.some(Boolean)) bringIn(views.filter(Boolean));
   }
 
+  /** As near to the top as leaves the focused field in view. */
+  function toTop() {
+    owesTop = view.height === 0 && view.offset > 0;
+    bringIn(field, 0);
+  }
+
   function resize(changes) {
     update(changes);
+    if (owesTop) toTop();
     keepInView();
   }
 
@@ -59,6 +68,7 @@ export function createAutoScroll(onContinues) {
   // Each of `followField`, `showMessage` and `addAnchor` returns the function that undoes it.
   return {
     keepInView,
+    toTop,
 
     /** `views` are the field with its label, and then its box alone. */
     followField(views) {
@@ -86,9 +96,6 @@ export function createAutoScroll(onContinues) {
       movedByUser = true;
       bringIn([...anchors.keys()].filter((anchored) => anchors.get(anchored) === name));
     },
-
-    /** As near to the top as leaves the focused field in view. */
-    toTop: () => bringIn(field, 0),
 
     /** Typing on brings the field back, if a question or the user has scrolled it away. */
     noteTyping: () => (messageFirst || movedByUser) && refocus(false),
