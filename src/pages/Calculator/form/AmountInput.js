@@ -67,7 +67,7 @@ export function AmountInput({ name, compact }) {
       name={name}
       label={label}
       suffix={suffix}
-      width={150}
+      width={140}
       grow={4}
       clear={<ClearButton name={name} input={input} />}
       onBoxLayout={({ nativeEvent }) =>
