@@ -8,8 +8,9 @@ import { Refusal } from '../utils/Refusal';
 import { attempt, clearToast } from './toasts';
 
 /**
- * `status` is 'loading', 'ready' or 'failed', and `inNameOrder()` sorts the `rows` when first asked, so the start need not. `saved` is a new
- * `{ id }` after each save. api/storage/scan.js describes what is said of damage.
+ * `status` is 'loading', 'ready' or 'failed'. `inNameOrder()` sorts the `rows` when first asked, so
+ * the start need not. `saved` is a new `{ id }` after each save. api/storage/scan.js describes what
+ * is said of damage.
  */
 export const useMaterials = create(() => ({
   status: 'loading',
