@@ -18,6 +18,21 @@ const ALSO_ON_ANDROID =
 /** Handed to each module, as a global is slow to look up inside Jest's sandbox. */
 const BUILT_INS = 'Array BigInt Boolean JSON Map Math Number Object Set String WeakMap'.split(' ');
 
+const REACT_NATIVE_SYNTAX = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+const TRANSFORM = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+
+/** Metro turns `const` into `var`, and Android's picker relies on that. */
+const ENV = { targets: { node: 20 }, include: ['transform-block-scoping'] };
+
+/**
+ * SWC, as Babel would add a third to a first run. A library's imports are `lazy`, as in Metro's
+ * bundle, which halves what each test file loads. The tests' own are not, as some add hooks.
+ */
+const compiled = (parser, module) => [
+  '@swc/jest',
+  { jsc: { parser, transform: TRANSFORM }, env: ENV, module },
+];
+
 const project = (platform, files) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -28,10 +43,9 @@ const project = (platform, files) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   sandboxInjectedGlobals: BUILT_INS,
   transform: {
-    '^.+\\.(js|ts|tsx)$': [
-      'babel-jest',
-      { configFile: `${__dirname}/tests/support/babel.config.cjs` },
-    ],
+    'node_modules.*\\.tsx?$': compiled({ syntax: 'typescript', tsx: true }, { lazy: true }),
+    'node_modules.*\\.js$': compiled(REACT_NATIVE_SYNTAX, { lazy: true }),
+    '\\.js$': compiled({ syntax: 'ecmascript', jsx: true }),
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${shippedAsModules.join('|')})/)`,

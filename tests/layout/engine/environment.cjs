@@ -8,18 +8,9 @@ const FONTS = path.join(__dirname, '../../../assets/fonts');
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    const tools = {
-      commits: 0,
+    this.global.layoutTools = {
       Yoga: (await import('yoga-layout')).default,
       openFont: (name) => fontkit.openSync(path.join(FONTS, `${name}.ttf`)),
-    };
-    this.global.layoutTools = tools;
-    // React tells its developer tools of each commit. Without one, the last layout still stands.
-    this.global.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-      supportsFiber: true,
-      inject: () => 1,
-      on() {},
-      onCommitFiberRoot: () => (tools.commits += 1),
     };
   }
 };

@@ -102,7 +102,7 @@ const isControl = ({ type, props }) =>
 /** Lays the screen out. An input that is moved loses the focus; Android hands it on if it has gone. */
 function mount() {
   const { width, height, fontScale } = useDevice.getState();
-  const now = [globalThis.layoutTools.commits, width, height, fontScale].join();
+  const now = [globalThis.reactCommits, width, height, fontScale].join();
   if (now === laidOutFor) return;
   laidOutFor = now;
 
