@@ -19,7 +19,7 @@ const offline = () =>
   VitePWA({
     injectRegister: 'inline',
     workbox: {
-      globPatterns: ['**/*.{html,js,woff2,svg}'],
+      globPatterns: ['**/*.{html,js,woff2}'],
       clientsClaim: true,
       // The app has one address, with any query.
       navigateFallback: null,
@@ -67,5 +67,5 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' }, onLog },
   },
-  build: { outDir: '../dist', emptyOutDir: true, rolldownOptions: { output, onLog } },
+  build: { outDir: '../dist', emptyOutDir: true, assetsInlineLimit: 0, rolldownOptions: { output, onLog } },
 }));

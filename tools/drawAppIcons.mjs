@@ -1,4 +1,4 @@
-// Draws the Android, iOS and browser icons from web/public/icon.svg.
+// Draws the Android, iOS and browser icons from assets/icon.svg.
 
 import { readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
@@ -6,7 +6,7 @@ import { chromiumOptions } from './browser.cjs';
 
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
-const svg = await readFile('web/public/icon.svg', 'utf8');
+const svg = await readFile('assets/icon.svg', 'utf8');
 const browser = await chromium.launch(chromiumOptions());
 const page = await browser.newPage();
 

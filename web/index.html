@@ -13,11 +13,12 @@
     <meta name="theme-color" content="#0c2d50" />
     <meta name="color-scheme" content="only light" />
     <title>Paint Mix Calculator</title>
-    <link rel="icon" href="/icon.svg" />
+    <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="preload" as="font" href="./generated/Roboto-Regular.woff2" crossorigin />
     <link rel="preload" as="font" href="./generated/Roboto-Medium.woff2" crossorigin />
     <link rel="preload" as="font" href="./generated/Roboto-Bold.woff2" crossorigin />
+    <link rel="preload" as="font" href="./generated/MaterialDesignIcons.woff2" crossorigin />
     <style>
       @font-face {
         font-family: Roboto;
