@@ -56,13 +56,32 @@ export const isValid = (field, value, row) =>
 export const mapFields = (fields, valueFor) =>
   Object.fromEntries(Object.entries(fields).map(([name, field]) => [name, valueFor(field, name)]));
 
-export const defaultOf = (field, row) =>
+const defaultOf = (field, row) =>
   typeof field.default === 'function' ? field.default(row) : (field.default ?? null);
 
 export function defaultsOf(fields) {
   const row = {};
   for (const name in fields) row[name] = defaultOf(fields[name], row);
   return row;
+}
+
+/**
+ * Returns a test for whether a stored row has a valid value in each field that applies to it. An
+ * older row is given its newer fields' defaults in place, as copying each would slow reading all.
+ */
+export function rowCheck(fields, { except = {} } = {}) {
+  const checkOf = ([name, field]) => {
+    const { since, usedIf } = field;
+    return (row) => {
+      const value =
+        row[name] === undefined && since ? (row[name] = defaultOf(field, row)) : row[name];
+      return !usedIf || usedIf(row) ? isValid(field, value, row) : value === null;
+    };
+  };
+  const checks = Object.entries(fields)
+    .filter(([name]) => !(name in except))
+    .map(checkOf);
+  return (row) => typeof row === 'object' && row !== null && checks.every((check) => check(row));
 }
 
 /** The part of a row or form that a table describes. */

@@ -2,10 +2,9 @@ import { AMOUNTS } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
 import { lacksBasis } from '../mix/recipe';
 import { INPUT_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS, RECORD_FIELDS } from './fields';
-import { applies, defaultOf, isValid } from './kinds';
+import { rowCheck } from './kinds';
 
-// Whether a stored row is whole enough to show and to calculate from. A row of an older version is
-// given its newer fields' defaults in place, as copying each would slow the reading of all.
+// Whether a stored row is whole enough to show and to calculate from.
 
 const DIGITS = /^\d+(\.\d+)?$/;
 const MOMENT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
@@ -19,20 +18,11 @@ const isFigure = (figure) =>
 const hasDates = ({ createdAt, updatedAt }) =>
   isMoment(createdAt) && (updatedAt === createdAt || isMoment(updatedAt));
 
-/** Whether a row has a valid value in each of `fields` that applies to it. */
-function hasFields(fields, row) {
-  if (typeof row !== 'object' || row === null) return false;
-  for (const name in fields) {
-    const field = fields[name];
-    if (row[name] === undefined && field.since) row[name] = defaultOf(field, row);
-    if (applies(field, row) ? !isValid(field, row[name], row) : row[name] !== null) return false;
-  }
-  return true;
-}
+const hasMaterialFields = rowCheck(MATERIAL_FIELDS);
+const hasRecordFields = rowCheck(RECORD_FIELDS);
+const hasRecipeFields = rowCheck(RECIPE_FIELDS);
+const hasOtherInputs = rowCheck(INPUT_FIELDS, { except: RECIPE_FIELDS });
 
-const OTHER_INPUT_FIELDS = Object.fromEntries(
-  Object.entries(INPUT_FIELDS).filter(([name]) => !(name in RECIPE_FIELDS)),
-);
 const RECIPE_NAMES = Object.keys(RECIPE_FIELDS);
 
 /** By material id: the `values` of its last valid recipe as stored, and the `defaults` it was given. */
@@ -54,7 +44,7 @@ function hasValidRecipe({ materialId, inputs }) {
     return true;
   }
   const values = RECIPE_NAMES.map((name) => inputs[name]);
-  if (!hasFields(RECIPE_FIELDS, inputs)) return false;
+  if (!hasRecipeFields(inputs)) return false;
   const missing = RECIPE_NAMES.filter((_, index) => values[index] === undefined);
   const defaults = Object.fromEntries(missing.map((name) => [name, inputs[name]]));
   validRecipes.set(materialId, { values, defaults });
@@ -67,14 +57,14 @@ const canBeCalculated = (input) =>
   (!isByArea(input) || (input.coveragePerCoat !== null && !lacksBasis(input)));
 
 /** A stored row as a material, or null if it is unreadable. */
-export const asMaterial = (row) => (hasFields(MATERIAL_FIELDS, row) && hasDates(row) ? row : null);
+export const asMaterial = (row) => (hasMaterialFields(row) && hasDates(row) ? row : null);
 
 /** A stored row as a record, or null if it is unreadable. */
 export function asRecord(row) {
   const isWhole =
-    hasFields(RECORD_FIELDS, row) &&
+    hasRecordFields(row) &&
     hasValidRecipe(row) &&
-    hasFields(OTHER_INPUT_FIELDS, row.inputs) &&
+    hasOtherInputs(row.inputs) &&
     canBeCalculated(row.inputs) &&
     row.mode === row.inputs.mode &&
     row.unit === row.inputs.unit &&
