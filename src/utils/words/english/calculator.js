@@ -40,9 +40,4 @@ export const calculator = {
         ? `${notice} Your own Custom recipe is kept.`
         : 'Your own Custom recipe is kept aside.',
   },
-
-  outcomes: {
-    remember: { failed: 'Could not remember this calculation' },
-    undo: {},
-  },
 };

@@ -139,9 +139,4 @@ export const form = {
       no: 'Not now',
     }),
   },
-
-  refusals: {
-    materialGone: 'It has been deleted elsewhere.',
-    unitChanged: 'Its unit was changed elsewhere meanwhile. Go back, and open it again.',
-  },
 };

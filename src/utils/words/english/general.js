@@ -31,6 +31,4 @@ export const general = {
     body: 'Your saved materials and records are safe.',
     back: 'Back to the calculator',
   },
-
-  outcomes: { share: { done: 'Copied to the clipboard', failed: 'Could not share' } },
 };

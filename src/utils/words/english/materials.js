@@ -1,4 +1,3 @@
-import { MAX_MATERIALS } from '../../fields/limits';
 import { count } from './grammar';
 
 export const materials = {
@@ -23,17 +22,5 @@ export const materials = {
       yes: 'Delete',
       no: 'Cancel',
     }),
-  },
-
-  outcomes: {
-    saveMaterial: { done: 'Material saved', failed: 'Could not save material' },
-    duplicateMaterial: { done: 'Material duplicated', failed: 'Could not duplicate material' },
-    deleteMaterial: { done: 'Material deleted', failed: 'Could not delete material' },
-    loadMaterials: { failed: 'Could not load materials' },
-  },
-
-  refusals: {
-    nameTaken: 'Another material has this name.',
-    materialsFull: `The app holds up to ${MAX_MATERIALS} materials. Delete one that you no longer use.`,
   },
 };

@@ -1,4 +1,3 @@
-import { MAX_RECORDS } from '../../fields/limits';
 import { count } from './grammar';
 
 const confirmDelete = (what) => ({
@@ -53,22 +52,5 @@ export const records = {
     },
     edited: (moment) => `Text edited ${moment}`,
     confirmDelete: (name) => confirmDelete(`the record “${name}”`),
-  },
-
-  progress: {
-    loadRecords: (percent) => `Reading records… ${percent} %`,
-    searchRecords: (percent) => `Searching… ${percent} %`,
-    deleteRecords: (percent) => `Deleting… ${percent} %`,
-  },
-
-  outcomes: {
-    saveRecord: { done: 'Record saved', failed: 'Could not save record' },
-    deleteRecord: { failed: 'Could not delete record' },
-    deleteRecords: { failed: 'Could not delete the records. All are still there' },
-    loadRecords: { failed: 'Could not load records' },
-  },
-
-  refusals: {
-    recordsFull: `The app holds up to ${MAX_RECORDS} records. Export them as CSV, then delete some old ones.`,
   },
 };
