@@ -8,8 +8,8 @@ const SCREENFUL = 16;
  * chip. Through any other change, a save included, a view stays with its row.
  */
 export function useRowKeys(rows, filter, saved) {
-  const [last, setLast] = useState({ filter, saved, places: new Map() });
-  if (last.filter !== filter || last.saved !== saved) {
+  const [last, setLast] = useState({ saved, places: new Map() });
+  if (rows.length > 0 && (last.filter !== filter || last.saved !== saved)) {
     const top = rows.slice(0, SCREENFUL).map(({ id }, place) => [id, String(place)]);
     setLast({ filter, saved, places: last.saved === saved ? new Map(top) : last.places });
   }
