@@ -39,7 +39,8 @@ export function TabBar({ state, navigation, insets: { bottom, left, right } }) {
               role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(route.name)}
-              style={({ pressed }) => [styles.tab, slim && styles.slim, pressed && styles.pressed]}
+              style={[styles.tab, slim && styles.slim]}
+              pressedStyle={styles.pressed}
             >
               <Icon name={name} tone={tone} />
               <Text

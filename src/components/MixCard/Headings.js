@@ -14,14 +14,10 @@ export const Headings = memo(function Headings(props) {
 
   if (status) {
     // Its target reaches down over the dash of the first row.
-    const target = [styles.status, { marginBottom: height - TOUCH_SIZE }];
+    const target = [styles.line, styles.status, { marginBottom: height - TOUCH_SIZE }];
     const size = Math.min(statusSize, (shape.width - height) / textWidth(status));
     return (
-      <Tappable
-        role="button"
-        onPress={onStatusPress}
-        style={({ pressed }) => [styles.line, target, pressed && styles.pressed]}
-      >
+      <Tappable onPress={onStatusPress} style={target}>
         <CardText testID="result-status" look="action" size={size}>
           {status}
         </CardText>
@@ -61,5 +57,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
   },
   status: { zIndex: 1, height: TOUCH_SIZE, alignItems: 'flex-start', gap: 2 },
-  pressed: { opacity: 0.6 },
 });

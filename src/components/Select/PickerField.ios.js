@@ -36,10 +36,10 @@ export function PickerField({ label, options, value, onChange, testID, face, sty
     <>
       <Tappable
         testID={testID}
-        role="button"
         aria-label={label}
         aria-valuetext={text}
         onPress={show}
+        pressedStyle={null}
         style={[controlStyles.picker, style]}
       >
         {({ pressed }) => face({ text, highlighted: pressed })}

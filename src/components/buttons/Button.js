@@ -25,25 +25,15 @@ const VARIANTS = {
 
 /** `spokenLabel` is for a label that needs its context, such as "Edit" in a row. */
 export function Button({ label, spokenLabel, icon, variant = 'secondary', disabled, ...props }) {
-  const {
-    box,
-    down = styles.pressed,
-    tone: enabledTone = 'action',
-    type = 'button',
-  } = VARIANTS[variant];
+  const { box, down, tone: enabledTone = 'action', type = 'button' } = VARIANTS[variant];
   const [usual, muted] = useContext(OnDark) ? ['surface', 'headerMuted'] : [enabledTone, 'muted'];
   const tone = disabled ? muted : usual;
   return (
     <Tappable
-      role="button"
       aria-label={spokenLabel}
       disabled={disabled}
-      style={({ pressed }) => [
-        styles.button,
-        box,
-        pressed && down,
-        disabled && box && styles.disabled,
-      ]}
+      style={[styles.button, box, disabled && box && styles.disabled]}
+      pressedStyle={down}
       {...props}
     >
       {icon && <Icon name={icon} tone={tone} size={22} />}
@@ -71,6 +61,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  pressed: { opacity: 0.6 },
   disabled: { backgroundColor: colors.disabled },
 });

@@ -4,11 +4,8 @@ import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { Tappable } from './Tappable';
 
-const chipStyle = (chosen, pressed) => [
-  styles.chip,
-  chosen && styles.chosen,
-  pressed && (chosen ? styles.chosenPressed : styles.pressed),
-];
+const chipStyle = (chosen) => [styles.chip, chosen && styles.chosen];
+const pressedStyle = (chosen) => (chosen ? styles.chosenPressed : styles.pressed);
 
 function renderContent(label, endIcon, chosen) {
   const tone = chosen ? 'surface' : 'ink';
@@ -26,9 +23,9 @@ function renderContent(label, endIcon, chosen) {
 export function Chip({ label, spokenLabel, chosen, endIcon, ...props }) {
   return (
     <Tappable
-      role="button"
       aria-label={spokenLabel}
-      style={({ pressed }) => chipStyle(chosen, pressed)}
+      style={chipStyle(chosen)}
+      pressedStyle={pressedStyle(chosen)}
       {...props}
     >
       {renderContent(label, endIcon, chosen)}
@@ -39,7 +36,10 @@ export function Chip({ label, spokenLabel, chosen, endIcon, ...props }) {
 /** The face of a picker that stands among chips. */
 export function ChipFace({ text, highlighted, chosen }) {
   return (
-    <View aria-hidden style={[chipStyle(chosen, highlighted), highlighted && styles.ring]}>
+    <View
+      aria-hidden
+      style={[chipStyle(chosen), highlighted && [pressedStyle(chosen), styles.ring]]}
+    >
       {renderContent(text, 'open', chosen)}
     </View>
   );

@@ -8,12 +8,7 @@ import { Tappable } from './Tappable';
 export function IconButton({ icon, label, tone, slim, size = slim ? 18 : 26, ...props }) {
   const onDark = useContext(OnDark);
   return (
-    <Tappable
-      role="button"
-      aria-label={label}
-      style={({ pressed }) => [styles.button, slim && styles.slim, pressed && styles.pressed]}
-      {...props}
-    >
+    <Tappable aria-label={label} style={[styles.button, slim && styles.slim]} {...props}>
       <Icon name={icon} tone={onDark ? 'surface' : tone} size={size} />
     </Tappable>
   );
@@ -28,5 +23,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   slim: { justifyContent: 'flex-start' },
-  pressed: { opacity: 0.5 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Tappable } from '../buttons/Tappable';
 
 /**
@@ -16,7 +16,7 @@ export function Radios({ label, options, value, onChange, style, optionStyle, ch
           aria-checked={option.value === value}
           disabled={option.disabled}
           onPress={() => onChange(option.value)}
-          style={({ pressed }) => [optionStyle, pressed && styles.pressed]}
+          style={optionStyle}
         >
           {children(option, option.value === value)}
         </Tappable>
@@ -24,5 +24,3 @@ export function Radios({ label, options, value, onChange, style, optionStyle, ch
     </View>
   );
 }
-
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

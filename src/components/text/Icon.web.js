@@ -13,4 +13,6 @@ export const Icon = memo(function Icon({ name, tone = 'ink', size = 24 }) {
   );
 });
 
-const styles = StyleSheet.create({ icon: { fontFamily: 'MaterialDesignIcons', userSelect: 'none' } });
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'MaterialDesignIcons', userSelect: 'none' },
+});

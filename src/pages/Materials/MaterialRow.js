@@ -18,7 +18,7 @@ import {
 } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
-import { rowStyle } from '../common/list/rowStyle';
+import { rowStyle, tinted } from '../common/list/rowStyle';
 
 const words = strings.materials;
 
@@ -34,6 +34,7 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
   const flexBasis = DETAILS_WIDTH * useFontScale();
   const use = {
     onPress: () => actions.use(material),
+    pressedStyle: null,
     onPressIn: () => setPressed(true),
     onPressOut: () => setPressed(false),
   };
@@ -53,17 +54,12 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
     <Tappable
       testID="material-row"
       accessible={false}
+      role={undefined}
       tabIndex={-1}
-      style={rowStyle(place, pressed)}
+      style={[rowStyle(place), pressed && tinted]}
       {...use}
     >
-      <Tappable
-        testID="material-use"
-        role="button"
-        accessibilityHint={words.use}
-        style={styles.main}
-        {...use}
-      >
+      <Tappable testID="material-use" accessibilityHint={words.use} style={styles.main} {...use}>
         <SplitLine
           variant="strong"
           start={isolate(material.name)}

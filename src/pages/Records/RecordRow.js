@@ -8,7 +8,7 @@ import { TOUCH_SIZE, space } from '../../utils/look/theme';
 import { leadingText } from '../../utils/mix/figures';
 import { describeArea, describeRecentMoment, joinPhrases } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
-import { rowStyle } from '../common/list/rowStyle';
+import { rowStyle, tinted } from '../common/list/rowStyle';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 import { amountProps } from './amountProps';
 
@@ -26,11 +26,8 @@ export const RecordRow = memo(function RecordRow({ record, ticked, onPress, ...p
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={ticked}
       onPress={() => onPress(record.id)}
-      style={({ pressed }) => [
-        styles.row,
-        selecting && styles.besideTick,
-        rowStyle(place, pressed || ticked),
-      ]}
+      style={[styles.row, selecting && styles.besideTick, rowStyle(place), ticked && tinted]}
+      pressedStyle={tinted}
     >
       {selecting && (
         <View style={styles.tick}>

@@ -22,11 +22,11 @@ function Batch({ batch }) {
   return (
     <Tappable
       testID={mix && 'plan-batch'}
-      role="button"
       aria-label={mix ? words.open(title, amount) : title}
       disabled={!opens}
       onPress={() => openBatch(batch)}
-      style={({ pressed }) => [styles.batch, pressed && styles.pressed]}
+      style={styles.batch}
+      pressedStyle={styles.pressed}
     >
       <View style={styles.words}>
         <Text tone={opens ? 'action' : 'muted'} style={fonts.bold}>

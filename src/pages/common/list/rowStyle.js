@@ -14,9 +14,11 @@ const styles = StyleSheet.create({
   tinted: { backgroundColor: colors.tint },
 });
 
-export const rowStyle = ({ first, last }, tinted) => [
+export const rowStyle = ({ first, last }) => [
   styles.row,
   first && styles.first,
   last && styles.last,
-  tinted && styles.tinted,
 ];
+
+/** For a row that is pressed or ticked. */
+export const { tinted } = styles;
