@@ -25,8 +25,8 @@ const TRANSFORM = { react: { runtime: 'automatic' }, useDefineForClassFields: fa
 const ENV = { targets: { node: 20 }, include: ['transform-block-scoping'] };
 
 /**
- * SWC, as Babel would add a third to a first run. A library's imports are `lazy`, as in Metro's
- * bundle, which halves what each test file loads. The tests' own are not, as some add hooks.
+ * SWC, as Babel would slow a first run. A library's imports are `lazy`, as in Metro's bundle, which
+ * halves what each test file loads. The tests' own are not, as some add hooks.
  */
 const compiled = (parser, module) => [
   '@swc/jest',
@@ -45,6 +45,8 @@ const project = (platform, files) => ({
   transform: {
     'node_modules.*\\.tsx?$': compiled({ syntax: 'typescript', tsx: true }, { lazy: true }),
     'node_modules.*\\.js$': compiled(REACT_NATIVE_SYNTAX, { lazy: true }),
+    // The rules and the storage go through the compiler that builds them for a phone.
+    'src.(utils|api).*\\.js$': 'babel-jest',
     '\\.js$': compiled({ syntax: 'ecmascript', jsx: true }),
   },
   transformIgnorePatterns: [

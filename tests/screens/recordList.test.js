@@ -57,6 +57,14 @@ describe('narrowing', () => {
     expect(rows()).toHaveLength(8);
   });
 
+  test('the first key of a search fills the rows that are there, and builds none', async () => {
+    const [top] = screen.getAllByTestId('record-row');
+    const before = rows()[0];
+    await search('7016');
+    expect(rows()[0]).not.toBe(before);
+    expect(screen.getAllByTestId('record-row')[0] === top).toBe(true);
+  });
+
   test('a renamed material’s records are found by both names, also by a search left open', async () => {
     await search('ep primer');
     expect(rows()).toEqual([]);

@@ -10,7 +10,7 @@ const SCREENFUL = 16;
 export function useRowKeys(rows, filter, saved) {
   const [last, setLast] = useState({ saved, places: new Map() });
   if (rows.length > 0 && (last.filter !== filter || last.saved !== saved)) {
-    const top = rows.slice(0, SCREENFUL).map(({ id }, place) => [id, String(place)]);
+    const top = rows.slice(0, SCREENFUL).map(({ id }, place) => [id, `place ${place}`]);
     setLast({ filter, saved, places: last.saved === saved ? new Map(top) : last.places });
   }
   return ({ id }) => last.places.get(id) ?? id;
