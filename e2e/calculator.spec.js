@@ -70,3 +70,11 @@ test.describe('in a German browser', () => {
     await app.expectAmounts('2,00 1,00 0,00 0,00 3,00');
   });
 });
+
+test('an icon is drawn from the bundled font', async ({ app }) => {
+  await app.open();
+  const icon = app.get('about').locator('[aria-hidden]');
+  // The glyph of a missing character would not be square.
+  await expect.poll(async () => (await icon.boundingBox()).width).toBe(26);
+  await expect(icon).toHaveText(/^\p{Private_Use}$/u);
+});
