@@ -67,5 +67,10 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' }, onLog },
   },
-  build: { outDir: '../dist', emptyOutDir: true, assetsInlineLimit: 0, rolldownOptions: { output, onLog } },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    rolldownOptions: { output, onLog },
+  },
 }));
