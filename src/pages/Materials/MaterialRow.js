@@ -34,6 +34,7 @@ export const MaterialRow = memo(function MaterialRow({ material, actions, ...pla
   const flexBasis = DETAILS_WIDTH * useFontScale();
   const use = {
     onPress: () => actions.use(material),
+    // The whole row is tinted instead, whichever part is pressed.
     pressedStyle: null,
     onPressIn: () => setPressed(true),
     onPressOut: () => setPressed(false),

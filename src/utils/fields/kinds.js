@@ -70,17 +70,12 @@ export function defaultsOf(fields) {
  * older row is given its newer fields' defaults in place, as copying each would slow reading all.
  */
 export function rowCheck(fields, { except = {} } = {}) {
-  const checkOf = ([name, field]) => {
-    const { since, usedIf } = field;
-    return (row) => {
-      const value =
-        row[name] === undefined && since ? (row[name] = defaultOf(field, row)) : row[name];
-      return !usedIf || usedIf(row) ? isValid(field, value, row) : value === null;
-    };
-  };
   const checks = Object.entries(fields)
     .filter(([name]) => !(name in except))
-    .map(checkOf);
+    .map(([name, field]) => (row) => {
+      if (row[name] === undefined && field.since) row[name] = defaultOf(field, row);
+      return applies(field, row) ? isValid(field, row[name], row) : row[name] === null;
+    });
   return (row) => typeof row === 'object' && row !== null && checks.every((check) => check(row));
 }
 
