@@ -24,7 +24,13 @@ const exact = (typed) => new Fraction(typed.toFixed(8));
 const expectEqual = (a, b) => expect(a.toFraction()).toBe(b.toFraction());
 const sum = (values) => values.reduce((total, value) => total.add(value), new Fraction(0));
 
-const SMALLER = { kg: ['g', 1000], L: ['ml', 1000], lb: ['oz', 16], gal: ['fl oz', 128] };
+const SMALLER = {
+  kg: ['g', 1000],
+  L: ['ml', 1000],
+  lb: ['oz', 16],
+  qt: ['fl oz', 32],
+  gal: ['fl oz', 128],
+};
 
 /** What a text such as "13.6 g" or "2.00" comes to in `unit`. */
 function readBack(text, unit) {

@@ -12,7 +12,7 @@ import { isByArea, isByKits } from '../mix/modes';
 import { sameRatio } from '../mix/recipe';
 import { UNITS } from '../mix/units';
 import { describeParts } from '../words/describe';
-import { describeCovers } from '../words/describePlan';
+import { describeCovers, describeKitCount } from '../words/describePlan';
 import { sideColumn } from '../words/sideColumn';
 import { strings } from '../words/strings';
 import { startsFor } from './calculatorForm';
@@ -124,6 +124,7 @@ export function evaluate(calculation, mark, last) {
     mix,
     figures: mix && toFigures(mix, input),
     side: mix && sideColumn(mix, input, mark),
+    kits: mix && describeKitCount(mix, input),
     covers: coversLine(calculation, mix, input, changes, mark),
   };
 }

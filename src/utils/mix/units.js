@@ -18,6 +18,13 @@ export const UNITS = {
   oz: { family: 'weight', size: POUND.div(16), decimals: 1, coverageUnit: 'ft²/lb' },
   lb: { family: 'weight', size: POUND, smaller: 'oz', decimals: 2, coverageUnit: 'ft²/lb' },
   'fl oz': { family: 'volume', size: GALLON.div(128), decimals: 1, coverageUnit: 'ft²/gal' },
+  qt: {
+    family: 'volume',
+    size: GALLON.div(4),
+    smaller: 'fl oz',
+    decimals: 2,
+    coverageUnit: 'ft²/gal',
+  },
   gal: { family: 'volume', size: GALLON, smaller: 'fl oz', decimals: 2, coverageUnit: 'ft²/gal' },
 };
 

@@ -84,3 +84,7 @@ export function describeKits(mix, input, mark) {
   const { kits, batches } = describePlan(mix, input, mark);
   return `${kits} ${words.mix(input.coats)} ${words.batches(batches)}.`;
 }
+
+/** "12 kits", for beside the total; null if the calculation counts no kits. */
+export const describeKitCount = (mix, input) =>
+  countsKits(input) ? words.kitCount(planBatches(mix, input).kits) : null;

@@ -66,12 +66,36 @@ export const describeSettings = (settings, recipe, mark) =>
         describeSetting(setting, recipe, mark) ?? words.the(settingNoun(setting, recipe)),
     );
 
-/** How two materials' recipes differ, as `{ label, texts }` with a text for each. */
-export const describeDifferences = (a, b, mark) =>
-  recipeDifferences(a, b).map((setting) => ({
-    label: settingLabel(setting),
-    texts: [a, b].map((of) => describeSetting(setting, settingsOf(of), mark) ?? words.notSet),
-  }));
+function extraValue(name, recipe, mark) {
+  const share = words.quantity(formatNumber(numberOf(name, recipe), mark), measureOf(name, recipe));
+  return name === 'additive' && recipe.additiveName ? `${share} ${extraName(name, recipe)}` : share;
+}
+
+/** Under its label, a setting needs no noun: "5 %", where its phrase is "5 % thinner". */
+const VALUES = {
+  unit: ({ unit }) => strings.optionLabel(unit),
+  decimals: ({ decimals }) => String(decimals),
+  ratio: (recipe, mark) => describeParts({ ...recipe, thinnerParts: null }, mark),
+  thinner: (recipe, mark) => extraValue('thinner', recipe, mark),
+  additive: (recipe, mark) => extraValue('additive', recipe, mark),
+  coats: ({ coats }) => String(coats),
+  wastePct: ({ wastePct }, mark) => words.quantity(formatNumber(wastePct, mark), '%'),
+};
+
+const describeValue = (setting, recipe, mark) =>
+  VALUES[setting] ? VALUES[setting](recipe, mark) : describeSetting(setting, recipe, mark);
+
+/** Two materials side by side: `{ label, texts, differs }` for each setting that either has. */
+export function describeDifferences(a, b, mark) {
+  const differing = recipeDifferences(a, b);
+  const recipes = [a, b].map(settingsOf);
+  return Object.keys(SETTINGS).flatMap((setting) => {
+    const values = recipes.map((recipe) => describeValue(setting, recipe, mark));
+    if (!values.some(Boolean)) return [];
+    const texts = values.map((value) => value ?? words.notSet);
+    return { label: settingLabel(setting), texts, differs: differing.includes(setting) };
+  });
+}
 
 /**
  * A recipe as `{ text, changed }` phrases: its ratio, what is added, and every other setting that

@@ -39,6 +39,7 @@ const fields = {
 /** A gallon is a fifth more in Britain, so wherever a unit is chosen it says whose it is. */
 const OPTIONS = {
   gal: 'US gal',
+  qt: 'US qt',
   'fl oz': 'US fl oz',
   'ft²/gal': 'ft²/US gal',
   base: 'Base',

@@ -52,6 +52,7 @@ export const mix = {
   },
 
   plan: {
+    kitCount: (kits) => count(kits, 'kit'),
     kits: (kits, size) => `The job takes ${count(kits, 'kit')} of ${size}.`,
     otherRatio: 'Kits are not counted while the ratio differs from the material’s.',
     inCustom: 'A saved material can also count kits.',
