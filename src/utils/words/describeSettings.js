@@ -1,6 +1,6 @@
 import { SETTINGS, recipeDifferences, settingsOf, shaping } from '../fields/settings';
 import { fromKitRatio } from '../mix/kits';
-import { EXTRA_NAMES, numberOf } from '../mix/recipe';
+import { EXTRA_NAMES, measureOf, numberOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
   describeCoverageValue,

@@ -42,7 +42,7 @@ export const mix = {
     coats: (number) => count(number, 'coat'),
     waste: (percent) => `${percent} % waste`,
     the: (noun) => `the ${noun}`,
-    notSet: 'Not set',
+    notSet: 'not set',
     start: (mode, label, amount) => `${mode} mode: ${label.toLowerCase()} ${amount}`,
     startByKits: (mode, kits, size) => `${mode} mode: ${kits} of ${size}`,
     startByArea: (mode, area, coats, thickness, waste) =>
