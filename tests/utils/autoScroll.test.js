@@ -5,7 +5,7 @@ import { createAutoScroll } from '../../src/components/fields/autoScroll';
 const viewAt = (top, height) => ({ measureLayout: (content, done) => done(0, top, 300, height) });
 
 function formOf(height) {
-  const autoScroll = createAutoScroll(() => {});
+  const autoScroll = createAutoScroll({ onContinues() {}, onLeastHeight() {} });
   const { ref, onLayout, onScroll } = autoScroll.scrollProps;
   const form = {
     ...autoScroll,
@@ -14,6 +14,7 @@ function formOf(height) {
     report: (y) => onScroll({ nativeEvent: { contentOffset: { y } } }),
   };
   ref({ scrollTo: ({ y }) => (form.y = y) });
+  autoScroll.contentProps.onLayout({ nativeEvent: { layout: { height: 1000 } } });
   form.resize(height);
   return form;
 }
@@ -39,7 +40,7 @@ test('a form that was sent to its top stays there, before it has reported', () =
   expect(form.y).toBe(0);
 });
 
-test('a revealed question stays in view until the next key', () => {
+test('a revealed field stays in view until the next key', () => {
   const form = formOf(200);
   form.followField([viewAt(10, 50)]);
   form.addAnchor(viewAt(400, 96), 'coverage');
@@ -48,4 +49,21 @@ test('a revealed question stays in view until the next key', () => {
   expect(form.y).toBe(300);
   form.noteTyping();
   expect(form.y).toBe(10);
+});
+
+test.each([0, 450, 800])('from %d, a question taller than the form is revealed at its top', (y) => {
+  const form = formOf(200);
+  const question = viewAt(400, 300);
+  form.addQuestion(question);
+  form.addAnchor(question, 'coverage');
+  form.report(y);
+  form.reveal('coverage');
+  expect(form.y).toBe(400);
+});
+
+test('a message too far from the focused field to show with it moves nothing', () => {
+  const form = formOf(200);
+  form.followField([viewAt(80, 70), viewAt(100, 50)]);
+  form.showMessage(viewAt(600, 100));
+  expect(form.y).toBe(0);
 });

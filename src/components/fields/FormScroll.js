@@ -1,25 +1,19 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useImperativeHandle,
-  useLayoutEffect,
-  useState,
-} from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useImperativeHandle, useLayoutEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../utils/look/theme';
+import { useKeyboardRisen } from '../screen/useKeyboardShown';
 import { createAutoScroll } from './autoScroll';
 
 const AutoScrollContext = createContext(null);
 
 export const useAutoScroll = () => useContext(AutoScrollContext);
 
-/** While `active`, keeps a message in view. A `question` goes before the focused field. */
-export function useKeptInView(ref, active, question) {
+/** Keeps a message in view while `active` is truthy, and shows it afresh when that changes. */
+export function useKeptInView(ref, active) {
   const autoScroll = useAutoScroll();
   useLayoutEffect(
-    () => (active ? autoScroll.showMessage(ref.current, question) : undefined),
-    [autoScroll, ref, active, question],
+    () => (active ? autoScroll.showMessage(ref.current) : undefined),
+    [autoScroll, ref, active],
   );
 }
 
@@ -38,20 +32,19 @@ export function useAnchor(ref, anchor) {
  */
 export function FormScroll({ ref, subject, before, children }) {
   const [continues, setContinues] = useState(false);
-  const [autoScroll] = useState(() => createAutoScroll(setContinues));
+  const [minHeight, setMinHeight] = useState(0);
+  const [autoScroll] = useState(() =>
+    createAutoScroll({ onContinues: setContinues, onLeastHeight: setMinHeight }),
+  );
   useImperativeHandle(ref, () => ({ reveal: autoScroll.reveal }), [autoScroll]);
   useLayoutEffect(() => autoScroll.toTop(), [autoScroll, subject]);
-
-  // iOS tells the form's new height at once, but shrinks it only as the keyboard rises.
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', autoScroll.keepInView);
-    return () => listener.remove();
-  }, [autoScroll]);
+  useKeyboardRisen(autoScroll.keepInView);
 
   return (
     <View style={styles.frame}>
       <ScrollView
         {...autoScroll.scrollProps}
+        contentContainerStyle={{ minHeight }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >

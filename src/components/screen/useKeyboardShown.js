@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -18,6 +19,17 @@ Keyboard.addListener(`keyboard${tense}Hide`, () => useKeyboard.setState({ height
 if (Platform.OS === 'android') Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
 
 export const useKeyboardShown = () => useKeyboard(({ height }) => height !== null);
+
+/**
+ * Calls `scrollAgain` once the keyboard is up. iOS reports a scroll view's new height at once, but
+ * shrinks it only as the keyboard rises, and cuts a scroll short until then.
+ */
+export function useKeyboardRisen(scrollAgain) {
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', scrollAgain);
+    return () => listener.remove();
+  }, [scrollAgain]);
+}
 
 /** The height of a header, a field with its message and a row of buttons. */
 const roomForForm = (fontScale) => 110 + 140 * fontScale;

@@ -41,6 +41,14 @@ function clearArea() {
 
 const inView = (box, rect = box.frame) => isWhole(common(shown(box, rect), clearArea()), rect);
 
+/** How much shows of the view with a test ID: the 'whole', its 'beginning', a 'part' or 'none'. */
+export function sightOf(testID) {
+  const box = frontBoxes().find(({ props }) => props.testID === testID);
+  if (inView(box)) return 'whole';
+  if (inView(box, { ...box.frame, bottom: box.frame.top + TOUCH_SIZE / 2 })) return 'beginning';
+  return hasArea(common(shown(box), clearArea())) ? 'part' : 'none';
+}
+
 /** Leaves out what is there only for a screen reader. */
 const drawnBoxes = () =>
   frontBoxes().filter((box) => [box, ...box.ancestors].every(({ style }) => style.opacity !== 0));

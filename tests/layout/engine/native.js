@@ -193,3 +193,14 @@ export async function focus(element) {
   requests.push(() => send(element.props.onPress, {}));
   await settle();
 }
+
+/** Drags a form until an element is at its top. */
+export async function dragTo(element) {
+  const { frame, ancestors } = places.get(element).box;
+  const form = ancestors.find(({ type }) => type === 'RCTScrollView');
+  requests.push(() => {
+    send(form.props.onScrollBeginDrag, {});
+    scroll(form, frame.top - form.frame.top);
+  });
+  await settle();
+}
