@@ -6,7 +6,12 @@ import { storage } from '../api/storage';
 import { backupFileName, writeBackup } from '../utils/backup/backupFormat';
 import { checkBackup } from '../utils/backup/checkBackup';
 import { parseBackup } from '../utils/backup/parseBackup';
-import { planMaterials, planRecords, withBackupRecipes } from '../utils/backup/planRestore';
+import {
+  compareMaterials,
+  compareRecords,
+  planMaterials,
+  planRecords,
+} from '../utils/backup/planRestore';
 import { NO_NEWEST_IDS } from '../utils/records/newestIds';
 import { restoreQuestion } from '../utils/words/restoreQuestion';
 import { strings } from '../utils/words/strings';
@@ -64,46 +69,40 @@ async function checkFile(file, upTo) {
   const parsed = await parseBackup((onText) => readFile(file, onText), storage.schemaVersion);
   upTo(0.7);
   const backup = await checkBackup(parsed, storage.rowReader);
-  const materials = await planMaterials(backup, storage.scan);
+  const materials = await compareMaterials(backup, storage.scan);
   upTo(1);
-  return { backup, plan: { materials, records: await planRecords(backup, storage.scan) } };
+  return { backup, comparison: { materials, records: await compareRecords(backup, storage.scan) } };
 }
 
-/** Checks a whole file and changes nothing. Resolves to `{ backup, plan }`, or to null. */
+/** Checks a whole file and changes nothing. Resolves to `{ backup, comparison }`, or to null. */
 export const openBackup = (file) =>
   whileBusy('restore', () => withProgress('openBackup', (upTo) => checkFile(file, upTo)));
 
-async function storePlan(transaction, name, plan, replaced = []) {
+async function storePlan(transaction, name, plan) {
   const updatedAt = new Date().toISOString();
-  const changed = [...plan.filled, ...replaced].map((row) => ({ ...row, updatedAt }));
+  const changed = plan.changed.map((row) => ({ ...row, updatedAt }));
   const addedIds = plan.added.map(({ id }) => id);
   await transaction.putMany(name, [...plan.added, ...changed]);
   await transaction.markRecovered(name, plan.ownDamage, addedIds);
   await transaction.keepDamage(name, plan.carriedDamage);
 }
 
-/** Plans the restore again, as the data may have changed while the question was open. */
-async function storeBackup(transaction, backup, recipesToReplace, upTo) {
+async function storeBackup(transaction, backup, choices, upTo) {
   upTo(0.05);
-  const materials = await planMaterials(backup, transaction.scan);
-  const replaced = recipesToReplace && withBackupRecipes(materials.recipes, recipesToReplace);
-  await storePlan(transaction, 'materials', materials, replaced);
+  await storePlan(transaction, 'materials', await planMaterials(backup, transaction.scan, choices));
   upTo(0.3);
-  const records = await planRecords(backup, transaction.scan);
+  const records = await planRecords(backup, transaction.scan, choices);
   upTo(1);
   await storePlan(transaction, 'records', records);
   if (records.added.length > 0) await transaction.putSettings(NO_NEWEST_IDS);
   return transaction.getAll('materials');
 }
 
-/**
- * Stores all that is new in a checked backup, or nothing, and resolves to whether it did.
- * `recipesToReplace` are the question's `recipes`, if the user chose the backup's.
- */
-export async function restore(backup, recipesToReplace) {
+/** Stores all that is missing and all the user's Choices, or nothing. Resolves to whether it did. */
+export async function restore(backup, choices) {
   const materials = await whileBusy('restore', () =>
     withProgress('restore', (upTo) =>
-      storage.transaction((rows) => storeBackup(rows, backup, recipesToReplace, upTo)),
+      storage.transaction((rows) => storeBackup(rows, backup, choices, upTo)),
     ),
   );
   if (!materials) return false;
@@ -117,13 +116,13 @@ export async function restore(backup, recipesToReplace) {
 export async function askToRestore() {
   const file = await chooseBackup();
   const opened = file && (await openBackup(file));
-  if (opened) setState({ question: restoreQuestion(opened.plan), backup: opened.backup });
+  if (opened) setState({ question: restoreQuestion(opened.comparison), backup: opened.backup });
 }
 
 export const closeQuestion = () => setState({ question: null, backup: null });
 
-export function confirmRestore({ replaceRecipes }) {
+export function confirmRestore(choices) {
   const { question, backup } = getState();
   closeQuestion();
-  if (question?.no) restore(backup, replaceRecipes ? question.recipes : undefined);
+  if (question?.no) restore(backup, choices);
 }

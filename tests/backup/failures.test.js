@@ -23,7 +23,7 @@ async function startWithListOpen() {
 
 async function restoreChosen() {
   const opened = await openBackup(await chooseBackup());
-  return opened !== null && restore(opened.backup);
+  return opened !== null && restore(opened.backup, []);
 }
 
 test.each([

@@ -32,8 +32,8 @@ const anyData = fc.tuple(someOf(anyText), someOf(anyText)).map(([names, notes]) 
 
 async function expectSecondRestoreToAddNothing(file) {
   const before = { ...engine.values };
-  const nothing = { added: [], filled: [], leftOut: 0, carriedDamage: [] };
-  expect((await open(file)).plan).toMatchObject({ materials: nothing, records: nothing });
+  const nothing = { added: [], differences: [], carriedDamage: [] };
+  expect((await open(file)).comparison).toMatchObject({ materials: nothing, records: nothing });
   expect(await restoreFrom(file)).toBe(true);
   expect(engine.values).toEqual(before);
 }

@@ -89,14 +89,19 @@ test('About, with Back up and Restore', async () => {
   expect(await survey()).toEqual([]);
 });
 
-test('Restore’s question about recipes that differ', async () => {
+test('Restore’s list, with a difference of each kind', async () => {
   screen.unmount();
-  phone.chosen = { contents: await backupOf({ materials: [{ ...LONGEST, baseParts: 40 }] }) };
-  await launch({ materials: [LONGEST] });
+  const other = {
+    materials: [{ ...LONGEST, name: 'Material 2', baseParts: 40 }],
+    records: [{ ...LARGEST, colorCode: 'RAL 5010', notes: 'Dew point checked' }],
+  };
+  phone.chosen = { contents: await backupOf(other) };
+  await launch({ materials: [LONGEST, material(2)], records: [{ ...LARGEST, notes: 'Lot 4471' }] });
   await tap('About');
   await tap('Restore');
-  expect(text('restore-replace')).not.toBeNull();
-  expect(await survey()).toEqual([]);
+  await tap(/^Use all/);
+  expect(texts('restore-difference')).toHaveLength(4);
+  expect(await survey({ mustShow: [/^Changes 4 of 4$/, /^Restore$/] })).toEqual([]);
 });
 
 test.each([

@@ -71,57 +71,11 @@ test('an empty Materials list restores, and both lists show it at once', async (
   await openTab('Records');
   await openTab('Materials');
   await tap('Restore');
-  expect(text('restore-summary')).toBe('Adds 2 materials and 1 record. Your names and notes stay.');
+  expect(text('restore-summary')).toBe('Adds 2 materials and 1 record. Nothing else changes.');
   await tap('Restore');
   expect([text('toast'), texts('material-row').length]).toEqual(['Backup restored', 2]);
   await openTab('Records');
   expect(texts('record-row')).toEqual([expect.stringContaining('Project 2')]);
-});
-
-describe('where recipes differ', () => {
-  const mistyped = {
-    ...primer,
-    baseParts: 40,
-    notes: 'Stir',
-    updatedAt: '2027-01-01T00:00:00.000Z',
-  };
-  const backedUp = { ...primer, baseParts: 4, thinnerPct: 5, notes: 'Shake' };
-
-  beforeEach(async () => {
-    await choose({ materials: [backedUp, material(7, { name: 'Material 1' })] });
-    await openAbout({ materials: [mistyped, material(1)] });
-    await tap('Restore');
-  });
-
-  test('the question sets them side by side, and Cancel changes nothing', async () => {
-    const before = { ...engine.values };
-    expect(text('restore-summary').split('\n')).toEqual([
-      'Adds 1 material. Your names and notes stay. The backup has other text in 1 field, which is left out.',
-      '“Material 1” is added as “Material 1 (restored)”, as its name is taken.',
-      '1 recipe differs:',
-    ]);
-    expect(texts('restore-recipe')).toEqual([
-      expect.stringMatching(
-        /^PrimerRatio on this phone40 : 1In the backup4 : 1Thinner on this phone.+In the backup5 %/,
-      ),
-    ]);
-    expect(screen.queryByTestId('confirm-yes')).toBeNull();
-    await tap('Cancel');
-    expect(engine.values).toEqual(before);
-  });
-
-  test.each([
-    ['Restore, and keep this phone’s', { baseParts: 40, thinnerPct: 0 }],
-    ['Restore, and use the backup’s', { baseParts: 4, thinnerPct: 5 }],
-  ])('“%s”', async (answer, recipe) => {
-    await tap(answer);
-    const materials = await stored('materials');
-    expect([text('toast'), materials.length]).toEqual(['Backup restored', 3]);
-    expect(materials.find(({ id }) => id === primer.id)).toMatchObject({
-      ...recipe,
-      notes: 'Stir',
-    });
-  });
 });
 
 test('a backup with nothing new says so', async () => {

@@ -1,6 +1,8 @@
 import { storage } from '../../src/api/storage';
 import { backUp, chooseBackup, openBackup, restore } from '../../src/stores/backup';
 import { useToasts } from '../../src/stores/toasts';
+import { choicesAmong } from '../../src/utils/backup/differences';
+import { restoreQuestion } from '../../src/utils/words/restoreQuestion';
 import { engine } from './memoryEngine';
 import { phone } from './phone';
 import { storedValues } from './sampleData';
@@ -12,17 +14,21 @@ export async function backupOf(data, raw) {
   return phone.saved.pop().contents;
 }
 
-/** Chooses a file and checks it. Resolves to `{ backup, plan }`, or to null if it is refused. */
+/** Chooses a file and checks it. Resolves to `{ backup, comparison }`, or to null if it is refused. */
 export async function open(contents, size) {
   phone.chosen = { contents: Buffer.from(contents), size };
   return openBackup(await chooseBackup());
 }
 
-/** Restores a file, and keeps this phone's recipes unless `replaceRecipes`. */
-export async function restoreFrom(contents, { replaceRecipes } = {}) {
-  const { backup, plan } = await open(contents);
-  return restore(backup, replaceRecipes ? plan.materials.recipes : undefined);
+export const differencesIn = ({ comparison }) => restoreQuestion(comparison).differences;
+
+/** Restores an opened file, with the version that `pick(difference, index)` names for each. */
+export function restoreOpened(opened, pick = () => 'own') {
+  const differences = differencesIn(opened);
+  return restore(opened.backup, choicesAmong(differences, differences.map(pick)));
 }
+
+export const restoreFrom = async (contents, pick) => restoreOpened(await open(contents), pick);
 
 export const toast = () => useToasts.getState().toast?.text;
 

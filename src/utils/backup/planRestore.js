@@ -1,91 +1,101 @@
-import { RECORD_FIELDS } from '../fields/fields';
 import { MAX_MATERIALS, MAX_RECORDS } from '../fields/limits';
-import { recipeDifferences, withRecipeOf } from '../fields/settings';
 import { sortByName } from '../materials/materialNames';
 import { Refusal } from '../Refusal';
+import { inTurns } from '../work/inTurns';
+import { sortInTurns } from '../work/sortInTurns';
 import { inPieces } from './damage';
-import { mergeText } from './mergeText';
-import { isRestoredName, withFreeNames } from './restoredNames';
+import { differencesOf, withChoices } from './differences';
+import { isSettledName, renamings } from './restoredNames';
+
+// A checked backup is set against the stored rows twice: it is compared for the question, and
+// planned within the write, as the rows may have changed meanwhile. `scan` is the storage's.
 
 /**
- * @typedef {object} Plan What a restore does to one collection.
+ * @typedef {object} Missing What a restore adds to one collection, whatever is chosen.
  * @property {object[]} added The rows that this phone lacks.
- * @property {object[]} filled This phone's rows that gain text, with that text.
- * @property {number} leftOut How many of the backup's texts give way to this phone's.
  * @property {Damage[]} carriedDamage The backup's damage that this phone does not hold yet.
- * @property {MarkedDamage[]} ownDamage
- * @property {{ own: object, backup: object }[]} [recipes] The materials whose recipes differ.
- * @property {{ from: string, to: string }[]} [renamed] The added materials that need another name.
+ * @property {object[]} ownDamage This phone's damage, whose rows may be among the added ones.
  */
 
-const RECORD_TEXT = Object.keys(RECORD_FIELDS);
-
-const RULES = {
-  materials: {
-    limit: MAX_MATERIALS,
-    refusal: 'tooManyMaterials',
-    textFields: (own, backup) =>
-      isRestoredName(own.name, backup.name) ? ['notes'] : ['name', 'notes'],
-  },
-  records: { limit: MAX_RECORDS, refusal: 'tooManyRecords', textFields: () => RECORD_TEXT },
+const LIMITS = {
+  materials: { limit: MAX_MATERIALS, refusal: 'tooManyMaterials' },
+  records: { limit: MAX_RECORDS, refusal: 'tooManyRecords' },
 };
 
-/** Calls `onStored(row)` with each of this phone's rows, as it will be once it is filled. */
-async function planCollection(name, backup, scan, onStored) {
-  const { limit, refusal, textFields } = RULES[name];
+/** Resolves to what is Missing, and calls `onStored(row)` with each of this phone's rows. */
+async function findMissing(name, backup, scan, onStored) {
+  const { limit, refusal } = LIMITS[name];
   const { rows, damage } = backup[name];
-  const plan = { filled: [], leftOut: 0, ownDamage: [] };
+  const ownDamage = [];
   const storedIds = new Set();
 
-  function fill(own) {
-    const other = rows.get(own.id);
-    if (!other) return own;
-    const { changes, leftOut } = mergeText(own, other, textFields(own, other));
-    plan.leftOut += leftOut;
-    if (Object.keys(changes).length === 0) return own;
-    const filled = { ...own, ...changes };
-    plan.filled.push(filled);
-    return filled;
-  }
-
   await scan(name, (stored) => {
-    for (const item of stored.damage) plan.ownDamage.push(item);
-    for (const own of stored.rows) {
-      const row = fill(own);
+    for (const item of stored.damage) ownDamage.push(item);
+    for (const row of stored.rows) {
       storedIds.add(row.id);
-      onStored?.(row);
+      onStored(row);
     }
   });
 
   const added = [...rows.values()].filter(({ id }) => !storedIds.has(id));
   if (added.length > 0 && storedIds.size + added.length > limit) throw new Refusal(refusal);
-  const held = new Set(plan.ownDamage.flatMap(inPieces).map(({ text }) => text));
+  const held = new Set(ownDamage.flatMap(inPieces).map(({ text }) => text));
   const carriedDamage = damage.flatMap(inPieces).filter(({ text }) => !held.has(text));
-  return { ...plan, added, carriedDamage };
+  return { added, carriedDamage, ownDamage };
 }
 
-const differ = (a, b) => recipeDifferences(a, b).length > 0;
+function differencesFrom(backup, name, row) {
+  const other = backup[name].rows.get(row.id);
+  return other ? differencesOf(name, row, other) : [];
+}
 
-/** The Plan for a checked backup's materials. `scan` is the storage's. */
-export async function planMaterials(backup, scan) {
+/** What is Missing, the `stored` materials, and their `differences` in the order of their names. */
+export async function compareMaterials(backup, scan) {
   const stored = [];
-  const plan = await planCollection('materials', backup, scan, (row) => stored.push(row));
-  const recipes = sortByName(stored)
-    .map((own) => ({ own, backup: backup.materials.rows.get(own.id) }))
-    .filter((pair) => pair.backup && differ(pair.own, pair.backup));
-  return { ...plan, ...(await withFreeNames(plan.added, stored)), recipes };
+  const missing = await findMissing('materials', backup, scan, (row) => stored.push(row));
+  const isSettled = isSettledName(stored, backup.materials.rows);
+  const found = [];
+  await inTurns(sortByName(stored), (row) =>
+    found.push(...differencesFrom(backup, 'materials', row)),
+  );
+  return { ...missing, stored, differences: found.filter((each) => !isSettled(each)) };
 }
 
-export const planRecords = (backup, scan) => planCollection('records', backup, scan);
-
-/**
- * This phone's materials with the backup's recipes, for the user who chose those on seeing the
- * recipes `shown`. It refuses if there is now a recipe to replace that was not shown.
- */
-export function withBackupRecipes(recipes, shown) {
-  const seen = new Map(shown.map(({ own }) => [own.id, own]));
-  return recipes.map(({ own, backup }) => {
-    if (!seen.has(own.id) || differ(own, seen.get(own.id))) throw new Refusal('recipeChanged');
-    return withRecipeOf(own, backup);
+/** What is Missing, and the records' `differences`, the newest record's first. */
+export async function compareRecords(backup, scan) {
+  const byRecord = [];
+  const missing = await findMissing('records', backup, scan, (row) => {
+    const found = differencesFrom(backup, 'records', row);
+    if (found.length > 0) byRecord.push({ time: Date.parse(row.createdAt), found });
   });
+  const sorted = await sortInTurns(byRecord, (a, b) => b.time - a.time);
+  return { ...missing, differences: sorted.flatMap(({ found }) => found) };
+}
+
+/** What is Missing, and the rows that are `changed` by the user's Choices. */
+async function plan(name, backup, scan, choices, onStored) {
+  const byId = new Map();
+  await inTurns(choices, (choice) => {
+    const { collection, row } = choice.difference;
+    if (collection === name) byId.set(row.id, [...(byId.get(row.id) ?? []), choice]);
+  });
+  const changed = [];
+  const missing = await findMissing(name, backup, scan, (row) => {
+    if (byId.has(row.id)) changed.push(withChoices(row, byId.get(row.id)));
+    onStored?.(row);
+  });
+  return { ...missing, changed };
+}
+
+export const planRecords = (backup, scan, choices) => plan('records', backup, scan, choices);
+
+/** Each added or changed material has a name that the editor would accept. */
+export async function planMaterials(backup, scan, choices) {
+  const stored = [];
+  const { added, changed, ...damage } = await plan('materials', backup, scan, choices, (row) =>
+    stored.push(row),
+  );
+  const renamed = renamings({ stored, added }, choices);
+  const withFreeName = (row) => ({ ...row, name: renamed.get(row.id)?.to ?? row.name });
+  return { ...damage, added: added.map(withFreeName), changed: changed.map(withFreeName) };
 }

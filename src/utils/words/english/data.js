@@ -1,4 +1,4 @@
-import { count } from './grammar';
+import { count, list } from './grammar';
 
 /** "2 materials and 1 record", leaving out what there is none of. */
 const rows = (materials, records) =>
@@ -18,19 +18,25 @@ export const data = {
     saved: 'Backup saved',
     offered: 'Backup offered as a download',
     confirm: { title: 'Restore this backup?', yes: 'Restore', no: 'Cancel' },
-    nothingNew: { title: 'Nothing to restore', yes: 'Done' },
-    allHere: 'Every material and record in this backup is here already.',
+    nothingNew: {
+      title: 'Nothing to restore',
+      summary: 'Every material and record in this backup is here already.',
+      yes: 'Done',
+    },
     adds: (materials, records) => `Adds ${rows(materials, records)}.`,
-    fills: (materials, records) => `Adds text to ${rows(materials, records)}.`,
     keepsDamage: 'Keeps the damaged data that the backup carries.',
-    textStays: 'Your names and notes stay.',
-    leftOut: (fields) =>
-      `The backup has other text in ${count(fields, 'field')}, which is left out.`,
-    recipesDiffer: (number) => (number === 1 ? '1 recipe differs:' : `${number} recipes differ:`),
-    onThisPhone: (label) => `${label} on this phone`,
-    inTheBackup: 'In the backup',
-    keep: 'Restore, and keep this phone’s',
-    replace: 'Restore, and use the backup’s',
+    nothingElse: 'Nothing else changes.',
+    differ: (number) =>
+      `The backup has ${count(number, 'difference')}. Only what you choose changes.`,
+    useAll: 'Use all the backup’s, keep my notes',
+    toChange: (chosen, all) => `Changes ${chosen} of ${all}`,
+    versions: { own: 'This phone’s', backup: 'The backup’s', both: 'Both' },
+    empty: '(empty)',
+    recipe: 'Recipe',
+    differsIn: (labels) => `differs in ${list(labels).toLowerCase()}`,
+    fieldOf: (label, row) => `${label} of ${row}`,
+    spokenVersion: (version, subject, lines) => `${version}. ${subject}: ${lines.join(', ')}`,
+    nameTaken: (free) => `That name is taken, so it becomes “${free}”.`,
     unnamed: 'Material',
     nameSuffix: (number) => (number === 1 ? ' (restored)' : ` (restored ${number})`),
     nameSuffixPattern: / \(restored( \d+)?\)$/,

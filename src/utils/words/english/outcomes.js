@@ -47,7 +47,8 @@ export const outcomes = {
     backupDamaged: 'The backup is damaged, or has been edited. Use another copy.',
     textAfterBackup: 'The file has other text after the end of the backup. Use another copy.',
     newerBackup: 'The backup is from a newer version of this app. Update the app to restore it.',
-    recipeChanged: 'A recipe was changed while the question was open. Restore again to see it.',
+    changedSinceShown:
+      'Something that you chose to change was edited meanwhile. Nothing was stored. Restore again to see it.',
     tooManyMaterials: `It would pass the limit of ${MAX_MATERIALS} materials. Delete some first.`,
     tooManyRecords: `It would pass the limit of ${MAX_RECORDS} records. Delete some first.`,
     storageFull: 'The storage is full. Free some space on this device, then try again.',

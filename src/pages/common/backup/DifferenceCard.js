@@ -1,0 +1,131 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { decimalMark } from '../../../api/locale';
+import { Tappable } from '../../../components/buttons/Tappable';
+import { Notice } from '../../../components/feedback/Notice';
+import { cardStyles } from '../../../components/screen/cardStyles';
+import { Text } from '../../../components/text/Text';
+import { fonts } from '../../../utils/look/fonts';
+import { TOUCH_SIZE, colors, radius, space } from '../../../utils/look/theme';
+import { describeTakenName, differenceWords } from '../../../utils/words/restoreQuestion';
+
+function renderLine({ label, text, differs, isEmpty }) {
+  if (!label)
+    return (
+      <Text key="text" tone={isEmpty ? 'muted' : 'ink'}>
+        {text}
+      </Text>
+    );
+  return (
+    <View key={label} style={[styles.setting, differs && styles.differs]}>
+      <Text
+        variant="small"
+        tone={differs ? 'notice' : 'muted'}
+        style={[styles.label, differs && fonts.bold]}
+      >
+        {label}
+      </Text>
+      <Text tone={differs ? 'notice' : 'ink'} style={[styles.value, differs && fonts.bold]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Its spoken label names its row, as a phone's screen reader does not read out the group's. */
+function Option({ version, label, spokenLabel, lines, chosen, onPress }) {
+  return (
+    <Tappable
+      testID={`restore-${version}`}
+      role="radio"
+      aria-checked={chosen}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.option, chosen && styles.chosen]}
+    >
+      <View style={styles.labelRow}>
+        <View style={[styles.ring, chosen && styles.filledRing]} />
+        <Text variant="label" tone={chosen ? 'action' : 'muted'} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+      <View>{lines.map(renderLine)}</View>
+    </Tappable>
+  );
+}
+
+/**
+ * One Difference, with each of its versions in full. A tap on one calls `onPick(index, version)`.
+ * `freeName` is what a chosen name becomes, if it is taken.
+ */
+export const DifferenceCard = memo(function DifferenceCard({
+  difference,
+  index,
+  picked,
+  freeName,
+  onPick,
+}) {
+  const { title, subtitle, heading, spokenLabel, options } = differenceWords(
+    difference,
+    decimalMark,
+  );
+  return (
+    <View testID="restore-difference" style={[cardStyles.card, styles.card]}>
+      <View accessible>
+        <Text variant="strong">{title}</Text>
+        {subtitle && <Text variant="small">{subtitle}</Text>}
+        <Text variant="button" style={styles.heading}>
+          {heading}
+        </Text>
+      </View>
+      <View role="radiogroup" aria-label={spokenLabel} style={styles.options}>
+        {options.map((option) => (
+          <Option
+            key={option.version}
+            {...option}
+            chosen={option.version === picked}
+            onPress={() => onPick(index, option.version)}
+          />
+        ))}
+      </View>
+      {freeName && <Notice text={describeTakenName(freeName)} />}
+    </View>
+  );
+});
+
+const RING = 20;
+
+const styles = StyleSheet.create({
+  card: { gap: space.s, marginHorizontal: space.m, marginBottom: space.s, padding: space.m },
+  heading: { marginTop: space.xs },
+  options: { gap: space.s },
+  option: {
+    minHeight: TOUCH_SIZE,
+    gap: space.xs,
+    padding: space.s,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+  chosen: { borderColor: colors.action, backgroundColor: colors.tint },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  label: { flexShrink: 1 },
+  ring: {
+    width: RING,
+    height: RING,
+    borderRadius: RING / 2,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  filledRing: { borderWidth: 6, borderColor: colors.action },
+  setting: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+    paddingHorizontal: space.xs,
+    paddingVertical: 1,
+  },
+  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  differs: { backgroundColor: colors.noticeGround },
+});
