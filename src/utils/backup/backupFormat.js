@@ -2,7 +2,7 @@ import { RECORDS_PER_PIECE, fileStamp } from '../records/csv';
 import { inGroups, inTurns } from '../work/inTurns';
 
 // A backup is one JSON object. It is written with a row to a line, so that it can be read in pieces
-// too, and its last bracket is the proof that it is whole. docs/files.md describes it.
+// too, and a file that was cut off lacks its last bracket. docs/files.md describes it.
 
 export const FORMAT = 'paint-mix-backup';
 export const BACKED_UP = ['materials', 'records'];

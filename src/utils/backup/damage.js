@@ -6,7 +6,7 @@ import { inGroups } from '../work/inTurns';
  * @property {number} count How many rows it appears to hold.
  */
 
-/** JSON takes at most six bytes for a character, so a piece always fits a stored value. */
+/** JSON takes at most six bytes for a character, so a piece stays under a stored value's 2 MB. */
 const PIECE_LENGTH = 100000;
 
 export const isDamage = (item) =>

@@ -9,7 +9,7 @@ const VERSION = /"version"\s*:\s*(\d+)/;
 const LAST_LINE = /\n\]?\}$/;
 const CSV_HEADER = /^"?createdAt\b/;
 
-/** Refuses what its first piece shows to be no backup for this app, without reading the rest. */
+/** Refuses a wrong or newer file by its first piece, so that the rest need not be read. */
 function checkStart(text, appVersion) {
   if (text === '') throw new Refusal('fileEmpty');
   if (CSV_HEADER.test(text)) throw new Refusal('fileIsCsv');
