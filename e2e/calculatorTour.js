@@ -7,7 +7,7 @@ const PRESETS = [
     hardenerParts: 21,
     thinnerPct: 5,
     coveragePerCoat: 0.3,
-    coverageBasis: 'unthinned',
+    thinnerCounted: false,
     kitSize: 30,
     defaultCoats: 2,
     defaultWastePct: 5,
@@ -24,7 +24,8 @@ const PRESETS = [
     additivePct: 0.002,
     coveragePerCoat: 320,
     coverageUnit: 'ft²/gal',
-    coverageBasis: 'ready',
+    thinnerCounted: true,
+    additiveCounted: true,
     notes: 'Pot life 90 min at 20 °C. Slow thinner in summer.',
   }),
   material(2, {
@@ -33,7 +34,8 @@ const PRESETS = [
     additivePct: 100,
     coveragePerCoat: 1.9,
     coverageThickness: 1,
-    coverageBasis: 'ready',
+    additiveCounted: true,
+    additiveInKit: false,
     kitSize: 20,
   }),
 ];

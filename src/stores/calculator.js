@@ -8,7 +8,7 @@ import { describeDropped } from '../utils/calculator/dropped';
 import { evaluate } from '../utils/calculator/evaluate';
 import { recalculate as fromRecord } from '../utils/calculator/recalculate';
 import { CUSTOM } from '../utils/forms/recipeForm';
-import { totalToType } from '../utils/mix/batches';
+import { baseToType } from '../utils/mix/batches';
 import { formatNumber } from '../utils/numbers/decimal';
 import { strings } from '../utils/words/strings';
 import { isDeleted, useMaterials } from './materials';
@@ -57,7 +57,7 @@ const lookUp = (id) => ({
   deleted: isDeleted(useMaterials.getState(), id),
 });
 
-export const changeForm = (changes) => update(steps.edit(getState(), changes, decimalMark));
+export const changeForm = (changes) => update(steps.edit(getState(), changes));
 
 /** Loads a material's own values, or Custom's own for null. */
 export const pickMaterial = (id) =>
@@ -76,7 +76,7 @@ export const returnToOwnCustom = () => updateWithUndo(steps.toOwnCustom(getState
 
 /** Takes these changed settings back to the material's. */
 export const takeBack = (settings) =>
-  update({ form: steps.offeringKits(takenBack(getState(), settings, decimalMark)) });
+  update({ form: takenBack(getState(), settings, decimalMark) });
 
 export const keepChanges = () => update({ stale: [] });
 export const dismissNotice = () => update({ notice: null });
@@ -85,11 +85,11 @@ export const dismissNotice = () => update({ notice: null });
 export const noteSaved = () =>
   update({ job: null, form: { ...getState().form, hasSampleRatio: false } });
 
-/** Opens a batch of whole kits as one kit, and any other as its total. */
+/** Opens a batch of whole kits as one kit, and any other by its base, so that thinner comes on top. */
 export function openBatch({ times, mix }) {
   if (times) return changeForm({ mode: 'base', given: 'kits', kits: '1' });
-  const totalAmount = formatNumber(totalToType(mix, getState().input), decimalMark);
-  return changeForm({ mode: 'total', totalAmount });
+  const baseAmount = formatNumber(baseToType(mix, getState().input), decimalMark);
+  return changeForm({ mode: 'base', baseAmount });
 }
 
 export function resetCalculator() {

@@ -26,21 +26,21 @@ jest.useFakeTimers();
 // Hardener parts are always 1, a coverage is in kg/m² of base + hardener, and a kit is in kg.
 
 const IDS = [idOf(0), idOf(1)];
-const RECIPE = { unit: 'kg', baseParts: 2, thinnerPct: 0, coats: 1, coveragePerCoat: 0.5 };
-const CUSTOM = { ...RECIPE, coverageThickness: null, kitSize: null, kitParts: null };
+const RECIPE = { unit: 'kg', baseParts: 2, thinnerPct: 0, coats: 1, coveragePerCoat: 1.5 };
+const CUSTOM = { ...RECIPE, coverageThickness: null, kitSize: null };
 const MATERIALS = [
   { ...CUSTOM, kitSize: 10 },
   { ...CUSTOM, coverageThickness: 1 },
 ];
-const ANSWER = { coverageBasis: 'unthinned', basisFor: 'thinner' };
+const ANSWER = { thinnerCounted: false };
 
-/** The app's name for each change, with the beliefs that it holds. `kitParts` is a record's kit's. */
+/** The app's name for each change, with the beliefs that it holds. */
 const SETTINGS = {
   unit: ['unit'],
   ratio: ['baseParts'],
   thinner: ['thinnerPct'],
   coverage: ['coveragePerCoat', 'coverageThickness'],
-  kit: ['kitSize', 'kitParts'],
+  kit: ['kitSize'],
   coats: ['coats'],
 };
 const IN_A_UNIT = ['totalAmount', 'baseAmount', 'hardenerAmount'];
@@ -53,13 +53,11 @@ const without = (typed, names) =>
 const differing = (a, b) =>
   Object.keys(SETTINGS).filter((each) => SETTINGS[each].some((name) => a[name] !== b[name]));
 const changes = ({ id, today, materials }) => (id ? differing(today, materials[id]) : []);
-const shapes = ({ mode, given }, setting) =>
-  ({ coverage: mode === 'area', coats: mode === 'area', kit: given === 'kits' })[setting] ?? true;
+const shapes = ({ mode }, setting) =>
+  ({ coverage: mode === 'area', coats: mode === 'area', kit: false })[setting] ?? true;
 
 function taking(settings, source, today) {
-  const isLinked = today.kitParts && today.baseParts !== source.baseParts;
-  const both = isLinked && settings.some((each) => each === 'ratio' || each === 'kit');
-  const names = [...settings, ...(both ? ['ratio', 'kit'] : [])].flatMap((each) => SETTINGS[each]);
+  const names = settings.flatMap((each) => SETTINGS[each]);
   return { ...today, ...Object.fromEntries(names.map((name) => [name, source[name]])) };
 }
 
@@ -70,7 +68,7 @@ function expectedAmounts(model) {
   const perKg = unit === 'g' ? 1000 : 1;
   const thinner = thinnerPct / 100;
   const growth = coverageThickness ? typed.thickness / coverageThickness : 1;
-  const fitsKit = (today.kitParts ?? materials[id]?.baseParts) === baseParts;
+  const fitsKit = materials[id]?.baseParts === baseParts;
   const mix = {
     total: typed.totalAmount / (1 + thinner),
     base: {
@@ -106,21 +104,11 @@ function turnTo(model, id, today) {
   setRecipe(model, today ?? model.materials[id] ?? model.custom);
 }
 
-function leaveKits(model, given) {
-  const wasKits = model.given === 'kits';
-  setGiven(model, given);
-  if (wasKits && given !== 'kits') {
-    const { kitSize } = model.materials[model.id];
-    model.today = { ...model.today, kitSize, kitParts: null };
-  }
-}
-
 function followEdit(model, id, edited) {
   const before = model.materials[id];
   model.materials[id] = edited;
   if (model.id !== id) return;
-  const today = taking(differing(before, edited), edited, model.today);
-  setRecipe(model, today.kitParts === edited.baseParts ? { ...today, kitParts: null } : today);
+  setRecipe(model, taking(differing(before, edited), edited, model.today));
 }
 
 async function save(id, values) {
@@ -137,12 +125,12 @@ async function restart(model, minutes) {
 
 /** Has the coverage and its answer typed again, where Custom has lost them or a record had none. */
 function completeCustom(model) {
-  model.today = { ...model.today, coveragePerCoat: model.today.coveragePerCoat ?? 0.5 };
+  model.today = { ...model.today, coveragePerCoat: model.today.coveragePerCoat ?? 1.5 };
   const coveragePerCoat = String(model.today.coveragePerCoat);
   changeForm({ coverageUnit: 'kg/m²', coveragePerCoat, hardenerParts: '1', ...ANSWER });
 }
 
-const numberFor = (name, number) => (name === 'coveragePerCoat' ? number / 10 : number);
+const numberFor = (name, number) => (name === 'coveragePerCoat' ? (10 + number) / 10 : number);
 
 const ACTIONS = {
   typeAmount(model, { number }) {
@@ -162,13 +150,13 @@ const ACTIONS = {
   },
   pickMode(model, { mode }) {
     model.mode = mode;
-    leaveKits(model, 'base');
+    setGiven(model, 'base');
     changeForm({ mode });
   },
   pickGiven(model, { given }) {
     if (given === 'kits' && !model.materials[model.id]?.kitSize) return;
     model.mode = 'base';
-    leaveKits(model, given);
+    setGiven(model, given);
     changeForm({ mode: 'base', given });
   },
   pickMaterial(model, { id, orCustom }) {
@@ -222,7 +210,7 @@ const ACTIONS = {
     const onScreen = changes(model).filter((setting) => shapes(model, setting));
     if (onScreen.length === 0) return;
     const own = model.materials[model.id];
-    const edited = { ...taking(onScreen, model.today, own), kitParts: null };
+    const edited = taking(onScreen, model.today, own);
     const opened = useMaterials.getState().byId.get(model.id);
     const form = withSettingsOnScreen(materialForm(opened, '.'), useCalculator.getState());
     followEdit(model, model.id, edited);
@@ -252,23 +240,22 @@ const ACTIONS = {
     const today = own
       ? taking(shaped, saved.today, own)
       : { ...saved.today, coats: saved.mode === 'area' ? saved.today.coats : 1 };
-    if (own && saved.given === 'kits')
-      today.kitParts = today.baseParts === own.baseParts ? null : today.baseParts;
     turnTo(model, own ? saved.id : null, today);
     const names = [amountName(saved), ...(hasThickness ? ['thickness'] : [])];
     const typed = Object.fromEntries(names.map((name) => [name, saved.typed[name]]));
     Object.assign(model, { mode: saved.mode, given: saved.given, typed });
     recalculate(saved.record);
+    const hasItsKit = own?.kitSize === saved.today.kitSize && own.baseParts === today.baseParts;
+    if ((saved.given === 'kits' && !hasItsKit) || (hasThickness && !own)) {
+      const { baseAmount } = useCalculator.getState().input;
+      expect(baseAmount).toBeCloseTo(saved.amounts[0], 1);
+      Object.assign(model, { mode: 'base', given: 'base', typed: { baseAmount } });
+      if (!own) today.coats = 1;
+    }
     if (own) return;
 
     if (today.coverageThickness) today.coveragePerCoat = null;
-    Object.assign(today, { coverageThickness: null, kitSize: null, kitParts: null });
-    if (hasThickness || saved.given === 'kits') {
-      const { totalAmount } = useCalculator.getState().input;
-      expect(totalAmount).toBeCloseTo(saved.amounts[0] + saved.amounts[1] + saved.amounts[2], 1);
-      Object.assign(model, { mode: 'total', given: 'base', typed: { totalAmount } });
-      today.coats = 1;
-    }
+    Object.assign(today, { coverageThickness: null, kitSize: null });
     model.borrowed = useCalculator.getState().ownCustom !== null;
     if (!model.borrowed)
       expect(differing(today, model.custom).filter((each) => each !== 'coats')).toEqual([]);
@@ -335,7 +322,7 @@ function expectToMatch(model) {
 
 async function play(steps) {
   const stored = MATERIALS.map(({ coveragePerCoat, coverageThickness, kitSize }, index) =>
-    material(index, { coveragePerCoat, coverageThickness, kitSize, coverageBasis: 'unthinned' }),
+    material(index, { coveragePerCoat, coverageThickness, kitSize, ...ANSWER }),
   );
   engine.reset(storedValues({ materials: stored }));
   const materials = Object.fromEntries(IDS.map((id, index) => [id, MATERIALS[index]]));

@@ -14,7 +14,7 @@ import { material, record } from '../support/sampleData';
 jest.mock('../../src/utils/fields/fields', () => {
   const tables = jest.requireActual('../../src/utils/fields/fields');
   const { number } = jest.requireActual('../../src/utils/fields/kinds');
-  const tint = number({ max: 10, whenEmpty: 0, default: 0, unit: () => '%', since: 4 });
+  const tint = number({ max: 10, whenEmpty: 0, default: 0, unit: () => '%', since: 5 });
   for (const name of ['RECIPE_FIELDS', 'MATERIAL_FIELDS', 'SETTING_FIELDS', 'INPUT_FIELDS']) {
     tables[name].tint = tint;
   }
@@ -28,14 +28,14 @@ const evaluated = (calculation, step) => {
   return { ...next, ...evaluate(next, '.') };
 };
 const start = newCalculation(paint, 'total', '.');
-const tinted = evaluated(start, edit(start, { totalAmount: '3', tint: '5' }, '.'));
+const tinted = evaluated(start, edit(start, { totalAmount: '3', tint: '5' }));
 
 test('is marked in the caption, and taken back', () => {
   expect(recipePhrases(tinted.today, '.', tinted.changed)).toContainEqual({
     text: 'tint 5 %',
     changed: true,
   });
-  expect(waysBack(tinted)).toEqual([{ settings: ['tint'], field: 'tint' }]);
+  expect(waysBack(tinted)).toEqual([['tint']]);
   expect(takenBack(tinted, ['tint'], '.').tint).toBe('2');
 });
 

@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import * as calculator from '../../src/stores/calculator';
 import { saveMaterial, useMaterials } from '../../src/stores/materials';
-import { basisForOf } from '../../src/utils/mix/basis';
 import { launch, leaveFor, pause, text } from '../support/app';
 import { tellAppState } from '../support/device';
 import { material } from '../support/sampleData';
@@ -17,7 +16,7 @@ const MATERIALS = [
     baseParts: 4,
     thinnerPct: 5,
     coveragePerCoat: 0.4,
-    coverageBasis: 'unthinned',
+    thinnerCounted: false,
     kitSize: 10,
   }),
   material(1, {
@@ -28,7 +27,8 @@ const MATERIALS = [
     additiveParts: 9,
     coveragePerCoat: 2,
     coverageThickness: 1,
-    coverageBasis: 'ready',
+    additiveCounted: true,
+    additiveInKit: true,
     kitSize: 25,
     kitUnit: 'lb',
     defaultCoats: 2,
@@ -53,7 +53,8 @@ function baseAndHardener(unit, shares) {
   if (hardener) return inUnit(hardener.number, hardener.unit) / shares.hardener;
   if (kits) {
     const [, size, kitUnit] = /^Kits of (\S+) (\S+)$/.exec(kits.label);
-    return inUnit(kits.number * size, kitUnit);
+    const holdsSand = text('kit-contents') === 'A kit holds base + hardener + Sand.';
+    return inUnit(kits.number * size, kitUnit) / (holdsSand ? 1 + shares.additive : 1);
   }
   const coverage = shown('coverage');
   const quotedAt = /at (\S+) mm$/.exec(coverage.label)?.[1];
@@ -61,14 +62,11 @@ function baseAndHardener(unit, shares) {
   const perCoat = inUnit(coverage.number, coverage.unit.split('/')[0]) * area.number * growth;
   const amount = perCoat * shown('coats').number * (1 + shown('waste').number / 100);
   if (whole === 1) return amount;
-  const added = [
-    shares.thinner > 0 && 'thinner',
-    shares.additive > 0 && shown('additive').label.replace('Additive', 'additive'),
-  ];
-  const answer = text('input-coverage-answer');
-  if (answer === 'The coverage is of base + hardener.') return amount;
-  expect(answer).toBe(`The coverage counts the ${added.filter(Boolean).join(' and ')}.`);
-  return amount / whole;
+  const counted =
+    /^The coverage counts the ([^,.]+)/.exec(text('input-coverage-answer'))?.[1] ?? '';
+  const thinner = /thinner/.test(counted) ? shares.thinner : 0;
+  const additive = /additive|Sand/.test(counted) ? shares.additive : 0;
+  return amount / (1 + thinner + additive);
 }
 
 function amountsFromScreen() {
@@ -93,11 +91,10 @@ const state = () => useCalculator.getState();
 /** Fills in all that the card asks for, so that most steps end in amounts. */
 function fillIn({ number, flag }) {
   for (let tries = 0; state().needs && tries < 8; tries += 1) {
-    const { needs, readings, input, stale } = state();
+    const { needs, readings, stale } = state();
     if (needs === 'stale') (flag ? calculator.keepChanges : calculator.takeBack)(stale);
-    else if (needs === 'coverageBasis') {
-      changeForm({ coverageBasis: flag ? 'ready' : 'unthinned', basisFor: basisForOf(input) });
-    } else changeForm(readings[needs].answers?.[0].changes ?? { [needs]: String(number) });
+    else if (needs.endsWith('Counted')) changeForm({ [needs]: flag });
+    else changeForm(readings[needs].answers?.[0].changes ?? { [needs]: String(number) });
   }
 }
 

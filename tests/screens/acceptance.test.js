@@ -72,7 +72,7 @@ test('check 4: Area mode', async () => {
   });
   await choose('Area');
   type({ Area: '20', Coats: '2', 'Extra waste': '10' });
-  expect(text('result-required')).toBe('22.00');
+  expect(text('result-total')).toBe('22.00');
   expect(amounts()).toBe('17.60 4.40 0.00 0.00 22.00');
 });
 
@@ -103,7 +103,7 @@ test('check 7: a duplicate is identical and independent', async () => {
     thinnerPct: 5,
     coveragePerCoat: 4,
     coverageUnit: 'm²/kg',
-    coverageBasis: 'unthinned',
+    thinnerCounted: false,
     kitSize: 12,
     notes: 'Stir',
   });

@@ -63,10 +63,7 @@ test('an untouched form says what is missing, with no error', async () => {
   expect(text('disclaimer')).toMatch(DISCLAIMER);
   await choose('Area');
   type({ Area: '20' });
-  expect([text('result-required'), text('result-status')]).toEqual([
-    '—',
-    'Enter coverage per coat',
-  ]);
+  expect([text('result-total'), text('result-status')]).toEqual(['—', 'Enter coverage per coat']);
   expect(screen.queryByRole('alert')).toBeNull();
 });
 

@@ -56,15 +56,35 @@ describe('the material editor', () => {
     expect(await stored('materials')).toMatchObject([{ unit: 'g', kitSize: 25, kitUnit: 'kg' }]);
   });
 
-  test('does not stretch its answer over a component that another tab has added', async () => {
-    const withSand = { additivePct: 100, coveragePerCoat: 2, coverageBasis: 'ready' };
+  test('keeps its answer about thinner beside another tab’s about sand', async () => {
+    const withSand = {
+      additivePct: 100,
+      coveragePerCoat: 2,
+      additiveCounted: true,
+      additiveInKit: false,
+    };
     await storage.put('materials', { ...primer, ...withSand });
     type({ Thinner: '5', 'Coverage per coat': '0.3' });
     await pause();
-    await tap(/^No: base/, 'radio');
+    await tap(/^No:/, 'radio');
     await tap('Save');
     expect(await stored('materials')).toMatchObject([
-      { thinnerPct: 5, additivePct: 100, coveragePerCoat: 0.3, coverageBasis: null },
+      {
+        thinnerPct: 5,
+        additivePct: 100,
+        coveragePerCoat: 0.3,
+        thinnerCounted: false,
+        additiveCounted: true,
+      },
+    ]);
+  });
+
+  test('never stores its kit with an additive that another tab has added', async () => {
+    await storage.put('materials', { ...primer, additivePct: 100, additiveInKit: true });
+    type({ 'Kit size': '25' });
+    await tap('Save');
+    expect(await stored('materials')).toMatchObject([
+      { kitSize: 25, additivePct: 0, additiveInKit: null },
     ]);
   });
 

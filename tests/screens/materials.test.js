@@ -67,8 +67,11 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
   type({ 'Coverage per coat': '3', 'Default coats': '2', 'Default waste': '10', Notes: 'Stir' });
   type({ 'Kit size': '20' });
   await pause();
-  expect(text('save-obstacle')).toBe('Answer the question to save.');
-  await choose('No: base + hardener');
+  expect(text('save-obstacle')).toBe('Is the Flow aid in the coverage? Answer to save.');
+  await choose('Yes: it is counted');
+  await choose(/^No: on top/);
+  expect(text('save-obstacle')).toBe('Is the Flow aid in the kit? Answer to save.');
+  await choose(/^No: it is added/);
   await doubleTap('Save');
 
   expect((await stored('materials')).filter(({ name }) => name === 'Hull')).toEqual([
@@ -92,7 +95,9 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
       decimals: 3,
       coveragePerCoat: 3,
       coverageUnit: 'm²/L',
-      coverageBasis: 'unthinned',
+      thinnerCounted: false,
+      additiveCounted: true,
+      additiveInKit: false,
       defaultCoats: 2,
       defaultWastePct: 10,
       notes: 'Stir',
@@ -103,7 +108,9 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
   await tap('Edit Hull');
   expect(field('Coverage per coat')).toHaveDisplayValue('3');
   expect(screen.getByText(/That is 0\.333\sL\/m²\.$/)).toBeVisible();
-  expect(screen.getByText('The coverage is of base + hardener.')).toBeVisible();
+  expect(
+    screen.getByText('The coverage counts the Flow aid, with the thinner on top.'),
+  ).toBeVisible();
 });
 
 test('a taken or too-long name is refused inline', async () => {

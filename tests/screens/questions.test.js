@@ -21,8 +21,8 @@ import {
 } from '../support/app';
 import { material } from '../support/sampleData';
 
-const NO = /^No: base \+ hardener/;
-const YES = /^Yes: the whole mix/;
+const NO = /^No:/;
+const YES = /^Yes:/;
 const answers = () => [...texts('input-coverage-unthinned'), ...texts('input-coverage-ready')];
 
 async function customArea(unit, textByLabel) {
@@ -64,12 +64,12 @@ describe('an unlikely coverage', () => {
     expect(amounts()).toBe(NO_RESULT);
     expect(texts('input-coverage-choice')).toEqual(['L/m²', 'ml/m²', 'm²/L', 'ft²/US gal']);
     await tap('10.2 m²/L');
-    expect([picked('Coverage unit'), text('result-required')]).toEqual(['m²/L', '17.65']);
+    expect([picked('Coverage unit'), text('result-total')]).toEqual(['m²/L', '17.65']);
   });
 
   test('can be vouched for, for that figure only', async () => {
     await tap('10.2 L/m²');
-    expect(text('result-required')).toBe('1836.00');
+    expect(text('result-total')).toBe('1836.00');
     type({ 'Coverage per coat': '12' });
     expect(amounts()).toBe(NO_RESULT);
   });
@@ -78,7 +78,7 @@ describe('an unlikely coverage', () => {
     await tap('10.2 ft²/US gal');
     expect(screen.getByLabelText('Area, ft²')).toHaveDisplayValue('');
     type({ Area: '102' });
-    expect(text('result-required')).toBe('37.85');
+    expect(text('result-total')).toBe('37.85');
     await pick('Coverage unit', 'm²/L');
     expect(screen.getByLabelText('Area, m²')).toHaveDisplayValue('');
   });
@@ -95,7 +95,7 @@ describe('an unlikely coverage', () => {
     expect(button('Save')).toBeDisabled();
     await tap('10.2 L/m²');
     await tap('Save');
-    expect([picked('Material'), text('result-required')]).toEqual(['Screed', '1836.00']);
+    expect([picked('Material'), text('result-total')]).toEqual(['Screed', '1836.00']);
     await openTab('Materials');
     await tap('Edit Screed');
     expect(button('Save')).toBeEnabled();
@@ -111,15 +111,15 @@ describe('what the coverage counts', () => {
     await pause();
     expect(text('input-coverage-question')).toBe('Does this coverage count the thinner?');
     expect(answers()).toEqual([
-      'No: base + hardener (most data sheets)1120.0 g',
-      'Yes: the whole mix800.0 g',
+      'No: on top (most data sheets)1120.0 g',
+      'Yes: it is counted800.0 g',
     ]);
     expect(screen.queryByRole('radio', { name: /^(No|Yes)/, checked: true })).toBeNull();
     await choose(NO);
     expect(amounts()).toBe('533.3 266.7 320.0 0.0 1120.0');
     expect([answers(), text('input-coverage-answer')]).toEqual([
       [],
-      'The coverage is of base + hardener.',
+      'The coverage is of base + hardener, with the thinner on top.',
     ]);
     await tap('Change what the coverage counts');
     await choose(YES);
@@ -132,7 +132,7 @@ describe('what the coverage counts', () => {
     type({ Area: '3' });
     await pause();
     expect(text('input-coverage-question')).toBe('Does this coverage count the Sand?');
-    expect(answers()).toEqual(['No: base + hardener12.00 kg', 'Yes: the whole mix6.00 kg']);
+    expect(answers()).toEqual(['No: it goes on top12.00 kg', 'Yes: it is counted6.00 kg']);
     await choose(YES);
     expect(text('result-total')).toBe('6.00');
     expect(await stored('materials')).toContainEqual(mortar);
@@ -166,12 +166,12 @@ describe('what the coverage counts', () => {
     await choose(YES);
     expect(text('result-total')).toBe('20.00');
     await pick('Additive measure', '%');
-    type({ Additive: '9' });
-    expect(amounts()).toBe(NO_RESULT);
+    type({ Additive: '25', Thinner: '10' });
+    expect(amounts()).toBe('10.67 5.33 1.60 4.00 21.60');
   });
 
   test('in a duplicate, a stored answer holds for thinner, and for an additive by its name', async () => {
-    const coat = material(0, { name: 'Coat', coveragePerCoat: 2, coverageBasis: 'unthinned' });
+    const coat = material(0, { name: 'Coat', coveragePerCoat: 2, thinnerCounted: false });
     await launch({ materials: [coat] });
     await openTab('Materials');
     await tap('Duplicate Coat');
@@ -185,11 +185,14 @@ describe('what the coverage counts', () => {
     await pause();
     expect(text('material-coverage-question')).toBe('Does this coverage count the Sand?');
     await choose(YES);
-    // Stored with nothing added, the answer would pass for one about thinner.
     type({ Sand: '0' });
     await tap('Save');
     expect(await stored('materials')).toContainEqual(
-      expect.objectContaining({ name: 'Coat (copy)', coverageBasis: null }),
+      expect.objectContaining({
+        name: 'Coat (copy)',
+        thinnerCounted: false,
+        additiveCounted: true,
+      }),
     );
   });
 
@@ -225,7 +228,7 @@ describe('weight to volume', () => {
       coveragePerCoat: 8,
       coverageThickness: 0.1,
     };
-    const recipe = { baseParts: 7, thinnerPct: 5, coverageBasis: 'unthinned', kitSize: 4 };
+    const recipe = { baseParts: 7, thinnerPct: 5, thinnerCounted: false, kitSize: 4 };
     await launchOn(material(0, { name: 'Hull', ...byVolume, ...recipe }), undefined, 'base');
     await openTab('Materials');
     await tap('Edit Hull');

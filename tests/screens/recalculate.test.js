@@ -23,7 +23,7 @@ const floor = material(0, {
   name: 'Floor',
   thinnerPct: 10,
   coveragePerCoat: 0.3,
-  coverageBasis: 'ready',
+  thinnerCounted: true,
 });
 const IN_TOTAL = { totalAmount: 3.3 };
 const BY_AREA = { mode: 'area', totalAmount: null, areaM2: 11, coats: 1, wastePct: 0 };
@@ -42,7 +42,7 @@ async function recalculate(now, inputs, then) {
 
 test.each([
   ['in Total, another coverage', { coveragePerCoat: 1, defaultCoats: 3 }, IN_TOTAL, []],
-  ['in Area, no answer of its own', { coverageBasis: null }, BY_AREA, []],
+  ['in Area, no answer of its own', { thinnerCounted: null }, BY_AREA, []],
   ['in Area, a kit', { kitSize: 5 }, BY_AREA, []],
   ['a name for its absent additive', { additiveName: 'Sand' }, IN_TOTAL, []],
   [
@@ -53,7 +53,7 @@ test.each([
   ],
   ['another coverage', { coveragePerCoat: 0.4 }, BY_AREA, ['0.3 kg/m²']],
   ['a thickness', { coverageThickness: 1 }, BY_AREA, ['0.3 kg/m²']],
-  ['another answer', { coverageBasis: 'unthinned' }, BY_AREA, ['a coverage of the whole mix']],
+  ['another answer', { thinnerCounted: false }, BY_AREA, ['thinner in the coverage']],
   ['another unit', { unit: 'g' }, BY_AREA, ['kg as the unit']],
   [
     'other coats and waste',
@@ -136,7 +136,7 @@ test('offers back the work that it replaced', async () => {
 });
 
 test.each([
-  [{ coveragePerCoat: null, coverageBasis: null }, 'no longer has a coverage'],
+  [{ coveragePerCoat: null, thinnerCounted: null }, 'no longer has a coverage'],
   [BY_VOLUME, 'is now mixed by volume'],
   [{ id: material(1).id }, 'has been deleted'],
   [{ baseParts: 'two' }, 'could not be loaded'],

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
+import { parse } from 'csv-parse/sync';
 import {
   amounts,
   field,
@@ -81,6 +82,27 @@ describe.each(VERSIONS)('version $version', ({ version, calculation, damaged, re
       expect(screen.queryAllByText('1 record could not be loaded')).toHaveLength(damaged);
     });
 
+    test('exports the digits that each record had', async () => {
+      await openTab('Records');
+      await tap(/^Export CSV/);
+      const lines = parse(phone.shares[0].contents, { bom: true, columns: true });
+      for (const { projectName, figures } of JSON.parse(backup).records) {
+        const line = lines.find((each) => each.projectName === projectName);
+        for (const [name, { finer, rounded }] of Object.entries(figures)) {
+          expect(Number(line[name])).toBe(Number(finer ?? rounded));
+        }
+      }
+    });
+
+    test('has no new question for any material', async () => {
+      await openTab('Materials');
+      for (const { name } of JSON.parse(backup).materials) {
+        await tap(`Edit ${name}`);
+        expect([field('Name').props.value, text('save-obstacle')]).toEqual([name, null]);
+        await tap('Back');
+      }
+    });
+
     test.each(records)(
       'shows the same digits for “%s”, also on Recalculate',
       async (project, shown, finerHardener, notes) => {
@@ -93,4 +115,18 @@ describe.each(VERSIONS)('version $version', ({ version, calculation, damaged, re
       },
     );
   });
+});
+
+test.each([
+  ['material', ({ materials }) => materials[0]],
+  ['record', ({ records }) => records[0].inputs],
+])('a version 3 backup in which a %s’s kit lacks its unit is refused', async (_, rowIn) => {
+  const file = JSON.parse(fixture('backup3'));
+  Object.assign(rowIn(file), { kitSize: 500, kitUnit: undefined });
+  await launch();
+  phone.chosen = { contents: Buffer.from(JSON.stringify(file)) };
+  await openTab('Materials');
+  await tap('Restore');
+  expect(text('toast')).toMatch(/^Could not restore. The backup is damaged/);
+  expect(await stored('materials')).toEqual([]);
 });

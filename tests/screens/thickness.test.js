@@ -45,10 +45,10 @@ test.each([
   [primer, '96', '100', '11.96'],
 ])('the amount grows with the thickness, case %#', async (chosen, area, typed, total) => {
   await coat(chosen, area, typed);
-  expect(text('result-required')).toBe(total);
+  expect(text('result-total')).toBe(total);
   await pause();
   await launch();
-  expect(text('result-required')).toBe(total);
+  expect(text('result-total')).toBe(total);
 });
 
 test.each([
@@ -71,7 +71,15 @@ test.each([
     () => editMaterial('Screed', () => type({ 'At a thickness of': '2' })),
     '',
   ],
-  ['an edit of that unit', () => editMaterial('Screed', () => pick('Thickness unit', 'mil')), ''],
+  [
+    'an edit of that unit',
+    () =>
+      editMaterial('Screed', async () => {
+        await pick('Thickness unit', 'mil');
+        await tap('1.8 kg/m² at 1 mil');
+      }),
+    '',
+  ],
   [
     'an edit of its coverage',
     () => editMaterial('Screed', () => type({ 'Coverage per coat': '2' })),
@@ -127,7 +135,7 @@ describe('a record', () => {
     expect([thickness(), amounts()]).toEqual(['', NO_RESULT]);
   });
 
-  test('of a deleted material opens in Total, and leaves Custom no rate per mm', async () => {
+  test('of a deleted material opens in Base, and leaves Custom no rate per mm', async () => {
     await open({ id: other.id });
     await tap('Recalculate');
     expect([picked('Material'), amounts(), text('covers')]).toEqual([

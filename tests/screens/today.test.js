@@ -26,7 +26,7 @@ const floor = material(0, {
   decimals: 3,
   thinnerPct: 5,
   coveragePerCoat: 0.3,
-  coverageBasis: 'unthinned',
+  thinnerCounted: false,
 });
 const clear = material(1, {
   name: 'Clear',
@@ -65,16 +65,21 @@ test('a coverage changed in Area is marked, shared, and named by Covers', async 
   expect(phone.shares[0].message).toContain('Changed for this mix: 0.6 kg/m²');
   await choose('Base');
   type({ 'Base amount': '4' });
-  expect(text('covers')).toBe('One coat covers 10 m² at 0.6 kg/m², before waste.');
+  expect(text('covers')).toBe(
+    'One coat covers 10 m² at 0.6 kg/m², before waste, with thinner on top.',
+  );
 });
 
 test('Covers names an answer that differs from the material’s', async () => {
   await startOn(floor, 'area');
   await tap('Change what the coverage counts');
   await choose(/^Yes/);
+  expect(texts('result-changed')).toEqual(['thinner in the coverage']);
   await choose('Total');
   type({ 'Target total': '3' });
-  expect(text('covers')).toBe('One coat covers 10 m² at 0.3 kg/m² of the whole mix, before waste.');
+  expect(text('covers')).toBe(
+    'One coat covers 10 m² at 0.3 kg/m², before waste, with thinner in the coverage.',
+  );
 });
 
 test('the ratio goes back together with what is in parts', async () => {
@@ -93,9 +98,9 @@ describe('an answer for today’s sand', () => {
     await choose(/^Yes/);
   });
 
-  test('is marked where it reverses the material’s, and goes back with the sand', async () => {
-    expect(text('result-total')).toBe('3.000');
-    expect(texts('result-changed')).toEqual(['100 % additive', 'a coverage of the whole mix']);
+  test('leaves the thinner on top, and is no change of its own', async () => {
+    expect(text('result-total')).toBe('3.075');
+    expect(texts('result-changed')).toEqual(['100 % additive']);
     await tap('Back to no additive');
     expect([text('result-total'), texts('result-changed')]).toEqual(['3.150', []]);
   });
@@ -103,8 +108,8 @@ describe('an answer for today’s sand', () => {
   test('outlasts retyping the sand', async () => {
     type({ Additive: '' });
     await pause();
-    type({ Additive: '70' });
-    expect(text('result-total')).toBe('3.000');
+    type({ Additive: '50' });
+    expect(text('result-total')).toBe('3.100');
   });
 });
 

@@ -27,7 +27,7 @@ const floor = material(0, {
   name: 'Floor',
   thinnerPct: 10,
   coveragePerCoat: 0.3,
-  coverageBasis: 'ready',
+  thinnerCounted: true,
 });
 const clear = material(1, {
   name: 'Clear',

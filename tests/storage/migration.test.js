@@ -102,7 +102,7 @@ describe('a calculation that version 2 remembered', () => {
       },
     });
     expect([changed, obstacle]).toEqual([[], undefined]);
-    expect(input).toMatchObject({ kitSize: 32, kitUnit: 'fl oz', coverageBasis: 'ready' });
+    expect(input).toMatchObject({ kitSize: 32, kitUnit: 'fl oz', thinnerCounted: true });
   });
 
   test('still asks about a change that was an hour old', () => {

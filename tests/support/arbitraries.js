@@ -33,7 +33,7 @@ function anyValue(field, units) {
 const canStart = ({ mode, given, hardenerParts }) =>
   given === undefined || (mode === 'base' && (given !== 'hardener' || hardenerParts > 0));
 
-/** Any valid values of a table of fields that has a recipe. It has a coverage, a basis and a kit. */
+/** Any valid values of a table of fields that has a recipe. It has a coverage, its answers and a kit. */
 export const anyValues = (fields) =>
   fc
     .record({
@@ -46,7 +46,8 @@ export const anyValues = (fields) =>
         .map((row) => ({ ...row, ...units })),
     )
     .map((row) => (canStart(row) ? row : { ...row, given: 'base' }))
-    .map((row) => mapFields(fields, (field, name) => (applies(field, row) ? row[name] : null)));
+    .map((row) => mapFields(fields, (field, name) => (applies(field, row) ? row[name] : null)))
+    .map((row) => (row.additivePct || row.additiveParts ? row : { ...row, additiveInKit: null }));
 
 /** Any valid calculation in Custom. */
 export const anyInput = anyValues(INPUT_FIELDS).map((values) => ({ ...values, materialId: null }));

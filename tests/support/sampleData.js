@@ -85,7 +85,8 @@ export function variedMaterial(index) {
     decimals: pick([0, 1, 2, 3], index, 7),
     coveragePerCoat: pick([0.35, 4, 250], index, 8),
     coverageUnit: pick(coverageUnitsFor(unit), index, 9),
-    coverageBasis: pick(['ready', 'unthinned'], index, 16),
+    thinnerCounted: pick([true, false], index, 16),
+    additiveCounted: pick([true, false], index, 16),
     notes: pick(NOTES, index, 10),
   });
 }

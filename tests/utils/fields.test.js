@@ -33,10 +33,12 @@ describe('a stored row', () => {
   const roof = record(1);
 
   test('takes the default of a field added after version 1', () => {
+    const older = material(0, { coverageBasis: null });
+    const inputs = { ...roof.inputs, coverageBasis: null };
     for (const name of names(MATERIAL_FIELDS, true))
-      expect(asMaterial(without(material(0), name))).toEqual(material(0));
+      expect(asMaterial(without(older, name))).toEqual(older);
     for (const name of names(INPUT_FIELDS, true))
-      expect(asRecord({ ...roof, inputs: without(roof.inputs, name) })).toEqual(roof);
+      expect(asRecord({ ...roof, inputs: without(inputs, name) })).toEqual({ ...roof, inputs });
   });
 
   test('is unreadable without any other', () => {
@@ -67,7 +69,11 @@ describe('a stored row', () => {
     ['units that disagree', { unit: 'g' }, {}],
     ['modes that disagree', { mode: 'base' }, {}],
     ['an area but no coverage', { mode: 'area' }, byArea],
-    ['thinner but no basis', { mode: 'area' }, { ...byArea, coveragePerCoat: 1, thinnerPct: 5 }],
+    [
+      'thinner but no answer about it',
+      { mode: 'area' },
+      { ...byArea, coveragePerCoat: 1, thinnerPct: 5 },
+    ],
     [
       'a start from no hardener',
       { mode: 'base' },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Fraction from 'fraction.js';
 import { NO_AMOUNTS } from '../../src/utils/calculator/calculatorForm';
-import { planBatches, totalToType } from '../../src/utils/mix/batches';
+import { baseToType, kitsIn, planBatches } from '../../src/utils/mix/batches';
 import { amountPerArea, isUsualCoverage } from '../../src/utils/mix/coverage';
 import { leadingText, toFigures } from '../../src/utils/mix/figures';
 import {
@@ -45,6 +45,9 @@ const expectWithinOnePercent = (shown, amount) =>
 
 const kitOf = ({ kitSize, kitUnit, unit }) => convert(exact(kitSize), kitUnit, unit);
 
+const inKit = (mix, { additiveInKit }) =>
+  sum([mix.base, mix.hardener, additiveInKit ? mix.additive : 0]);
+
 const byArea = anyInput.filter(({ mode }) => mode === 'area');
 
 describe('for any input', () => {
@@ -69,11 +72,15 @@ describe('for any input', () => {
     always((input, mix) => {
       if (input.mode === 'total') return expectEqual(mix.grandTotal, exact(input.totalAmount));
       if (input.given === 'kits')
-        return expectEqual(mix.base.add(mix.hardener), kitOf(input).mul(exact(input.kits)));
+        return expectEqual(inKit(mix, input), kitOf(input).mul(exact(input.kits)));
       if (input.mode === 'base')
         return expectEqual(mix[input.given], exact(input[`${input.given}Amount`]));
-      const covering =
-        input.coverageBasis === 'ready' ? mix.grandTotal : mix.base.add(mix.hardener);
+      const covering = sum([
+        mix.base,
+        mix.hardener,
+        input.thinnerCounted ? mix.thinner : 0,
+        input.additiveCounted ? mix.additive : 0,
+      ]);
       const area = exact(input.areaM2 ?? input.areaFt2)
         .mul(input.coats)
         .mul(exact(input.wastePct).add(100))
@@ -108,7 +115,7 @@ describe('for any input', () => {
         expectEqual(inKits, exact(input.kitSize).mul(exact(input.kits)));
         expectEqual(mix.base, bare.base);
       },
-      anyInput.filter(({ given }) => given === 'kits'),
+      anyInput.filter(({ given, additiveInKit }) => given === 'kits' && !additiveInKit),
     ));
 
   test('at the coverage’s own thickness, the amounts are those without one', () =>
@@ -198,7 +205,11 @@ describe('for any input', () => {
           ).toBe(true);
         }
       },
-      anyInput.map((input) => ({ ...input, coats: input.coats && 1 })),
+      anyInput.map((input) => ({
+        ...input,
+        coats: input.coats && 1,
+        ...(input.mode === 'area' && { kitSize: null }),
+      })),
     ));
 
   test('no amount per coat is over 1 % from exact', () =>
@@ -214,7 +225,7 @@ describe('for any input', () => {
 
   test('one coat’s batches sum exactly to that coat, and the kits are just enough', () =>
     always((input, mix) => {
-      const { kits, batches } = planBatches(mix, input);
+      const batches = planBatches(mix, input);
       for (const name of AMOUNTS) {
         expectEqual(
           sum(batches.map((batch) => batch.mix[name].mul(batch.times ?? 1))),
@@ -222,29 +233,30 @@ describe('for any input', () => {
         );
       }
       const kit = kitOf(input);
-      const spare = kit.mul(kits).sub(mix.base).sub(mix.hardener);
+      const spare = kit.mul(kitsIn(mix, input).ceil()).sub(inKit(mix, input));
       expect([spare.gte(0), spare.lt(kit)]).toEqual([true, true]);
       for (const { times, mix: batch } of batches) {
-        expect(batch.base.add(batch.hardener).compare(kit)).toBe(times ? 0 : -1);
+        expect(inKit(batch, input).compare(kit)).toBe(times ? 0 : -1);
       }
     }, byArea));
 
-  test('a batch of a workable size shows the same figures in Total', () =>
+  test('a batch of a workable size shows the same figures in Base', () =>
     always(
       (input, mix) => {
-        const totalAmount = totalToType(mix, input);
-        const inTotal = calculateMix({ ...input, mode: 'total', totalAmount });
-        expect(toFigures(inTotal, input)).toEqual(toFigures(mix, input));
+        const baseAmount = baseToType(mix, input);
+        const inBase = calculateMix({ ...input, mode: 'base', given: 'base', baseAmount });
+        expect(toFigures(inBase, input)).toEqual(toFigures(mix, input));
       },
       anyInput.filter((input) => {
-        const total = calculateMix(input).grandTotal;
-        return total.gte(0.01) && total.lte(1000000);
+        const { base, grandTotal } = calculateMix(input);
+        return base.gte(0.01) && base.lte(1000000) && grandTotal.lte(base.mul(100));
       }),
     ));
 });
 
 test.each([
   ['gal', 'fl oz', '128'],
+  ['gal', 'qt', '4'],
   ['gal', 'L', '3.785411784'],
   ['lb', 'oz', '16'],
   ['lb', 'g', '453.59237'],
@@ -317,7 +329,8 @@ test.each([
 ])(
   'for a material in %s, these %s are usual: %j, and these not: %j',
   (unit, coverageUnit, usual, unusual) => {
-    const isUsual = (coveragePerCoat) => isUsualCoverage({ unit, coverageUnit, coveragePerCoat });
+    const isUsual = (coveragePerCoat) =>
+      isUsualCoverage({ ...TWO_TO_ONE, unit, coverageUnit, coveragePerCoat });
     expect([...usual, ...unusual].filter(isUsual)).toEqual(usual);
   },
 );
@@ -325,7 +338,21 @@ test.each([
 test.each([
   [19, 'kg/m²', 10, 'mm', true],
   [19, 'kg/m²', 1, 'mm', false],
-  [15, 'kg/m²', 1000, 'µm', true],
+  [1.5, 'kg/m²', 100, 'µm', true],
+  [1.51, 'kg/m²', 100, 'µm', false],
+  [1.5, 'L/m²', 100, 'µm', true],
+  [0.61, 'kg/m²', 101, 'µm', false],
+  [1.8, 'kg/m²', 300, 'µm', true],
+  [1.81, 'kg/m²', 300, 'µm', false],
+  [0.9, 'L/m²', 300, 'µm', true],
+  [0.91, 'L/m²', 300, 'µm', false],
+  [0.61, 'L/m²', 301, 'µm', false],
+  [3, 'kg/m²', 1, 'mm', true],
+  [3.01, 'kg/m²', 1, 'mm', false],
+  [2, 'L/m²', 1, 'mm', true],
+  [40, 'kg/m²', 20, 'mm', true],
+  [42, 'kg/m²', 21, 'mm', false],
+  [0.3, 'kg/m²', 1, 'mm', false],
   [4.5, 'kg/m²', 5, 'mm', true],
   [4.4, 'kg/m²', 5, 'mm', false],
   [12.8, 'ft²/gal', 125, 'mil', true],
@@ -334,7 +361,14 @@ test.each([
   (coveragePerCoat, coverageUnit, coverageThickness, thicknessUnit, usual) => {
     const unit = coverageUnit === 'kg/m²' ? 'kg' : 'gal';
     expect(
-      isUsualCoverage({ unit, coverageUnit, coveragePerCoat, coverageThickness, thicknessUnit }),
+      isUsualCoverage({
+        ...TWO_TO_ONE,
+        unit,
+        coverageUnit,
+        coveragePerCoat,
+        coverageThickness,
+        thicknessUnit,
+      }),
     ).toBe(usual);
   },
 );

@@ -1,5 +1,10 @@
 import { MAX_MATERIALS, MAX_RECORDS } from '../../utils/fields/limits';
-import { asMaterial, asRecord } from '../../utils/fields/rowChecks';
+import {
+  asMaterial,
+  asRecord,
+  materialVersionCheck,
+  recordVersionCheck,
+} from '../../utils/fields/rowChecks';
 import { isVersion } from './migrations';
 
 /** Only the version is demanded, so that a newer app's settings are still recognised as newer. */
@@ -12,8 +17,20 @@ const asSettings = (row) => (isVersion(row.schemaVersion) ? row : null);
  */
 export const COLLECTIONS = {
   settings: { idDigits: 0, asRow: asSettings },
-  materials: { idDigits: 1, asRow: asMaterial, limit: MAX_MATERIALS, refusal: 'materialsFull' },
-  records: { idDigits: 2, asRow: asRecord, limit: MAX_RECORDS, refusal: 'recordsFull' },
+  materials: {
+    idDigits: 1,
+    asRow: asMaterial,
+    versionCheck: materialVersionCheck,
+    limit: MAX_MATERIALS,
+    refusal: 'materialsFull',
+  },
+  records: {
+    idDigits: 2,
+    asRow: asRecord,
+    versionCheck: recordVersionCheck,
+    limit: MAX_RECORDS,
+    refusal: 'recordsFull',
+  },
 };
 
 export const SETTINGS_ID = 'app';

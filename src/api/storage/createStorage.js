@@ -80,10 +80,11 @@ export function createStorage(engine, migrations) {
 
   return {
     schemaVersion,
-    /** A function from a row of an older `version` to one of today's, or to null if it is unreadable. */
+    /** A function from a row of a backup of this `version` to a present one, or to null if it is damaged. */
     rowReader(name, version) {
       const upgrade = upgradeFrom(version, name, migrations);
-      return (item) => readRow(name, item, upgrade);
+      const hasItsFields = COLLECTIONS[name].versionCheck(version);
+      return (item) => (hasItsFields(item) ? readRow(name, item, upgrade) : null);
     },
     transaction,
     getAll: (...args) => exclusively(checkVersion).then(() => getAll(reader, ...args)),

@@ -8,8 +8,12 @@ import { pickNew, useCalculator } from '../../stores/calculator';
 import { saveMaterial, useMaterials } from '../../stores/materials';
 import { withSettingsOnScreen } from '../../utils/calculator/changes';
 import { MATERIAL_FIELDS } from '../../utils/fields/fields';
-import { NEW_MATERIAL, withChanges } from '../../utils/forms/recipeForm';
-import { materialForm, readMaterialForm } from '../../utils/materials/materialForm';
+import { NEW_MATERIAL } from '../../utils/forms/recipeForm';
+import {
+  materialForm,
+  readMaterialForm,
+  withMaterialChanges,
+} from '../../utils/materials/materialForm';
 import { nameIsTaken } from '../../utils/materials/materialNames';
 import { isolate } from '../../utils/words/isolate';
 import { strings } from '../../utils/words/strings';
@@ -32,7 +36,7 @@ function setUpForm(opened, fromCalculator) {
     start: opened ? own : form,
     form,
     read: (typed) => readMaterialForm(typed, decimalMark, isTaken),
-    apply: withChanges,
+    apply: withMaterialChanges,
   };
 }
 

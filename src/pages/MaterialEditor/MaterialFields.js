@@ -4,13 +4,14 @@ import { FieldGroup } from '../../components/fields/FieldGroup';
 import { FieldRow } from '../../components/fields/FieldRow';
 import { describeConvertedCoverage, describeMeasure } from '../../utils/words/describe';
 import { strings } from '../../utils/words/strings';
-import { BasisQuestion } from '../common/form/BasisQuestion';
 import { Choice } from '../common/form/Choice';
+import { CoverageQuestion } from '../common/form/CoverageQuestion';
 import { Field, FieldInput, Fields } from '../common/form/Field';
 import { useFormState, useFormValue } from '../common/form/FormContext';
 import { InputWithUnit } from '../common/form/InputWithUnit';
 import { ExtraFields, RatioFields } from '../common/form/RatioFields';
 import { UnitChoice } from '../common/form/UnitChoice';
+import { KitQuestion } from './KitQuestion';
 import { Preview } from './Preview';
 
 const { groups, optional, atThickness, areaHint } = strings.editor;
@@ -33,6 +34,7 @@ function Recipe() {
           shownLabel={optional(strings.fields.kitSize)}
         />
       </Fields>
+      <KitQuestion />
       <Preview />
     </FieldGroup>
   );
@@ -59,7 +61,7 @@ function Coverage() {
           width={160}
         />
       </Fields>
-      <BasisQuestion selectValues={selectValues} />
+      <CoverageQuestion selectRecipe={selectValues} />
       <Fields names={['defaultCoats', 'defaultWastePct']} hint={areaHint} />
     </FieldGroup>
   );

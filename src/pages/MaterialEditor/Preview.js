@@ -12,7 +12,12 @@ import { useFormState } from '../common/form/FormContext';
 /** What the recipe comes to while it is typed, so that 1 part of sand is seen to be 1 %. */
 export function Preview() {
   const recipe = useFormState(({ values }) => values);
-  const { title, amounts } = describePreview(recipe, decimalMark);
+  // Until it is said what the kit holds, any amounts for one kit would be a guess.
+  const isKitInDoubt = useFormState(({ blocked }) => blocked.includes('additiveInKit'));
+  const { title, amounts } = describePreview(
+    isKitInDoubt ? { ...recipe, kitSize: null } : recipe,
+    decimalMark,
+  );
   return (
     <View testID="material-preview" style={[cardStyles.card, styles.card]}>
       <Text variant="label" tone="ink">

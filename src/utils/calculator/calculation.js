@@ -2,12 +2,10 @@ import { AMOUNT_FIELDS, JOB_FIELDS } from '../fields/fields';
 import { pickFields } from '../fields/kinds';
 import { SETTINGS, keptThroughEdit, pickSettings } from '../fields/settings';
 import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
-import { fromKitRatio } from '../mix/kits';
 import { isByKits } from '../mix/modes';
-import { sameRatio } from '../mix/recipe';
 import { sameFamily } from '../mix/units';
 import { NO_AMOUNTS, blankForm, sampleForm, startingFrom } from './calculatorForm';
-import { changesIn, settingsIn, withAnswer } from './changes';
+import { changesIn, settingsIn } from './changes';
 
 // Each step takes a Calculation, and returns those of its properties that change.
 
@@ -36,21 +34,17 @@ function givenAfter(form, changes) {
   return changes.given ?? (returnsToBase ? 'base' : form.given);
 }
 
-export function edit({ form, material, stale }, changes, mark) {
+export function edit({ form, stale }, changes) {
   const next = withChanges(startingFrom(givenAfter(form, changes), form), changes);
-  // A record's own kit was brought for Kits, and ends with that.
-  if (isByKits(form) && !isByKits(next)) {
-    Object.assign(next, pickSettings(['kit'], blankForm(material, form.mode, mark)));
-  }
   const isTypedNow = (setting) => SETTINGS[setting].some(({ name }) => name in changes);
   return {
-    form: withAnswer(offeringKits(next), material, mark),
+    form: next,
     stale: stale.filter((setting) => !isTypedNow(setting)),
   };
 }
 
 /** Kits is a start only while there is a kit size. */
-export const offeringKits = (form) =>
+const offeringKits = (form) =>
   isByKits(form) && !form.kitSize ? startingFrom('base', form) : form;
 
 /** Shows another recipe, and puts Custom's own aside. */
@@ -123,11 +117,10 @@ export function follow(calculation, found, mark) {
     { ...after, ...pickSettings(kept, form) },
     form.given,
   );
-  if (next.kitRatio && sameRatio(fromKitRatio(next.kitRatio), stored)) next.kitRatio = null;
   const isNewFamily = !sameFamily(material.unit, stored.unit);
   return {
     material: stored,
-    form: withAnswer(next, stored, mark),
+    form: next,
     ...(isNewFamily && { notice: noticeFor(stored, found, 'newFamily') }),
   };
 }

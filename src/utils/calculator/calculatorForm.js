@@ -15,7 +15,6 @@ export const offersMode = (material, mode) =>
 export const blankForm = (material, mode, mark) => ({
   ...toForm(INPUT_FIELDS, { ...defaultsOf(INPUT_FIELDS), ...settingsOf(material) }, mark),
   ...recipeForm(material, mark),
-  kitRatio: null,
   mode: offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default,
 });
 

@@ -1,6 +1,7 @@
 import { JOB_FIELDS } from '../fields/fields';
 import { differences, settingsOf } from '../fields/settings';
 import { CUSTOM } from '../forms/recipeForm';
+import { ANSWERS } from '../mix/recipe';
 import { suffixOf } from '../words/describe';
 import { describeSettings } from '../words/describeSettings';
 import { changesIn, settingsIn } from './changes';
@@ -10,7 +11,7 @@ function typedSettings(today, material) {
   if (material !== CUSTOM) return changesIn(today, material);
   // An answer goes with its coverage, and needs no mention of its own.
   return differences(today, settingsOf(CUSTOM)).filter(
-    (setting) => !['decimals', 'coverageBasis'].includes(setting),
+    (setting) => !['decimals', ...ANSWERS].includes(setting),
   );
 }
 

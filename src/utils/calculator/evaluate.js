@@ -1,22 +1,22 @@
 import { AMOUNT_FIELDS, INPUT_FIELDS, JOB_FIELDS } from '../fields/fields';
-import { pickSettings, shaping } from '../fields/settings';
-import { readField, readForm, toForm } from '../forms/form';
+import { pickSettings, shaping, withLinked } from '../fields/settings';
+import { readField, readForm } from '../forms/form';
 import { ask } from '../forms/readValue';
 import { RECIPE_CHECKS } from '../forms/recipeChecks';
-import { CUSTOM } from '../forms/recipeForm';
+import { CUSTOM, recipeForm } from '../forms/recipeForm';
 import { hasThickness } from '../mix/coverage';
 import { toFigures } from '../mix/figures';
-import { fromKitRatio } from '../mix/kits';
-import { calculateMix, tellsArea } from '../mix/mix';
+import { departuresFromKit } from '../mix/kits';
+import { calculateMix } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
-import { sameRatio } from '../mix/recipe';
+import { ANSWERS, hasShares, tellsArea } from '../mix/recipe';
 import { UNITS } from '../mix/units';
-import { describeParts } from '../words/describe';
 import { describeCovers, describeKitCount } from '../words/describePlan';
+import { describeSettings } from '../words/describeSettings';
 import { sideColumn } from '../words/sideColumn';
 import { strings } from '../words/strings';
 import { startsFor } from './calculatorForm';
-import { changesIn, settingsIn, takenBack } from './changes';
+import { changesIn, settingsIn } from './changes';
 
 const { baseParts, hardenerParts, coveragePerCoat } = INPUT_FIELDS;
 
@@ -38,24 +38,28 @@ const BY_AMOUNT = {
   checks: {
     ...RECIPE_CHECKS,
     coveragePerCoat: withoutMessage(RECIPE_CHECKS.coveragePerCoat),
-    coverageBasis: withoutMessage(RECIPE_CHECKS.coverageBasis),
+    additiveCounted: withoutMessage(RECIPE_CHECKS.additiveCounted),
+    thinnerCounted: withoutMessage(RECIPE_CHECKS.thinnerCounted),
   },
 };
 
-/** A kit holds one ratio. At another it is not counted, and Kits offers its own ratio back. */
-function checkKit(calculation, { value }, { form, values, mark }) {
-  if (value === null) return null;
-  if (values.baseParts === null || values.hardenerParts === null) return { value: null };
-  const held = form.kitRatio ? fromKitRatio(form.kitRatio) : calculation.material;
-  if (sameRatio(values, held)) return null;
+/**
+ * A kit holds one ratio, and one share of any additive that it includes. At another it is not
+ * counted, and Kits offers the material's back.
+ */
+function checkKit(material, { value }, { form, values, mark }) {
+  if (value === null || !hasShares(values)) return { value: null };
+  const departures = departuresFromKit(values, material);
+  if (departures.length === 0) return null;
   if (!isByKits(form)) return { value: null };
 
-  const ratio = describeParts(held, mark);
-  const changes = form.kitRatio
-    ? toForm({ baseParts, hardenerParts }, held, mark)
-    : pickSettings(['ratio', 'thinner', 'additive'], takenBack(calculation, ['ratio'], mark));
-  const answers = [{ label: strings.form.use(ratio), id: 'ratio', changes }];
-  return { ...ask(strings.errors.kitRatio(ratio), answers), obstacle: strings.obstacle.kitRatio };
+  const held = describeSettings(departures, material, mark);
+  const changes = pickSettings(
+    withLinked(departures, values, material),
+    recipeForm(material, mark),
+  );
+  const answers = [{ label: strings.form.use(...held), id: 'ratio', changes }];
+  return ask(strings.errors.kitHolds(held), strings.obstacle.kitHolds[departures[0]], answers);
 }
 
 function decimalsFor({ form, material }) {
@@ -70,7 +74,8 @@ function read(calculation, starts, mark) {
   const given = starts.includes(form.given) ? form.given : 'base';
   return readForm(fields, { ...form, given, decimals: decimalsFor(calculation) }, mark, {
     ...checks,
-    kitSize: (reading, context) => checkKit(calculation, reading, context),
+    kitSize: (reading, context) => checkKit(calculation.material, reading, context),
+    additiveInKit: (reading, { values }) => values.kitSize === null && { value: null },
   });
 }
 
@@ -79,7 +84,7 @@ function coversLine({ form }, mix, input, changes, mark) {
   const thickness = hasThickness(input)
     ? readField(INPUT_FIELDS.thickness, 'thickness', form, mark).value
     : null;
-  return describeCovers(mix, { ...input, thickness }, mark, changes);
+  return describeCovers(mix, { ...input, thickness }, mark, changes.includes('coverage'));
 }
 
 function differsOnlyInJob({ form, material }, last) {
@@ -118,9 +123,11 @@ export function evaluate(calculation, mark, last) {
     changed,
     stale,
     asksToKeep,
-    lacksOnlyBasis: !asksToKeep && blocked.join() === 'coverageBasis',
+    isReadable: !asksToKeep && blocked.every((name) => ANSWERS.includes(name)),
     needs,
-    obstacle: asksToKeep ? strings.obstacle.answer : obstacle,
+    obstacle: asksToKeep
+      ? strings.obstacle.confirm(describeSettings(stale, today, mark))
+      : obstacle,
     mix,
     figures: mix && toFigures(mix, input),
     side: mix && sideColumn(mix, input, mark),

@@ -3,12 +3,12 @@ import { mapFields } from '../fields/kinds';
 import { differences, pickSettings, settingsOf, shapesAmounts } from '../fields/settings';
 import { isEdited, toForm } from '../forms/form';
 import { CUSTOM, recipeForm } from '../forms/recipeForm';
-import { totalToType } from '../mix/batches';
+import { baseToType } from '../mix/batches';
 import { hasThickness } from '../mix/coverage';
-import { toKitRatio } from '../mix/kits';
+import { departuresFromKit, resinPerKit } from '../mix/kits';
 import { calculateMix } from '../mix/mix';
 import { isByKits } from '../mix/modes';
-import { extrasIn, sameRatio } from '../mix/recipe';
+import { ANSWERS } from '../mix/recipe';
 import { sameFamily } from '../mix/units';
 import { noticeFor, showRecipe } from './calculation';
 import { NO_AMOUNTS, blankForm, offersMode } from './calculatorForm';
@@ -16,11 +16,27 @@ import { NO_AMOUNTS, blankForm, offersMode } from './calculatorForm';
 const formFor = (values, mark) => ({
   ...toForm(INPUT_FIELDS, values, mark),
   ...recipeForm(values, mark),
-  kitRatio: values.kitRatio ?? null,
 });
 
+/** A calculation that gives the same figures from its base amount. */
+const inBase = (inputs) => ({
+  ...inputs,
+  ...NO_AMOUNTS,
+  mode: 'base',
+  given: 'base',
+  coats: null,
+  wastePct: null,
+  baseAmount: baseToType(calculateMix(inputs), inputs),
+});
+
+const hasKitOf = (inputs, material) =>
+  material.kitSize !== null &&
+  departuresFromKit(inputs, material).length === 0 &&
+  resinPerKit(inputs).equals(resinPerKit({ ...material, unit: inputs.unit }));
+
 /** The record's values where they shaped its amounts, and the material's for the rest. */
-function onMaterial(inputs, material, mark) {
+function onMaterial(recorded, material, mark) {
+  const inputs = isByKits(recorded) && !hasKitOf(recorded, material) ? inBase(recorded) : recorded;
   const own = settingsOf(material);
   const values = {
     ...inputs,
@@ -28,36 +44,29 @@ function onMaterial(inputs, material, mark) {
       SETTING_FIELDS,
       (field, name) => (shapesAmounts(field, inputs) ? inputs : own)[name],
     ),
-    kitRatio: isByKits(inputs) && !sameRatio(inputs, material) ? toKitRatio(inputs) : null,
   };
-  // The record's answer was for the record's components, even where it is the material's answer too.
-  const isAnswered = shapesAmounts(SETTING_FIELDS.coverageBasis, inputs);
-  const brought = [...differences(values, own), ...(isAnswered ? ['coverageBasis'] : [])];
+  // The material's answer is about its own additive, not about one of another name.
+  if (values.additiveName !== own.additiveName) values.additiveCounted = inputs.additiveCounted;
   return {
     ...blankForm(material, inputs.mode, mark),
-    ...pickSettings(brought, formFor(values, mark)),
+    ...pickSettings(differences(values, own), formFor(values, mark)),
     ...toForm(JOB_FIELDS, inputs, mark),
     given: inputs.given,
   };
 }
 
-/** Kits and thickness belong to a material. Without it, the same figures come from their total. */
+/** Custom has neither kits nor a thickness, so a record with either opens in Base. */
 function withoutMaterial(inputs) {
-  const needsMaterial = isByKits(inputs) || inputs.thickness !== null;
-  const start = { mode: 'total', given: 'base', coats: null, wastePct: null };
-  const values = needsMaterial
-    ? { ...inputs, ...NO_AMOUNTS, ...start, totalAmount: totalToType(calculateMix(inputs), inputs) }
-    : inputs;
-  const coveragePerCoat = hasThickness(inputs) ? null : inputs.coveragePerCoat;
+  const values = isByKits(inputs) || inputs.thickness !== null ? inBase(inputs) : inputs;
   return {
     ...values,
+    ...(hasThickness(inputs) && { coveragePerCoat: null, ...pickSettings(ANSWERS, CUSTOM) }),
     coats: values.coats ?? CUSTOM.defaultCoats,
     wastePct: values.wastePct ?? CUSTOM.defaultWastePct,
-    coveragePerCoat,
-    coverageBasis: coveragePerCoat && extrasIn(inputs).length > 0 ? inputs.coverageBasis : null,
     coverageThickness: null,
     kitSize: null,
     kitUnit: inputs.unit,
+    additiveInKit: null,
   };
 }
 
@@ -65,9 +74,9 @@ function withoutMaterial(inputs) {
 function inCustom(calculation, inputs, notice, mark) {
   const form = formFor(withoutMaterial(inputs), mark);
   const next = showRecipe(calculation, CUSTOM, form);
-  // Where the record had no use for an answer, Custom's own may stand.
-  const answer = pickSettings(['coverageBasis'], form.coverageBasis ? form : next.ownCustom);
-  const asOwn = { ...form, ...answer };
+  // An answer that only Custom has does not make it another recipe.
+  const asOwn = { ...form };
+  for (const answer of ANSWERS) asOwn[answer] ??= next.ownCustom[answer];
   return isEdited(RECIPE_FIELDS, asOwn, next.ownCustom)
     ? { ...next, notice }
     : { ...next, form: asOwn, notice, ownCustom: null };

@@ -1,9 +1,8 @@
-import { INPUT_FIELDS, RECORD_FIELDS, UNTYPED_FIELDS } from '../fields/fields';
+import { INPUT_FIELDS, RECORD_FIELDS } from '../fields/fields';
 import { isValid } from '../fields/kinds';
 import { asMaterial } from '../fields/rowChecks';
 import { SETTING_NAMES } from '../fields/settings';
 import { CUSTOM } from '../forms/recipeForm';
-import { fromKitRatio } from '../mix/kits';
 import { MODE_NAMES } from '../mix/modes';
 import { formatNumber } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
@@ -35,19 +34,16 @@ function withDeviceMark(text, typedMark, mark) {
   return value === undefined ? null : formatNumber(value, mark);
 }
 
-const isRatio = (text) =>
-  Object.entries(fromKitRatio(text)).every(([name, parts]) => isValid(INPUT_FIELDS[name], parts));
-
 /** A stored form, with blanks for fields that have been added since; null if it is damaged. */
-function asForm(stored, typedMark, mark) {
+export function asForm(stored, typedMark, mark) {
   if (!stored?.mode) return null;
   const form = { ...blankForm(CUSTOM, stored.mode, mark), ...stored };
-  for (const [name, field] of Object.entries({ ...INPUT_FIELDS, ...UNTYPED_FIELDS })) {
+  for (const [name, field] of Object.entries(INPUT_FIELDS)) {
     const isTyped = form[name] === null || isText(form[name]);
     if (field.kind === 'choice' ? !isValid(field, form[name], form) : !isTyped) return null;
     if (field.kind === 'number') form[name] = withDeviceMark(form[name], typedMark, mark);
   }
-  return form.kitRatio === null || isRatio(form.kitRatio) ? form : null;
+  return form;
 }
 
 const isJob = (job) =>

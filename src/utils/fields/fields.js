@@ -1,8 +1,9 @@
-import { COVERAGE_BASES, areaUnitOf, coverageUnitsFor, hasThickness } from '../mix/coverage';
-import { MODE_NAMES, STARTS, amountFieldOf, isByArea, isByKits } from '../mix/modes';
-import { MEASURES, extrasIn, measureOf } from '../mix/recipe';
+import { areaUnitOf, coverageUnitsFor, hasThickness } from '../mix/coverage';
+import { MODE_NAMES, STARTS, amountFieldOf, isByArea } from '../mix/modes';
+import { MEASURES, hasExtra, measureOf } from '../mix/recipe';
 import { THICKNESS_UNITS, UNITS, UNIT_NAMES, unitsLike } from '../mix/units';
 import { choice, number, text } from './kinds';
+import { olderCounted, olderInKit } from './olderRows';
 
 // Every field, once. Forms, blanks, row checks and the comparison of recipes follow from these
 // tables; see kinds.js for an entry's properties. A field comes after those that its functions read.
@@ -30,7 +31,16 @@ const extra = (name, measure) => ({
 const parts = (field) => number({ max: 1000, whenEmpty: 0, since: 2, ...field });
 
 const COVERAGE = { setting: 'coverage', shapesIf: isByArea };
-const KIT = { setting: 'kit', shapesIf: isByKits };
+/** A calculation always has its material's kit, so this is never marked or taken from a record. */
+const KIT = { setting: 'kit', shapesIf: () => false };
+
+/** Yes or no, or null until somebody has said. */
+const answer = (field) => choice([false, true], { optional: true, since: 4, ...field });
+const counted = (name) =>
+  answer({
+    shapesIf: (input) => isByArea(input) && hasExtra(name, input),
+    inOlderRow: (row) => olderCounted(name, row),
+  });
 
 /** What a material and a calculation have in common. */
 export const RECIPE_FIELDS = {
@@ -46,7 +56,7 @@ export const RECIPE_FIELDS = {
   additiveParts: parts(extra('additive', 'parts')),
   additiveName: text({
     setting: 'additive',
-    shapesIf: (input) => extrasIn(input).includes('additive'),
+    shapesIf: (input) => hasExtra('additive', input),
     max: 40,
     optional: true,
   }),
@@ -62,12 +72,11 @@ export const RECIPE_FIELDS = {
     id: 'coverage',
     companion: 'confirmedCoverage',
   }),
-  coverageBasis: choice(COVERAGE_BASES, {
-    shapesIf: (input) => isByArea(input) && extrasIn(input).length > 0,
-    optional: true,
-  }),
+  additiveCounted: counted('additive'),
+  thinnerCounted: counted('thinner'),
   kitUnit: choice(({ unit }) => unitsLike(unit), { ...KIT, default: ownUnit, since: 3 }),
   kitSize: amount({ ...KIT, optional: true, since: 2, id: 'kit' }),
+  additiveInKit: answer({ ...KIT, inOlderRow: olderInKit }),
 };
 
 export const MATERIAL_FIELDS = {
@@ -109,14 +118,6 @@ export const SETTING_FIELDS = {
   ...RECIPE_FIELDS,
   coats: coats({ ...BY_AREA, onMaterial: 'defaultCoats' }),
   wastePct: percent({ ...BY_AREA, onMaterial: 'defaultWastePct', id: 'waste' }),
-};
-
-/** What only a form knows of its settings. It is not typed, and not stored in a row. */
-export const UNTYPED_FIELDS = {
-  /** The components that the answer about the coverage named: see mix/basis.js. */
-  basisFor: text({ setting: 'coverageBasis', shapesIf: () => false }),
-  /** The ratio of a record's kit, as "79:21", where that is not the material's. */
-  kitRatio: text(KIT),
 };
 
 /** A calculation, and a record's `inputs`. Both also have a `materialId`, null for Custom. */

@@ -5,6 +5,7 @@ import { isTypable } from '../numbers/decimal';
  * @property {'number'|'text'|'choice'} kind
  * @property {*} [default] Its value in a blank form, or a function of the fields before it. Null if left out.
  * @property {number} [since] The format version that added it. Older rows get its default.
+ * @property {function} [inOlderRow] Given such a row, its value there, if that is not the default.
  * @property {boolean} [optional] Whether it may be null.
  * @property {function} [usedIf] Given the row or form, whether it applies. If not, it is null.
  * @property {function} [unit] Given the form, its unit. When that changes, the field is cleared.
@@ -67,16 +68,24 @@ export function defaultsOf(fields) {
 
 /**
  * Returns a test for whether a stored row has a valid value in each field that applies to it. An
- * older row is given its newer fields' defaults in place, as copying each would slow reading all.
+ * older row is given its newer fields in place, as copying each would slow reading all.
  */
 export function rowCheck(fields, { except = {} } = {}) {
   const checks = Object.entries(fields)
     .filter(([name]) => !(name in except))
     .map(([name, field]) => (row) => {
-      if (row[name] === undefined && field.since) row[name] = defaultOf(field, row);
+      if (row[name] === undefined && field.since) {
+        row[name] = field.inOlderRow ? field.inOlderRow(row) : defaultOf(field, row);
+      }
       return applies(field, row) ? isValid(field, row[name], row) : row[name] === null;
     });
   return (row) => typeof row === 'object' && row !== null && checks.every((check) => check(row));
+}
+
+/** Returns a test for whether a row has each field that was added up to this format `version`. */
+export function versionCheck(fields, version) {
+  const names = Object.keys(fields).filter((name) => fields[name].since <= version);
+  return (row) => names.every((name) => row?.[name] !== undefined);
 }
 
 /** The part of a row or form that a table describes. */

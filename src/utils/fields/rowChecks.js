@@ -1,8 +1,9 @@
 import { AMOUNTS } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
-import { lacksBasis } from '../mix/recipe';
+import { tellsArea } from '../mix/recipe';
 import { INPUT_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS, RECORD_FIELDS } from './fields';
-import { rowCheck } from './kinds';
+import { rowCheck, versionCheck } from './kinds';
+import { ONE_ANSWER } from './olderRows';
 
 // Whether a stored row is whole enough to show and to calculate from.
 
@@ -25,12 +26,15 @@ const hasOtherInputs = rowCheck(INPUT_FIELDS, { except: RECIPE_FIELDS });
 
 const RECIPE_NAMES = Object.keys(RECIPE_FIELDS);
 
+/** All that the check of a recipe reads. */
+const CHECKED_NAMES = [...RECIPE_NAMES, ONE_ANSWER];
+
 /** By material id: the `values` of its last valid recipe as stored, and the `defaults` it was given. */
 const validRecipes = new Map();
 
 function hasValues(inputs, values) {
   for (let index = 0; index < values.length; index += 1) {
-    if (inputs[RECIPE_NAMES[index]] !== values[index]) return false;
+    if (inputs[CHECKED_NAMES[index]] !== values[index]) return false;
   }
   return true;
 }
@@ -43,7 +47,7 @@ function hasValidRecipe({ materialId, inputs }) {
     Object.assign(inputs, known.defaults);
     return true;
   }
-  const values = RECIPE_NAMES.map((name) => inputs[name]);
+  const values = CHECKED_NAMES.map((name) => inputs[name]);
   if (!hasRecipeFields(inputs)) return false;
   const missing = RECIPE_NAMES.filter((_, index) => values[index] === undefined);
   const defaults = Object.fromEntries(missing.map((name) => [name, inputs[name]]));
@@ -54,7 +58,7 @@ function hasValidRecipe({ materialId, inputs }) {
 const canBeCalculated = (input) =>
   (input.given !== 'hardener' || input.hardenerParts > 0) &&
   (!isByKits(input) || input.kitSize !== null) &&
-  (!isByArea(input) || (input.coveragePerCoat !== null && !lacksBasis(input)));
+  (!isByArea(input) || tellsArea(input));
 
 /** A stored row as a material, or null if it is unreadable. */
 export const asMaterial = (row) => (hasMaterialFields(row) && hasDates(row) ? row : null);
@@ -73,4 +77,14 @@ export function asRecord(row) {
     AMOUNTS.every((name) => typeof row[name] === 'number' && isFigure(row.figures?.[name])) &&
     hasDates(row);
   return isWhole ? row : null;
+}
+
+// Stored rows are of any age, but a backup's are all of its version. One that lacks a field of that
+// version is damaged, and must not be given a default: a 500 g kit would become 500 kg.
+
+export const materialVersionCheck = (version) => versionCheck(MATERIAL_FIELDS, version);
+
+export function recordVersionCheck(version) {
+  const hasFields = versionCheck(INPUT_FIELDS, version);
+  return (row) => hasFields(row?.inputs);
 }

@@ -1,13 +1,13 @@
 import { EXTRA_NAMES, measureOf } from '../mix/recipe';
 import { sameFamily } from '../mix/units';
-import { SETTING_FIELDS, UNTYPED_FIELDS } from './fields';
+import { SETTING_FIELDS } from './fields';
 
 // The one place that says how two recipes differ. A setting is one or more fields that mean
 // something only together, such as a coverage's figure and its unit.
 
 /** Each setting's fields, as `{ name, ...entry }`. */
 export const SETTINGS = {};
-for (const [name, field] of Object.entries({ ...SETTING_FIELDS, ...UNTYPED_FIELDS })) {
+for (const [name, field] of Object.entries(SETTING_FIELDS)) {
   (SETTINGS[field.setting ?? name] ??= []).push({ name, ...field });
 }
 
@@ -20,7 +20,7 @@ export const shaping = (settings, input) =>
   settings.filter((setting) => SETTINGS[setting].some((field) => shapesAmounts(field, input)));
 
 /** The fields of one setting that differ. 0 % of thinner does not differ from 0 parts. */
-function differingFields(setting, a, b) {
+export function differingFields(setting, a, b) {
   const numbers = SETTINGS[setting].filter(({ kind }) => kind === 'number');
   const figureOf = (recipe) => numbers.reduce((found, { name }) => found ?? recipe[name], null);
   const isAbsent = numbers.length > 0 && !figureOf(a) && figureOf(a) === figureOf(b);
@@ -33,27 +33,34 @@ function differingFields(setting, a, b) {
 export const differences = (a, b) =>
   SETTING_NAMES.filter((setting) => differingFields(setting, a, b).length > 0);
 
-/**
- * The settings that `target` has to take from `source` along with these. Parts are on the ratio's
- * scale: where 4 : 1 : 1 becomes 100 : 25, a thinner of 1 part cannot stay. Nor can a kit that holds
- * another ratio.
- */
-export function withLinked(settings, target, source) {
-  if (differingFields('ratio', target, source).length === 0) return settings;
+/** Parts are on the ratio's scale: where 4 : 1 : 1 becomes 100 : 25, a thinner of 1 part cannot stay. */
+function withSameScale(settings, a, b) {
+  if (differingFields('ratio', a, b).length === 0) return settings;
   const onItsScale = [
     'ratio',
-    ...EXTRA_NAMES.filter((name) => [target, source].some((of) => measureOf(name, of) === 'parts')),
-    ...(target.kitRatio ? ['kit'] : []),
+    ...EXTRA_NAMES.filter((name) => [a, b].some((of) => measureOf(name, of) === 'parts')),
   ];
   if (!settings.some((setting) => onItsScale.includes(setting))) return settings;
   return SETTING_NAMES.filter((each) => settings.includes(each) || onItsScale.includes(each));
 }
 
+/** An answer about Sand says nothing of Accelerator, so it moves only together with its name. */
+function withAnswerOfName(settings, a, b) {
+  if (a.additiveName === b.additiveName) return settings;
+  const others = settings.filter((setting) => setting !== 'additiveCounted');
+  return others.includes('additive') ? [...others, 'additiveCounted'] : others;
+}
+
+/** The settings that `target` has to take from `source`, for these to keep their meaning. */
+export const withLinked = (settings, target, source) =>
+  withAnswerOfName(withSameScale(settings, target, source), target, source);
+
 /** Which of its own changes a `copy` keeps, when what it copied is edited from `before` to `after`. */
 export function keptThroughEdit(before, after, copy) {
   if (!sameFamily(before.unit, after.unit)) return [];
-  const edited = withLinked(differences(before, after), copy, after);
-  return differences(before, copy).filter((setting) => !edited.includes(setting));
+  const changedIn = (recipe) => withAnswerOfName(differences(before, recipe), before, recipe);
+  const edited = withLinked(changedIn(after), copy, after);
+  return changedIn(copy).filter((setting) => !edited.includes(setting));
 }
 
 function pickNames(settings, source, nameOf, newNameOf) {

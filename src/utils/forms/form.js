@@ -15,9 +15,8 @@ export function readField(field, name, form, mark) {
   return field.kind === 'text' ? readText(field, form[name]) : { value: form[name] };
 }
 
-function obstacleIn(field, name, { value, obstacle, error, asks, waits }, form) {
+function obstacleIn(field, name, { value, obstacle, error, waits }, form) {
   if (obstacle) return obstacle;
-  if (asks) return strings.obstacle.answer;
   if (error && !waits) return strings.obstacle.fix(fieldNoun(name, form));
   const isMissing = waits || (value === null && !field.optional);
   return isMissing ? strings.obstacle.enter(fieldNoun(name, form)) : undefined;

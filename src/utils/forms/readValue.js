@@ -1,6 +1,7 @@
 import { isValid, limitsOf } from '../fields/kinds';
 import { MAX_TYPED_DECIMALS, formatNumber } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
+import { fieldNoun } from '../words/describe';
 import { visibleText } from '../words/invisible';
 import { strings } from '../words/strings';
 
@@ -22,18 +23,27 @@ const { errors } = strings;
 const UNFINISHED = /^0*[.,]?0*$/;
 
 export const refuse = (error) => ({ value: null, error });
-export const ask = (error, answers) => ({ value: null, error, answers, asks: true, waits: true });
+
+/** `obstacle` names the question's subject in a few words, for where the question is out of view. */
+export const ask = (error, obstacle, answers) => ({
+  value: null,
+  error,
+  obstacle,
+  answers,
+  asks: true,
+  waits: true,
+});
 
 export const lengthOf = (text) => Array.from(text).length;
 
-function askWhich(name, readings, mark) {
+function askWhich(name, readings, form, mark) {
   const texts = readings.map((reading) => formatNumber(reading, mark));
   const answers = texts.map((text) => ({
     label: text,
     spokenLabel: strings.form.use(text),
     changes: { [name]: text },
   }));
-  return ask(errors.ambiguous(texts), answers);
+  return ask(errors.ambiguous(texts), strings.obstacle.confirm([fieldNoun(name, form)]), answers);
 }
 
 function explain(field, name, fault, form, mark) {
@@ -49,7 +59,7 @@ export function readNumber(field, name, form, mark) {
   if (text === null) return { value: null };
   const { readings, fault, value = readings?.[1] } = parseNumber(text, mark);
   // There is no doubt in a whole-number field: "02" coats cannot be 0.2.
-  if (readings && !field.whole) return askWhich(name, readings, mark);
+  if (readings && !field.whole) return askWhich(name, readings, form, mark);
   if (fault === 'empty' && 'whenEmpty' in field) return { value: field.whenEmpty };
   if (!fault && isValid(field, value, form)) return { value };
   return { ...refuse(explain(field, name, fault, form, mark)), waits: UNFINISHED.test(text) };

@@ -1,13 +1,12 @@
 import { RECIPE_FIELDS } from '../fields/fields';
 import { isValid } from '../fields/kinds';
-import { answerHolds } from '../mix/basis';
-import { coverageUnitsFor, isUsualCoverage } from '../mix/coverage';
-import { EXTRAS, allParts, lacksBasis } from '../mix/recipe';
+import { EXTRAS, allParts, hasExtra } from '../mix/recipe';
 import { MAX_TYPED_DECIMALS, exact, formatNumber, shortDigits } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
-import { describeMeasure, describeThickness } from '../words/describe';
+import { briefName, describeMeasure } from '../words/describe';
 import { strings } from '../words/strings';
-import { ask, refuse } from './readValue';
+import { checkCoverage } from './coverageCheck';
+import { refuse } from './readValue';
 
 // What a recipe's field means beside the others. Each check is given the field's own Reading, and
 // `{ form, values, mark }` with the values of the fields before it. It may return another Reading.
@@ -17,30 +16,6 @@ const baseParts = (reading, { form }) =>
     ...reading,
     obstacle: strings.obstacle.enterRatio(describeMeasure(form.unit)),
   };
-
-/** What a form remembers of the coverage that its user has vouched for. */
-export const coverageKey = (recipe) =>
-  [recipe.coveragePerCoat, recipe.coverageUnit, describeThickness(recipe, '.')].join(' ').trim();
-
-function coveragePerCoat({ value }, { form, values, mark }) {
-  if (value === null) return null;
-  const recipe = { ...values, coveragePerCoat: value };
-  if (form.confirmedCoverage === coverageKey(recipe) || isUsualCoverage(recipe)) return null;
-  const quoted = (unit) => `${formatNumber(value, mark)} ${strings.optionLabel(unit)}`;
-  const answers = coverageUnitsFor(form.unit).map((coverageUnit) => ({
-    label: strings.optionLabel(coverageUnit),
-    spokenLabel: quoted(coverageUnit),
-    id: 'choice',
-    changes: { coverageUnit, confirmedCoverage: coverageKey({ ...recipe, coverageUnit }) },
-  }));
-  return ask(strings.errors.unlikelyCoverage(quoted(form.coverageUnit)), answers);
-}
-
-function coverageBasis(reading, { form, values }) {
-  const holds = values.coveragePerCoat !== null && answerHolds(form.basisFor, values);
-  const value = holds ? reading.value : null;
-  return { value, asks: lacksBasis({ ...values, coverageBasis: value }) };
-}
 
 /** 200 % at 2 : 1 is 6 parts. Null if that is not a number of parts that could be typed. */
 function inParts(name, percent, values) {
@@ -68,7 +43,14 @@ function extraChecks(name) {
     return { ...reading, answers: [{ label, id: 'use-parts', changes }] };
   }
 
+  function counted({ value }, { values }) {
+    if (values.coveragePerCoat === null) return { value: null };
+    const isOpen = value === null && hasExtra(name, values);
+    return isOpen && { value, obstacle: strings.obstacle.counted(briefName(name, values)) };
+  }
+
   return {
+    [fields.counted]: counted,
     [fields['%']]: (reading, context) => retype('%', context) || offerParts(reading, context),
     [fields.parts]: (reading, context) => retype('parts', context),
   };
@@ -78,6 +60,5 @@ export const RECIPE_CHECKS = {
   baseParts,
   ...extraChecks('thinner'),
   ...extraChecks('additive'),
-  coveragePerCoat,
-  coverageBasis,
+  coveragePerCoat: checkCoverage,
 };

@@ -1,25 +1,23 @@
 import { JOB_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS } from '../fields/fields';
 import { defaultsOf } from '../fields/kinds';
 import { SETTINGS, SETTING_NAMES } from '../fields/settings';
-import { basisForOf } from '../mix/basis';
-import { EXTRAS, EXTRA_NAMES, measureOf, numberOf } from '../mix/recipe';
+import { ANSWERS, EXTRAS, EXTRA_NAMES, measureOf, numberOf } from '../mix/recipe';
 import { UNITS, sameFamily } from '../mix/units';
 import { parseNumber } from '../numbers/parseNumber';
 import { strings } from '../words/strings';
+import { coverageKey } from './coverageCheck';
 import { toForm } from './form';
-import { coverageKey } from './recipeChecks';
 
 /** It has no ratio, so that a default one is never used or saved by oversight. */
 export const NEW_MATERIAL = { ...defaultsOf(MATERIAL_FIELDS), id: null };
 
 export const CUSTOM = { ...NEW_MATERIAL, name: strings.custom };
 
-/** A recipe as a form. What has been saved counts as picked, vouched for and answered. */
+/** A recipe as a form. What has been saved counts as picked and vouched for. */
 export const recipeForm = (recipe, mark) => ({
   ...toForm(RECIPE_FIELDS, recipe, mark),
   decimalsPicked: recipe.id !== null,
   confirmedCoverage: coverageKey(recipe),
-  basisFor: recipe.coverageBasis && basisForOf(recipe),
 });
 
 const isBlank = (text) => text === null || text.trim() === '';
@@ -50,7 +48,7 @@ function followUnit(form, unit) {
   for (const setting of emptiedByUnit(form, unit)) {
     for (const { name } of figuresIn(setting, form)) changes[name] = null;
   }
-  if (isNewFamily) changes.coverageBasis = null;
+  if (isNewFamily) for (const name of [...ANSWERS, 'additiveInKit']) changes[name] = null;
   if (isNewFamily || isBlank(form.kitSize)) changes.kitUnit = unit;
   const isUntouched =
     isBlank(form.coveragePerCoat) && form.coverageUnit === UNITS[form.unit].coverageUnit;

@@ -1,8 +1,16 @@
 import { MATERIAL_FIELDS } from '../fields/fields';
-import { keptThroughEdit, recipeDifferences, settingsOf, withRecipeOf } from '../fields/settings';
-import { answerHolds, basisForOf } from '../mix/basis';
+import {
+  keptThroughEdit,
+  recipeDifferences,
+  settingsOf,
+  withLinked,
+  withRecipeOf,
+} from '../fields/settings';
 import { sameFamily } from '../mix/units';
 import { Refusal } from '../Refusal';
+import { hasKitAndAdditive } from './materialForm';
+
+const KIT_CONTENTS = ['ratio', 'additive', 'kit'];
 
 function mergeRecipes(before, after, stored) {
   if (!sameFamily(before.unit, after.unit)) return after;
@@ -12,10 +20,12 @@ function mergeRecipes(before, after, stored) {
   }
   const kept = keptThroughEdit(...[before, after, stored].map(settingsOf));
   const merged = withRecipeOf(after, stored, kept);
-  const isAnswered = [after, stored].some(
-    (of) => of.coverageBasis === merged.coverageBasis && answerHolds(basisForOf(of), merged),
+  if (!hasKitAndAdditive(merged) || merged.additiveInKit === false) return merged;
+  // One tab's kit with the other's additive is a kit that nobody has seen, so the editor's stands.
+  const wasSeen = [after, stored].some(
+    (seen) => !recipeDifferences(seen, merged).some((setting) => KIT_CONTENTS.includes(setting)),
   );
-  return isAnswered ? merged : { ...merged, coverageBasis: null };
+  return wasSeen ? merged : withRecipeOf(merged, after, withLinked(KIT_CONTENTS, merged, after));
 }
 
 /** What to store for an edit, when another browser tab may have changed the `stored` material. */

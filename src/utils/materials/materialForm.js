@@ -2,7 +2,9 @@ import { MATERIAL_FIELDS } from '../fields/fields';
 import { readForm, toForm } from '../forms/form';
 import { refuse } from '../forms/readValue';
 import { RECIPE_CHECKS } from '../forms/recipeChecks';
-import { recipeForm } from '../forms/recipeForm';
+import { recipeForm, withChanges } from '../forms/recipeForm';
+import { hasExtra, measureOf, numberOf } from '../mix/recipe';
+import { briefName } from '../words/describe';
 import { strings } from '../words/strings';
 import { isReservedName } from './materialNames';
 
@@ -10,6 +12,38 @@ export const materialForm = (material, mark) => ({
   ...toForm(MATERIAL_FIELDS, material, mark),
   ...recipeForm(material, mark),
 });
+
+const typedName = ({ additiveName }) => additiveName?.trim() ?? '';
+
+/** All that decides the additive's share of base + hardener. In parts, the ratio does too. */
+const typedShare = (form) =>
+  measureOf('additive', form) === 'parts'
+    ? [numberOf('additive', form), form.baseParts, form.hardenerParts].join(':')
+    : numberOf('additive', form);
+
+/**
+ * As withChanges. What was said of an additive does not hold for one of another name, nor a kit
+ * that includes it for another share.
+ */
+export function withMaterialChanges(form, changes) {
+  const next = withChanges(form, changes);
+  if (typedName(next) !== typedName(form)) {
+    return { ...next, additiveCounted: changes.additiveCounted ?? null, additiveInKit: null };
+  }
+  const leavesKit = form.additiveInKit && typedShare(next) !== typedShare(form);
+  return leavesKit ? { ...next, additiveInKit: null } : next;
+}
+
+/** Whether it has to be said if the kit includes the additive. */
+export const hasKitAndAdditive = (recipe) =>
+  recipe.kitSize !== null && hasExtra('additive', recipe);
+
+function additiveInKit({ value }, { values }) {
+  if (!hasKitAndAdditive(values)) return { value: null };
+  return (
+    value === null && { value, obstacle: strings.obstacle.inKit(briefName('additive', values)) }
+  );
+}
 
 /** A thickness means nothing without its coverage. */
 function coveragePerCoat(reading, context) {
@@ -25,5 +59,10 @@ export function readMaterialForm(form, mark, isTaken) {
     if (value && isReservedName(value)) return refuse(strings.errors.nameReserved);
     return value && isTaken(value) && refuse(strings.refusals.nameTaken);
   }
-  return readForm(MATERIAL_FIELDS, form, mark, { ...RECIPE_CHECKS, name, coveragePerCoat });
+  return readForm(MATERIAL_FIELDS, form, mark, {
+    ...RECIPE_CHECKS,
+    name,
+    coveragePerCoat,
+    additiveInKit,
+  });
 }

@@ -1,4 +1,5 @@
 import { exact } from '../numbers/decimal';
+import { hasShares, sharesOf } from './recipe';
 import { AREA_UNITS, THICKNESS_UNITS, UNITS, convert, sameFamily } from './units';
 
 /** A `spreads` unit is area per amount; the others are amount per area. */
@@ -16,11 +17,15 @@ const COVERAGE_UNITS = {
 /** What one coat usually takes, in grams or millilitres per m². */
 const USUAL = { weight: { least: 20, most: 3000 }, volume: { least: 20, most: 1000 } };
 
-/** The same for each mm of its thickness: from an unfilled resin to one that is mostly solvent. */
-const USUAL_PER_MM = { least: 900, most: 15000 };
+/** The least that a coat takes for each mm of its thickness, which is that of an unfilled resin. */
+const LEAST_PER_MM = 900;
 
-/** What a coverage counts: base + hardener only, or the whole mix. */
-export const COVERAGE_BASES = ['unthinned', 'ready'];
+/** The most, by the coat's thickness: only a thin one can be mostly solvent. None is over 20 mm. */
+const MOST_PER_MM = [
+  { upToMm: 0.1, weight: 15000, volume: 15000 },
+  { upToMm: 0.3, weight: 6000, volume: 3000 },
+  { upToMm: 20, weight: 3000, volume: 2000 },
+];
 
 export const coverageUnitsFor = (unit) =>
   Object.keys(COVERAGE_UNITS).filter((name) => sameFamily(COVERAGE_UNITS[name].unit, unit));
@@ -45,17 +50,28 @@ export const amountPerCoat = (input) =>
 
 const perSquareMetre = (recipe) => amountPerArea(recipe).div(AREA_UNITS[areaUnitOf(recipe)].size);
 
-const isWithin = ({ least, most }, amount) => amount.gte(least) && amount.lte(most);
-
 /** False for 10.2 L/m², which is a coat 10 mm thick, and far more likely to be 10.2 m²/L. */
 export function isUsualCoverage(recipe) {
   const { family, size } = UNITS[recipe.unit];
   const amount = perSquareMetre(recipe).mul(size);
-  if (isWithin(USUAL[family], amount)) return true;
-  if (!recipe.coverageThickness) return false;
+  if (!hasThickness(recipe)) {
+    return amount.gte(USUAL[family].least) && amount.lte(USUAL[family].most);
+  }
   const mm = exact(recipe.coverageThickness).mul(THICKNESS_UNITS[recipe.thicknessUnit].size);
-  return isWithin(USUAL_PER_MM, amount.div(mm));
+  const most = MOST_PER_MM.find(({ upToMm }) => mm.lte(exact(upToMm)))?.[family] ?? 0;
+  const perMm = amount.div(mm);
+  // A sheet may give only the binder of a filled coat.
+  const filled = hasShares(recipe) ? perMm.mul(sharesOf(recipe).additive.add(1)) : perMm;
+  return perMm.lte(most) && filled.gte(LEAST_PER_MM);
 }
+
+/** Each `{ coverageUnit, thicknessUnit }` that a data sheet might print for a material in `unit`. */
+export const unitPairsFor = (unit) =>
+  coverageUnitsFor(unit).flatMap((coverageUnit) =>
+    Object.keys(THICKNESS_UNITS)
+      .filter((name) => THICKNESS_UNITS[name].area === areaUnitOf({ coverageUnit }))
+      .map((thicknessUnit) => ({ coverageUnit, thicknessUnit })),
+  );
 
 /** The same coverage another way: in the material's unit per area, or as a spreading rate. */
 export function convertCoverage(recipe) {

@@ -1,13 +1,19 @@
 import { exact } from '../numbers/decimal';
+import { sameRatio, sharesOf } from './recipe';
 import { convert } from './units';
 
-/** The exact base + hardener in one kit, in the recipe's unit. */
-export const kitAmount = ({ kitSize, kitUnit, unit }) => convert(exact(kitSize), kitUnit, unit);
+/**
+ * The exact base + hardener in one kit, in the recipe's unit. A 47 kg kit of 17 : 5 that includes
+ * its 25 parts of powder holds 22 kg.
+ */
+export function resinPerKit(recipe) {
+  const size = convert(exact(recipe.kitSize), recipe.kitUnit, recipe.unit);
+  return recipe.additiveInKit ? size.div(sharesOf(recipe).additive.add(1)) : size;
+}
 
-/** A ratio as a form keeps it in `kitRatio`, and back. */
-export const toKitRatio = ({ baseParts, hardenerParts }) => `${baseParts}:${hardenerParts}`;
-
-export function fromKitRatio(kitRatio) {
-  const [baseParts, hardenerParts] = kitRatio.split(':').map(Number);
-  return { baseParts, hardenerParts };
+/** Where a recipe departs from what the material's kit holds: 'ratio', 'additive', both or neither. */
+export function departuresFromKit(recipe, material) {
+  const hasOtherShare =
+    material.additiveInKit && !sharesOf(recipe).additive.equals(sharesOf(material).additive);
+  return [!sameRatio(recipe, material) && 'ratio', hasOtherShare && 'additive'].filter(Boolean);
 }

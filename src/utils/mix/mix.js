@@ -1,7 +1,7 @@
 import { exact } from '../numbers/decimal';
 import { amountPerCoat } from './coverage';
 import { MODES, amountFieldOf, coveringPart } from './modes';
-import { lacksBasis, sharesOf } from './recipe';
+import { sharesOf } from './recipe';
 
 export const COMPONENTS = ['base', 'hardener', 'thinner', 'additive'];
 export const AMOUNTS = [...COMPONENTS, 'grandTotal'];
@@ -28,9 +28,6 @@ export function calculateMix(input) {
   const amount = exact(input[amountFieldOf(input)]);
   return scaleMix(shares, MODES[input.mode].findMix(amount, input, shares));
 }
-
-/** Whether the recipe says enough to tell what area a mix covers. */
-export const tellsArea = (recipe) => recipe.coveragePerCoat !== null && !lacksBasis(recipe);
 
 /** The exact area that a mix covers in one coat, before waste, in the coverage's m² or ft². */
 export const areaCovered = (mix, input) => coveringPart(mix, input).div(amountPerCoat(input));

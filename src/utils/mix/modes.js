@@ -1,11 +1,15 @@
 import { exact } from '../numbers/decimal';
 import { amountPerCoat, areaUnitOf } from './coverage';
-import { kitAmount } from './kits';
+import { resinPerKit } from './kits';
+import { EXTRA_NAMES, isCounted } from './recipe';
 import { AREA_UNITS } from './units';
 
-/** The part of a mix that its coverage counts. With no thinner or additive, both are the same. */
-export const coveringPart = (mix, { coverageBasis }) =>
-  coverageBasis === 'unthinned' ? mix.base.add(mix.hardener) : mix.grandTotal;
+/** The part of a mix that its coverage is of: base + hardener, and whatever else it counts. */
+export const coveringPart = (mix, recipe) =>
+  EXTRA_NAMES.filter((name) => isCounted(name, recipe)).reduce(
+    (sum, name) => sum.add(mix[name]),
+    mix.base.add(mix.hardener),
+  );
 
 /** What Base mode can start from, its `given`, each with the field for its amount. */
 export const STARTS = { base: 'baseAmount', hardener: 'hardenerAmount', kits: 'kits' };
@@ -24,7 +28,7 @@ export const MODES = {
   base: {
     amountField: ({ given }) => STARTS[given],
     findMix: (amount, input, shares) =>
-      isByKits(input) ? amount.mul(kitAmount(input)) : amount.div(shares[input.given]),
+      isByKits(input) ? amount.mul(resinPerKit(input)) : amount.div(shares[input.given]),
   },
   area: {
     amountField: (input) => AREA_UNITS[areaUnitOf(input)].field,

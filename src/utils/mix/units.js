@@ -34,11 +34,14 @@ export const AREA_UNITS = {
   'ft²': { size: new Fraction('0.09290304'), field: 'areaFt2' },
 };
 
-/** The units of a coat's thickness. `size` is exact, in mm; the limits are 5 µm and 50 mm. */
+/**
+ * The units of a coat's thickness. `size` is exact, in mm; the limits are 5 µm and 50 mm. Data
+ * sheets print each beside a coverage in its `area` unit.
+ */
 export const THICKNESS_UNITS = {
-  mm: { size: 1, min: 0.005, max: 50 },
-  µm: { size: new Fraction('0.001'), min: 5, max: 50000 },
-  mil: { size: new Fraction('0.0254'), min: 0.197, max: 1968.5 },
+  mm: { size: 1, min: 0.005, max: 50, area: 'm²' },
+  µm: { size: new Fraction('0.001'), min: 5, max: 50000, area: 'm²' },
+  mil: { size: new Fraction('0.0254'), min: 0.197, max: 1968.5, area: 'ft²' },
 };
 
 export const UNIT_NAMES = Object.keys(UNITS);

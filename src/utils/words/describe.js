@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { INPUT_FIELDS } from '../fields/fields';
 import { convertCoverage } from '../mix/coverage';
 import { amountFieldOf, isByArea } from '../mix/modes';
-import { extrasIn, measureOf, numberOf } from '../mix/recipe';
+import { extrasIn, hasExtra, isCounted, measureOf, numberOf } from '../mix/recipe';
 import { familyOf } from '../mix/units';
 import { formatNumber, threeDigits, withMark } from '../numbers/decimal';
 import { isolate } from './isolate';
@@ -32,15 +32,21 @@ export const amountLabel = (name, recipe) => ownName(name, recipe) || strings.am
 /** "thinner", "additive" or "Sand". */
 export const extraName = (name, recipe) => ownName(name, recipe) || words.extras[name];
 
+const BRIEF_LETTERS = 12;
+
+/** The same for a text that must fit one line, where a long name gives way to "additive". */
+export const briefName = (name, recipe) =>
+  extraName(name, recipe.additiveName?.length > BRIEF_LETTERS ? {} : recipe);
+
 const isAdditive = (name) => name === 'additivePct' || name === 'additiveParts';
 
 /** A field's label. The additive's is its own name, if it has one. */
 export const fieldLabel = (name, recipe) =>
   (isAdditive(name) && ownName('additive', recipe)) || strings.fields[name];
 
-/** The same within a sentence. */
+/** The same within a line that says what a form waits for. */
 export const fieldNoun = (name, recipe) =>
-  isAdditive(name) ? extraName('additive', recipe) : strings.fields[name].toLowerCase();
+  isAdditive(name) ? briefName('additive', recipe) : strings.fields[name].toLowerCase();
 
 /** The unit that follows a calculation's field, which holds this text. */
 export const suffixOf = (name, input, text) =>
@@ -95,7 +101,7 @@ export const describeThickness = ({ coverageThickness, thicknessUnit }, mark) =>
 export function describeCoverageValue(recipe, mark) {
   if (recipe.coveragePerCoat === null) return null;
   const rate = `${formatNumber(recipe.coveragePerCoat, mark)} ${recipe.coverageUnit}`;
-  return recipe.coverageThickness ? words.at(rate, describeThickness(recipe, mark)) : rate;
+  return words.at(rate, describeThickness(recipe, mark));
 }
 
 export function describeConvertedCoverage(recipe, mark) {
@@ -106,5 +112,29 @@ export function describeConvertedCoverage(recipe, mark) {
 export const describeKitSize = ({ kitSize, kitUnit }, mark) =>
   `${formatNumber(kitSize, mark)} ${kitUnit}`;
 
+/** "30 kg kit", or "47 kg kit with Powder". */
 export const describeKit = (recipe, mark) =>
-  recipe.kitSize && words.kit(describeKitSize(recipe, mark));
+  recipe.kitSize &&
+  words.kit(describeKitSize(recipe, mark), recipe.additiveInKit && extraName('additive', recipe));
+
+/** A sentence on what a kit holds. */
+export const describeKitContents = (recipe) =>
+  words.kitHolds(
+    hasExtra('additive', recipe) && extraName('additive', recipe),
+    recipe.additiveInKit,
+  );
+
+/** A sentence on what the coverage counts; null if the recipe adds nothing. */
+export function describeCounted(recipe) {
+  const named = (answer) =>
+    extrasIn(recipe)
+      .filter((name) => isCounted(name, recipe) === answer)
+      .map((name) => extraName(name, recipe));
+  return extrasIn(recipe).length > 0 ? words.counted(named(true), named(false)) : null;
+}
+
+/** "thinner on top" or "Sand in the coverage"; null if nobody has said. */
+export const describeAnswer = (name, recipe) =>
+  isCounted(name, recipe) === null
+    ? null
+    : words.answer(extraName(name, recipe), isCounted(name, recipe));

@@ -3,7 +3,9 @@ import { extrasIn, measureOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
   describeConvertedCoverage,
+  describeCounted,
   describeCoverageValue,
+  describeKitContents,
   describeKitSize,
   describeTyped,
 } from './describe';
@@ -28,13 +30,8 @@ function describeStart(input, mark) {
   );
 }
 
-function describeCoverage(input, mark) {
-  const phrase = words.coverage(
-    describeCoverageValue(input, mark),
-    describeConvertedCoverage(input, mark),
-  );
-  return extrasIn(input).length > 0 ? `${phrase} ${words.basis[input.coverageBasis]}` : phrase;
-}
+const describeCoverage = (input, mark) =>
+  words.coverage(describeCoverageValue(input, mark), describeConvertedCoverage(input, mark));
 
 /** All that went into a calculation, as lines. */
 export function describeInput(input, mark) {
@@ -43,6 +40,8 @@ export function describeInput(input, mark) {
     describeRecipe(input, mark),
     inPercent && words.percentOf,
     describeStart(input, mark),
+    isByKits(input) && describeKitContents(input),
     isByArea(input) && describeCoverage(input, mark),
+    isByArea(input) && describeCounted(input),
   ].filter(Boolean);
 }

@@ -1,90 +1,104 @@
-import { planBatches } from '../mix/batches';
+import { countsKits, kitsIn, planBatches } from '../mix/batches';
 import { areaUnitOf, hasThickness } from '../mix/coverage';
 import { leadingText, toFigure } from '../mix/figures';
-import { kitAmount } from '../mix/kits';
+import { resinPerKit } from '../mix/kits';
 import { COMPONENTS, areaCovered, scaleMix } from '../mix/mix';
-import { isByArea } from '../mix/modes';
-import { numberOf, sharesOf } from '../mix/recipe';
+import { extrasIn, hasShares, sharesOf } from '../mix/recipe';
 import { UNITS } from '../mix/units';
 import { threeDigits, withMark } from '../numbers/decimal';
 import {
   amountLabel,
+  describeAnswer,
   describeCoverageValue,
-  describeKit,
+  describeKitContents,
   describeKitSize,
   describeTyped,
+  extraName,
 } from './describe';
 import { strings } from './strings';
 
-// What a result means for the job. Without a `mix`, a sentence has a dash for its figure.
+export { countsKits };
+
+// What a result means for the job.
 
 const words = strings.plan;
 
-export const describeTotal = (mix, recipe, mark) =>
-  leadingText(toFigure(mix.grandTotal, recipe), recipe.unit, mark);
+export const describeAmount = (amount, recipe, mark) =>
+  leadingText(toFigure(amount, recipe), recipe.unit, mark);
 
-/** It names the thickness that it used, or the coverage. What is among today's `changes` is always named. */
-export function describeCovers(mix, input, mark, changes) {
-  const area = mix ? withMark(threeDigits(areaCovered(mix, input)), mark) : strings.noAmount;
+/** Stands in for the area, so that the line has its height before there is one. */
+const USUAL_AREA = '00.0';
+
+/**
+ * The `text` on the area that a mix covers, with the thickness or the coverage that it used. A
+ * coverage that `isChanged` for today is always named. Without a `mix` it gives the coverage alone,
+ * in the `room` of the whole sentence.
+ */
+export function describeCovers(mix, input, mark, isChanged) {
+  const area = mix ? withMark(threeDigits(areaCovered(mix, input)), mark) : USUAL_AREA;
   const thickness = describeTyped(
     'thickness',
     { ...input, thickness: input.thickness ?? input.coverageThickness },
     mark,
   );
-  const basis = changes.includes('coverageBasis') && strings.describe.basis[input.coverageBasis];
-  const namesCoverage = basis || changes.includes('coverage') || !hasThickness(input);
-  const coverage =
-    namesCoverage && [describeCoverageValue(input, mark), basis].filter(Boolean).join(' ');
-  return strings.describe.covers(`${area} ${areaUnitOf(input)}`, thickness, coverage);
+  const coverage = describeCoverageValue(input, mark);
+  const room = words.covers(
+    `${area} ${areaUnitOf(input)}`,
+    thickness,
+    (isChanged || !hasThickness(input)) && coverage,
+    extrasIn(input).map((name) => describeAnswer(name, input)),
+  );
+  return { room, text: mix ? room : words.coversNothingYet(coverage) };
 }
+
+export const oneKit = (recipe) => scaleMix(sharesOf(recipe), resinPerKit(recipe));
 
 /** What a recipe takes for one kit, or for a round amount: `{ title, amounts }`. */
 export function describePreview(recipe, mark) {
   const { preview } = strings.editor;
   const { unit, kitSize } = recipe;
-  if (COMPONENTS.some((name) => numberOf(name, recipe) === null)) {
-    return { title: preview.waiting, amounts: [] };
-  }
+  if (!hasShares(recipe)) return { title: preview.waiting, amounts: [] };
   const round = UNITS[unit].smaller ? 10 : 100;
-  const mix = scaleMix(sharesOf(recipe), kitSize ? kitAmount(recipe) : round);
+  const mix = kitSize ? oneKit(recipe) : scaleMix(sharesOf(recipe), round);
   return {
-    title: kitSize ? preview.kit(describeKit(recipe, mark)) : preview.round(`${round} ${unit}`),
+    title: kitSize ? preview.kit(describeKitSize(recipe, mark)) : preview.round(`${round} ${unit}`),
     amounts: COMPONENTS.filter((name) => mix[name].gt(0)).map((name) => ({
       name,
       label: amountLabel(name, recipe),
-      amount: leadingText(toFigure(mix[name], recipe), unit, mark),
+      amount: describeAmount(mix[name], recipe, mark),
     })),
   };
 }
 
+/** Whole kits say what is added to each. Any other batch gives its total, and what of that is added. */
 function describeBatch({ times, mix }, isAlone, input, mark) {
-  const total = describeTotal(mix, input, mark);
-  if (times) return { title: words.whole(times), amount: words.each(total, times) };
-  if (!isAlone) return { title: words.rest, amount: total };
-  return { title: input.kitSize ? words.partOfKit : words.oneCoat, amount: total };
+  const amountOf = (name) => describeAmount(mix[name], input, mark);
+  const added = extrasIn(input)
+    .filter((name) => !(times && name === 'additive' && input.additiveInKit))
+    .map((name) => `${amountOf(name)} ${extraName(name, input)}`);
+  const total = amountOf('grandTotal');
+  if (times) return { title: words.whole(times), contents: words.eachKit(times, total, added) };
+  const alone = input.kitSize ? words.partOfKit : words.oneCoat;
+  return { title: isAlone ? alone : words.rest, contents: words.including(total, added) };
 }
 
-/** `{ kits, batches }`: a sentence, or null without kits, and each batch with a `title` and `amount`. */
-export function describePlan(mix, input, mark) {
-  const { kits = strings.noAmount, batches = [] } = mix ? planBatches(mix, input) : {};
-  return {
-    kits: input.kitSize && words.kits(kits, describeKitSize(input, mark)),
-    batches: batches.map((batch) => ({
-      ...batch,
-      ...describeBatch(batch, batches.length === 1, input, mark),
-    })),
-  };
-}
-
-export const countsKits = (input) => isByArea(input) && input.kitSize !== null;
-
-/** The kits and their batches in one line; null if the calculation counts no kits. */
-export function describeKits(mix, input, mark) {
-  if (!countsKits(input)) return null;
-  const { kits, batches } = describePlan(mix, input, mark);
-  return `${kits} ${words.mix(input.coats)} ${words.batches(batches)}.`;
-}
+/** The batches of one coat, each with its `title` and `contents`. */
+export const describeBatches = (mix, input, mark) =>
+  planBatches(mix, input).map((batch, _, all) => ({
+    ...batch,
+    ...describeBatch(batch, all.length === 1, input, mark),
+  }));
 
 /** "12 kits", for beside the total; null if the calculation counts no kits. */
 export const describeKitCount = (mix, input) =>
-  countsKits(input) ? words.kitCount(planBatches(mix, input).kits) : null;
+  countsKits(input) ? words.kitCount(kitsIn(mix, input).ceil().n) : null;
+
+export const describeJobKits = (mix, input, mark) =>
+  words.kits(describeKitCount(mix, input), describeKitSize(input, mark));
+
+/** The kits, what they hold and their batches; null if the calculation counts no kits. */
+export function describeKits(mix, input, mark) {
+  if (!countsKits(input)) return null;
+  const batches = words.batches(input.coats, describeBatches(mix, input, mark));
+  return `${describeJobKits(mix, input, mark)} ${describeKitContents(input)} ${batches}`;
+}

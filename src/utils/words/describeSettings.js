@@ -1,11 +1,12 @@
 import { SETTINGS, recipeDifferences, settingsOf, shaping } from '../fields/settings';
-import { fromKitRatio } from '../mix/kits';
-import { EXTRA_NAMES, measureOf, numberOf } from '../mix/recipe';
+import { EXTRA_NAMES, isCounted, measureOf, numberOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
+  describeAnswer,
   describeCoverageValue,
   describeExtra,
   describeKit,
+  describeKitSize,
   describeMeasure,
   describeParts,
   extraName,
@@ -24,12 +25,6 @@ const settingLabel = (setting) => strings.settings[setting] ?? strings.fields[se
 export const settingNoun = (setting, recipe) =>
   EXTRA_NAMES.includes(setting) ? extraName(setting, recipe) : settingLabel(setting).toLowerCase();
 
-function describeKitAndRatio(recipe, mark) {
-  const kit = describeKit(recipe, mark) ?? words.noKit;
-  if (!recipe.kitRatio) return kit;
-  return words.at(kit, describeParts(fromKitRatio(recipe.kitRatio), mark));
-}
-
 const PHRASES = {
   unit: ({ unit }) => words.inUnit(strings.optionLabel(unit)),
   decimals: ({ decimals }) => words.decimals(decimals),
@@ -37,8 +32,9 @@ const PHRASES = {
   thinner: (recipe, mark) => describeExtra('thinner', recipe, mark),
   additive: (recipe, mark) => describeExtra('additive', recipe, mark),
   coverage: describeCoverageValue,
-  coverageBasis: ({ coverageBasis }) => coverageBasis && words.coverageOf(coverageBasis),
-  kit: describeKitAndRatio,
+  additiveCounted: (recipe) => describeAnswer('additive', recipe),
+  thinnerCounted: (recipe) => describeAnswer('thinner', recipe),
+  kit: describeKit,
   coats: ({ coats }) => coats && words.coats(coats),
   wastePct: ({ wastePct }, mark) => wastePct !== null && words.waste(formatNumber(wastePct, mark)),
 };
@@ -71,6 +67,17 @@ function extraValue(name, recipe, mark) {
   return name === 'additive' && recipe.additiveName ? `${share} ${extraName(name, recipe)}` : share;
 }
 
+function kitValue(recipe, mark) {
+  if (recipe.kitSize === null) return null;
+  const size = describeKitSize(recipe, mark);
+  return recipe.additiveInKit === null
+    ? size
+    : words.withOrWithout(size, extraName('additive', recipe), recipe.additiveInKit);
+}
+
+const answerValue = (name, recipe) =>
+  isCounted(name, recipe) === null ? null : words.yesOrNo(isCounted(name, recipe));
+
 /** Under its label, a setting needs no noun: "5 %", where its phrase is "5 % thinner". */
 const VALUES = {
   unit: ({ unit }) => strings.optionLabel(unit),
@@ -78,6 +85,9 @@ const VALUES = {
   ratio: (recipe, mark) => describeParts({ ...recipe, thinnerParts: null }, mark),
   thinner: (recipe, mark) => extraValue('thinner', recipe, mark),
   additive: (recipe, mark) => extraValue('additive', recipe, mark),
+  additiveCounted: (recipe) => answerValue('additive', recipe),
+  thinnerCounted: (recipe) => answerValue('thinner', recipe),
+  kit: kitValue,
   coats: ({ coats }) => String(coats),
   wastePct: ({ wastePct }, mark) => words.quantity(formatNumber(wastePct, mark), '%'),
 };

@@ -1,3 +1,4 @@
+import { countsKits, kitsIn } from '../mix/batches';
 import { leadingText, toFigures } from '../mix/figures';
 import { byAmount, oneCoat } from '../mix/mix';
 import { runningTotals } from '../mix/runningTotals';
@@ -24,12 +25,13 @@ function perCoatTexts(mix, input, mark) {
 /**
  * The column beside the amounts: `running` readings, or one coat's amounts. A reading carries a
  * unit where that is not the amounts' own. A component that the recipe lacks has an empty text.
+ * Null for one coat of several batches, which no scale ever holds.
  */
-export const sideColumn = (mix, input, mark) =>
-  input.coats > 1
-    ? { running: false, heading: strings.card.perCoat, texts: perCoatTexts(mix, input, mark) }
-    : {
-        running: true,
-        heading: strings.card.running[familyOf(input.unit)],
-        texts: runningTexts(mix, input, mark),
-      };
+export function sideColumn(mix, input, mark) {
+  if (input.coats > 1) {
+    return { running: false, heading: strings.card.perCoat, texts: perCoatTexts(mix, input, mark) };
+  }
+  if (countsKits(input) && kitsIn(mix, input).gt(1)) return null;
+  const heading = strings.card.running[familyOf(input.unit)];
+  return { running: true, heading, texts: runningTexts(mix, input, mark) };
+}

@@ -1,8 +1,9 @@
+import { countsKits } from '../mix/batches';
 import { finerText, leadingText, roundedText, toFigures } from '../mix/figures';
 import { calculateMix, oneCoat, pouringOrder } from '../mix/mix';
 import { amountLabel, describeMoment, joinPhrases } from './describe';
 import { describeInput } from './describeInput';
-import { countsKits, describeKits, describePlan } from './describePlan';
+import { describeBatches, describeKits } from './describePlan';
 import { describeSettings } from './describeSettings';
 import { isolate } from './isolate';
 import { strings } from './strings';
@@ -20,8 +21,8 @@ function figureSets(input, figures, mix) {
 
 /** The same for each batch of a job that is mixed by the kit. */
 const batchSets = (input, mix, mark) =>
-  describePlan(mix, input, mark).batches.map((batch) => ({
-    heading: batch.times > 1 ? strings.plan.eachOf(batch.title) : batch.title,
+  describeBatches(mix, input, mark).map((batch) => ({
+    heading: batch.times > 1 ? strings.plan.eachOf(batch.times) : batch.title,
     figures: toFigures(batch.mix, input),
   }));
 

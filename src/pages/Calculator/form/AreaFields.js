@@ -1,36 +1,32 @@
-import { useShallow } from 'zustand/shallow';
 import { decimalMark } from '../../../api/locale';
 import { useCalculator } from '../../../stores/calculator';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
-import { COVERAGE_BASES } from '../../../utils/mix/coverage';
 import { calculateMix } from '../../../utils/mix/mix';
-import { extrasIn } from '../../../utils/mix/recipe';
+import { ANSWERS, tellsArea } from '../../../utils/mix/recipe';
 import { describeConvertedCoverage, describeThickness } from '../../../utils/words/describe';
-import { describeTotal } from '../../../utils/words/describePlan';
+import { describeAmount } from '../../../utils/words/describePlan';
 import { strings } from '../../../utils/words/strings';
-import { BasisQuestion } from '../../common/form/BasisQuestion';
+import { CoverageQuestion } from '../../common/form/CoverageQuestion';
 import { FieldInput, Fields } from '../../common/form/Field';
 import { InputWithUnit } from '../../common/form/InputWithUnit';
 import { Batches } from './Batches';
 
 const selectInput = ({ input }) => input;
 
-/** Each answer's total, once the answer is all that may be missing. */
-function selectOutcomes({ input, lacksOnlyBasis, mix }) {
-  const totalFor = (coverageBasis) =>
-    (mix || lacksOnlyBasis) && extrasIn(input).length > 0
-      ? describeTotal(calculateMix({ ...input, coverageBasis }), input, decimalMark)
-      : strings.noAmount;
-  return Object.fromEntries(COVERAGE_BASES.map((basis) => [basis, totalFor(basis)]));
+/** The total that an answer gives, once nothing else is missing. */
+function selectTotal({ input, isReadable }, answer) {
+  const answered = { ...input, ...answer };
+  if (!isReadable || !tellsArea(answered)) return null;
+  return describeAmount(calculateMix(answered).grandTotal, input, decimalMark);
 }
 
-function AskBasis() {
+function WhatItCounts() {
   return (
-    <BasisQuestion
-      selectValues={selectInput}
-      outcomes={useCalculator(useShallow(selectOutcomes))}
-      isDue={useCalculator((state) => state.lacksOnlyBasis)}
-      marked={useCalculator(({ changed }) => changed.includes('coverageBasis'))}
+    <CoverageQuestion
+      selectRecipe={selectInput}
+      selectOutcome={selectTotal}
+      isDue={useCalculator((state) => state.isReadable)}
+      marked={useCalculator(({ changed }) => ANSWERS.some((name) => changed.includes(name)))}
     />
   );
 }
@@ -58,7 +54,7 @@ export function AreaFields() {
         />
         {quotedAt && <FieldInput name="thickness" />}
       </Fields>
-      <AskBasis />
+      <WhatItCounts />
       <Batches />
     </>
   );

@@ -1,6 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../../api/locale';
-import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Tappable } from '../../../components/buttons/Tappable';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
@@ -8,32 +8,35 @@ import { openBatch, useCalculator } from '../../../stores/calculator';
 import { INPUT_FIELDS } from '../../../utils/fields/fields';
 import { fonts } from '../../../utils/look/fonts';
 import { TOUCH_SIZE, colors, radius, space } from '../../../utils/look/theme';
-import { describePlan } from '../../../utils/words/describePlan';
+import { countsKits } from '../../../utils/mix/batches';
+import { departuresFromKit } from '../../../utils/mix/kits';
+import { hasShares } from '../../../utils/mix/recipe';
+import { describeKitContents } from '../../../utils/words/describe';
+import { describeBatches, describeJobKits } from '../../../utils/words/describePlan';
+import { describeSettings } from '../../../utils/words/describeSettings';
 import { strings } from '../../../utils/words/strings';
+import { useSettled } from '../../common/form/typing';
 
 const words = strings.plan;
 
-/** Holds the batches' place, so that the first digit of an area moves nothing. */
-const NO_BATCH = { title: words.none, amount: strings.noAmount };
-
 function Batch({ batch }) {
-  const { title, amount, times, mix } = batch;
-  const opens = Boolean(times || mix?.grandTotal.lte(INPUT_FIELDS.totalAmount.max));
+  const { title, contents, times, mix } = batch;
+  const opens = Boolean(times) || mix.base.lte(INPUT_FIELDS.baseAmount.max);
   return (
     <Tappable
-      testID={mix && 'plan-batch'}
-      aria-label={mix ? words.open(title, amount) : title}
+      testID="plan-batch"
+      aria-label={words.open(title, contents)}
       disabled={!opens}
       onPress={() => openBatch(batch)}
       style={styles.batch}
       pressedStyle={styles.pressed}
     >
-      <View style={styles.words}>
+      <Text style={styles.words}>
         <Text tone={opens ? 'action' : 'muted'} style={fonts.bold}>
           {title}
         </Text>
-        <Text variant="small">{amount}</Text>
-      </View>
+        {`, ${contents}`}
+      </Text>
       {opens && <Icon name="next" tone="action" size={22} />}
     </Tappable>
   );
@@ -41,33 +44,44 @@ function Batch({ batch }) {
 
 function Plan() {
   const { mix, input } = useCalculator();
-  const { kits, batches } = describePlan(mix, input, decimalMark);
+  // While a share below it is retyped, the plan keeps its height, so that the field stays put.
+  const [height, setHeight] = useState(0);
+  const hadMix = useSettled(Boolean(mix));
+  if (!mix) return hadMix && <View key="held" style={[styles.plan, { height }]} />;
   return (
-    <View style={styles.plan}>
+    <View style={styles.plan} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View style={styles.heading}>
-        {kits && (
+        {countsKits(input) && (
           <Text testID="plan-kits" style={fonts.bold}>
-            {kits}
+            {describeJobKits(mix, input, decimalMark)}
           </Text>
         )}
+        {input.additiveInKit && <Text variant="small">{describeKitContents(input)}</Text>}
         <Text variant="label">{words.mix(input.coats)}</Text>
       </View>
-      <ButtonRow>
-        {(mix ? batches : [NO_BATCH]).map((batch, i) => (
-          <Batch key={i} batch={batch} />
-        ))}
-      </ButtonRow>
+      {describeBatches(mix, input, decimalMark).map((batch, i) => (
+        <Batch key={i} batch={batch} />
+      ))}
     </View>
+  );
+}
+
+function selectWhyNoKits({ input, material }) {
+  if (material.kitSize === null || input.kitSize !== null || !hasShares(input)) return null;
+  return words.notCounted(
+    describeSettings(departuresFromKit(input, material), material, decimalMark),
   );
 }
 
 /** The kits that the job takes, and one coat as batches that each open with their amounts. */
 export function Batches() {
-  const hasPlan = useCalculator(({ input }) => input.kitSize !== null || input.coats > 1);
-  const lacksKits = useCalculator(({ form, input }) => form.kitSize !== null && !input.kitSize);
+  const hasPlan = useCalculator(
+    ({ mix, input, material }) => (mix ? input : material).kitSize !== null || input.coats > 1,
+  );
+  const whyNoKits = useCalculator(selectWhyNoKits);
   return (
     <>
-      {lacksKits && <Text variant="small">{words.otherRatio}</Text>}
+      {whyNoKits && <Text variant="small">{whyNoKits}</Text>}
       {hasPlan && <Plan />}
     </>
   );
@@ -77,18 +91,15 @@ const styles = StyleSheet.create({
   plan: { gap: space.s, padding: space.s, borderRadius: radius.card, backgroundColor: colors.tint },
   heading: { paddingHorizontal: space.xs },
   batch: {
-    flexGrow: 1,
     minHeight: TOUCH_SIZE,
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingLeft: space.m,
     paddingRight: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
   pressed: { backgroundColor: colors.page },
 });

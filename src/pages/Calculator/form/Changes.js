@@ -7,8 +7,6 @@ import { waysBack } from '../../../utils/calculator/changes';
 import { settingsOf } from '../../../utils/fields/settings';
 import { describeSettings } from '../../../utils/words/describeSettings';
 import { strings } from '../../../utils/words/strings';
-import { testIDOf } from '../../common/form/FormContext';
-import { BINDING } from '../binding';
 import { LinkRow } from './LinkRow';
 
 const words = strings.calculator;
@@ -23,10 +21,10 @@ export function Changes() {
   if (ways.length === 0) return null;
   return (
     <LinkRow>
-      {ways.map(({ settings, field }) => (
+      {ways.map((settings) => (
         <Button
           key={settings[0]}
-          testID={`${testIDOf(BINDING, field)}-restore`}
+          testID="back-to"
           variant="link"
           icon="undo"
           label={words.backTo(describeSettings(settings, settingsOf(material), decimalMark))}

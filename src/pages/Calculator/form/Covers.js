@@ -9,14 +9,14 @@ import { LINE, textSizes } from '../../../utils/look/theme';
 
 /** A bare string, so that a keystroke renders no view for it. */
 function CoversText({ wraps }) {
-  const text = useCalculator(({ covers }) => covers);
+  const text = useCalculator(({ covers }) => covers?.text);
   return wraps && text ? withUnitsKept(text) : text;
 }
 
 /** The area that the mix covers, in a line of this `width`. */
 export function Covers({ width }) {
   const size = textSizes.small * useFontScale();
-  const lines = useCalculator(({ covers }) => (covers ? linesFor(covers, size, width) : 0));
+  const lines = useCalculator(({ covers }) => (covers ? linesFor(covers.room, size, width) : 0));
   return (
     lines > 0 && (
       <View style={{ height: Math.ceil(lines * LINE * size) }}>

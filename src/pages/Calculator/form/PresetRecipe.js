@@ -11,6 +11,7 @@ import { strings } from '../../../utils/words/strings';
 import { FieldInput, Fields } from '../../common/form/Field';
 import { RATIO, useExtraFields } from '../../common/form/RatioFields';
 import { Changes } from './Changes';
+import { KitContents } from './KitContents';
 
 /** Four across from 360 dp, and otherwise two by two. */
 const WIDTH = 76;
@@ -56,6 +57,7 @@ export function PresetRecipe() {
   const notes = useCalculator(({ material }) => material.notes.trim());
   return (
     <>
+      <KitContents />
       <Fields names={[...RATIO, ...useExtraFields()]}>
         <Pair first="base" second="hardener" secondLabel={strings.amounts.hardener} />
         <Pair first="thinner" second="additive" />

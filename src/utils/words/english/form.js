@@ -57,7 +57,8 @@ export const form = {
     thinner: 'Thinner',
     additive: 'Additive',
     coverage: 'Coverage',
-    coverageBasis: 'Answer about the coverage',
+    additiveCounted: 'Additive in the coverage',
+    thinnerCounted: 'Thinner in the coverage',
     kit: 'Kit size',
     wastePct: 'Waste',
   },
@@ -65,23 +66,19 @@ export const form = {
   form: {
     clear: (label) => `Clear ${label.toLowerCase()}`,
     hardenerOrNone: 'Hardener parts (0 for none)',
-    extrasHint: '% is of base + hardener. Parts are as in 4 : 1 : 1.',
+    extrasHint: '% is of base + hardener, so “filled 1 : 0.5” is 50 %. Parts are as in 4 : 1 : 1.',
     coverageHint: 'As the data sheet prints it. For “per mm”, type 1 mm.',
     coverageAt: (thickness) => `Coverage at ${thickness}`,
     kitsOf: (size) => `Kits of ${size}`,
     converted: (coverage) => `That is ${coverage}.`,
-    use: (value) => `Use ${value}`,
-    basis: {
-      question: (extras) => `Does this coverage count the ${list(extras)}?`,
-      unthinned: 'No: base + hardener',
-      unthinnedAsUsual: 'No: base + hardener (most data sheets)',
-      ready: 'Yes: the whole mix',
-      answered: {
-        unthinned: () => 'The coverage is of base + hardener.',
-        ready: (extras) => `The coverage counts the ${list(extras)}.`,
-      },
-      change: 'Change',
-      spokenChange: 'Change what the coverage counts',
+    use: (...values) => `Use ${list(values)}`,
+    change: 'Change',
+    counted: {
+      question: (extra) => `Does this coverage count the ${extra}?`,
+      yes: 'Yes: it is counted',
+      /** Data sheets usually leave thinner out, but differ on a filler. */
+      no: { thinner: 'No: on top (most data sheets)', additive: 'No: it goes on top' },
+      change: 'Change what the coverage counts',
     },
     confirmMeasure: (measure, from, to, emptied) => ({
       title: `Mix ${measure}?`,
@@ -98,7 +95,7 @@ export const form = {
     format: (mark) => `Type one number, such as 2${mark}5, with no letters or unit.`,
     /** By field, where its range would not say enough. */
     missing: { hardenerParts: 'Enter the parts, or 0 for no hardener.' },
-    kitRatio: (ratio) => `A kit holds ${ratio}, so it cannot be mixed at another ratio.`,
+    kitHolds: (shares) => `A kit holds ${list(shares)}. For another recipe, start from the base.`,
     lacksCoverage: 'Enter the coverage at that thickness, or empty the thickness.',
     nameReserved: '“Custom” is the calculator’s own. Choose another name.',
     range: ({ positive, whole }, min, max) => {
@@ -107,17 +104,22 @@ export const form = {
     },
     retype: (measure) => `Type it again, in ${measure}.`,
     tooLong: (max, length) => `Use at most ${max} characters. This has ${length}.`,
-    unlikelyCoverage: (coverage) =>
-      `${coverage} is unusual for one coat. Which unit does the data sheet print?`,
+    unlikelyCoverage: (coverage, hasTwoUnits) =>
+      `${coverage} is unusual for one coat. Which ${hasTwoUnits ? 'units' : 'unit'} does the data sheet print?`,
   },
 
+  /** What a form waits for, in few enough words for one line of the card. */
   obstacle: {
-    answer: 'Answer the question',
+    confirm: ([first, ...others]) =>
+      `Confirm ${others.length > 1 ? `${first} and ${others.length} more` : list([first, ...others])}`,
+    counted: (extra) => `Is the ${extra} in the coverage?`,
+    coverageUnit: 'Confirm the coverage’s unit',
     enter: (noun) => `Enter ${noun}`,
     enterRatio: (measure) => `Enter the ratio ${measure}`,
     fix: (noun) => `Fix ${noun}`,
-    kitRatio: 'A kit holds another ratio',
-    toSave: (obstacle) => `${obstacle} to save.`,
+    inKit: (additive) => `Is the ${additive} in the kit?`,
+    kitHolds: { ratio: 'A kit holds another ratio', additive: 'A kit holds another share' },
+    toSave: (obstacle) => `${obstacle}${obstacle.endsWith('?') ? ' Answer' : ''} to save.`,
   },
 
   editor: {
@@ -127,9 +129,16 @@ export const form = {
     optional: (label) => `${label} (optional)`,
     atThickness: 'At a thickness of',
     areaHint: 'Area mode needs a coverage. Waste is added on top.',
-    kitHint: 'A kit is base + hardener, as sold.',
+    kitHint: 'The kit size is the whole kit, as sold.',
+    inKit: {
+      question: (additive, size) => `Is the ${additive} part of the ${size} kit?`,
+      yes: 'Yes: it is in the kit',
+      no: 'No: it is added',
+      base: (amount) => `Base ${amount}`,
+      change: 'Change what the kit holds',
+    },
     preview: {
-      kit: (kit) => `One ${kit} takes`,
+      kit: (size) => `One ${size} kit takes`,
       round: (amount) => `${amount} of base + hardener takes`,
       waiting: 'The amounts show here once the recipe is whole.',
     },

@@ -8,7 +8,7 @@ const amounts = {
   grandTotal: 'Total',
 };
 
-const basis = { unthinned: 'of base + hardener', ready: 'of the whole mix' };
+const batchesHeading = (coats) => (coats > 1 ? 'Each coat:' : 'Mix:');
 
 const measure = (name, number) => (name === 'parts' && number === '1' ? 'part' : name);
 
@@ -30,13 +30,21 @@ export const mix = {
     none: (extra) => `no ${extra}`,
     toBase: (phrase, baseParts) => `${phrase} to ${baseParts} of base`,
     percentOf: 'Percentages are of base + hardener.',
-    basis,
+    counted(inIt, onTop) {
+      const start = inIt.length > 0 ? `counts the ${list(inIt)}` : 'is of base + hardener';
+      return `The coverage ${start}${onTop.length > 0 ? `, with the ${list(onTop)} on top` : ''}.`;
+    },
+    answer: (extra, isCounted) => `${extra} ${isCounted ? 'in the coverage' : 'on top'}`,
+    yesOrNo: (isSo) => (isSo ? 'yes' : 'no'),
     coverage: (typed, converted) => `Coverage per coat: ${typed} (${converted})`,
-    coverageOf: (answer) => `a coverage ${basis[answer]}`,
-    at: (what, condition) => `${what} at ${condition}`,
-    kit: (size) => `${size} kit`,
+    at: (rate, thickness) => (thickness ? `${rate} at ${thickness}` : rate),
+    kit: (size, additive) => (additive ? `${size} kit with ${additive}` : `${size} kit`),
+    withOrWithout: (size, additive, isIn) => `${size} ${isIn ? 'with' : 'without'} the ${additive}`,
+    kitHolds(additive, isIn) {
+      if (!additive) return 'A kit holds base + hardener.';
+      return `A kit holds base + hardener${isIn ? ' +' : ', without the'} ${additive}.`;
+    },
     kits: (number) => (number === '1' ? 'kit' : 'kits'),
-    noKit: 'no kit size',
     inUnit: (unit) => `${unit} as the unit`,
     decimals: (number) => count(number, 'decimal'),
     coats: (number) => count(number, 'coat'),
@@ -47,26 +55,35 @@ export const mix = {
     startByKits: (mode, kits, size) => `${mode} mode: ${kits} of ${size}`,
     startByArea: (mode, area, coats, thickness, waste) =>
       `${mode} mode: ${area}, ${count(coats, 'coat')}${thickness ? ` of ${thickness}` : ''}, ${waste} % waste on top`,
-    covers: (area, thickness, coverage) =>
-      `One coat covers ${area} at ${[thickness, coverage].filter(Boolean).join(', from ')}, before waste.`,
   },
 
   plan: {
     kitCount: (kits) => count(kits, 'kit'),
-    kits: (kits, size) => `The job takes ${count(kits, 'kit')} of ${size}.`,
-    otherRatio: 'Kits are not counted while the ratio differs from the material’s.',
+    kits: (kits, size) => `The job takes ${kits} of ${size}.`,
+    notCounted: (settings) => `Kits are not counted, as a kit holds ${list(settings)}.`,
     inCustom: 'A saved material can also count kits.',
-    mix: (coats) => (coats > 1 ? 'Each coat:' : 'Mix:'),
-    none: 'No batch yet',
-    whole: (times) => count(times, 'whole kit'),
-    each: (amount, times) => (times > 1 ? `${amount} each` : amount),
-    eachOf: (kits) => `Each of the ${kits}`,
+    mix: batchesHeading,
+    whole: (times) => (times > 1 ? `${times} × 1 kit` : '1 kit'),
+    eachKit(times, total, added) {
+      if (added.length === 0) return times > 1 ? `${total} each` : total;
+      return `${times > 1 ? 'each with' : 'with'} ${list(added)}`;
+    },
+    including: (total, added) => (added.length > 0 ? `${total} including ${list(added)}` : total),
+    eachOf: (times) => `Each of the ${times} whole kits`,
     rest: 'The rest',
     partOfKit: 'Part of a kit',
     oneCoat: 'One coat',
-    batches: (batches) =>
-      list(batches.map(({ title, amount }) => `${title.toLowerCase()} (${amount})`)),
-    open: (title, amount) => `${title}, ${amount}. Show its amounts`,
+    batches(coats, batches) {
+      const each = batches.map(({ title, contents }) => `${title.toLowerCase()}, ${contents}`);
+      return `${batchesHeading(coats)} ${each.join('; then ')}.`;
+    },
+    open: (title, contents) => `${title}, ${contents}. Show its amounts`,
+    covers(area, thickness, coverage, answers) {
+      const at = [thickness, coverage].filter(Boolean).join(', from ');
+      const counted = answers.length > 0 ? `, with ${list(answers)}` : '';
+      return `One coat covers ${area} at ${at}, before waste${counted}.`;
+    },
+    coversNothingYet: (coverage) => `The coverage is ${coverage}.`,
   },
 
   card: {
