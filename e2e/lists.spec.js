@@ -31,13 +31,29 @@ test(
     await openSite(app);
     await app.enter({ 'records-search': 'primer' });
     await showing(app, 'records-project', 'Warehouse B').click();
-    await expect(app.get('records-totals')).toHaveText('MixedFloor primer 2 mixes36.0136 kg');
+    await expect(app.get('records-totals')).toContainText('Floor topcoat 2 mixes59.54 kg');
+    await app.enter({ 'records-search': 'primer' });
+    await expect(app.get('records-found')).toHaveText(/^2 records in this project/);
     await doubleTap(app, 'records-export');
     await expect.poll(() => downloads.length).toBe(1);
     const rows = parse(await readFile(await downloads[0].path()), { bom: true, columns: true });
     expect(rows.map((row) => row.grandTotal)).toEqual(['36.00', '0.0136']);
   },
 );
+
+test('a project’s report goes to the clipboard where a browser cannot share', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openSite(app);
+  await app.tap('records-project');
+  await app.tap('records-share');
+  await expect(app.get('toast')).toHaveText('Copied to the clipboard');
+  expect(await app.page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^Warehouse B · All dates.*2 mixes · 59\.54 kg.*Reference values only.*Lot 24-0117$/s,
+  );
+});
 
 test('a double tap on a confirmation does nothing to what appears beneath', async ({ app }) => {
   await openSite(app);

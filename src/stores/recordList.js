@@ -4,15 +4,31 @@ import { useMaterials } from './materials';
 import { withProgress } from './progress';
 import { useRecords } from './records';
 
+/** A search is watched as it is typed, so it shows its progress sooner than other work does. */
+const SLOW_SEARCH_MS = 400;
+
 /**
  * What the Records page lists. The `listing` is what `narrow` makes of the `filter` and the records,
- * and lags a little when they are many. So it also says which `filter` it is for, whether `all`
- * records had been read, and which was the last to be `saved`.
+ * and lags when they are many. So it also says which `filter` it is for, whether `all` records had
+ * been read, and which was the last to be `saved`. While it lags, `pending` stands for the work on
+ * the next one. Replacing `pending` ends that work.
  */
 export const useRecordList = create(() => ({
   filter: NO_FILTER,
-  listing: { filter: NO_FILTER, all: false, matches: [], projects: [], totals: [], saved: null },
+  listing: {
+    filter: NO_FILTER,
+    all: false,
+    matches: [],
+    projects: [],
+    projectCount: 0,
+    totals: [],
+    saved: null,
+  },
+  pending: null,
 }));
+
+/** Whether the listing is of all records and the present filter. Nothing may act on any other. */
+export const isUpToDate = ({ listing, pending }) => listing.all && pending === null;
 
 const { getState, setState } = useRecordList;
 
@@ -27,33 +43,41 @@ const looksTheSame = (a, b) =>
   a.filter.project === b.filter.project &&
   a.filter.period === b.filter.period &&
   a.totals.length === b.totals.length &&
-  sameItems(a.projects, b.projects, ({ key }) => key) &&
+  a.projectCount === b.projectCount &&
+  sameItems(a.projects, b.projects, ({ label }) => label) &&
   sameItems(a.matches, b.matches);
 
-export async function refreshListing() {
-  const { filter } = getState();
+async function list(filter) {
   const { status, entries, saved } = useRecords.getState();
-  const found = await withProgress('searchRecords', () =>
-    narrow(entries, filter, Date.now(), materialsById()),
+  const pending = {};
+  const isWanted = () => getState().pending === pending;
+  setState({ filter, pending });
+  const found = await withProgress(
+    'searchRecords',
+    () => narrow(entries, filter, Date.now(), materialsById(), isWanted),
+    { quietMs: SLOW_SEARCH_MS },
   );
-  if (!found) return;
-  const listing = { ...found, filter, all: status === 'ready', saved };
-  if (!looksTheSame(listing, getState().listing)) setState({ listing });
+  if (!isWanted()) return;
+  const [shown, next] = [getState().listing, { ...found, filter, all: status === 'ready', saved }];
+  setState({ listing: looksTheSame(next, shown) ? shown : next, pending: null });
 }
 
-export function setFilter(changes) {
-  setState(({ filter }) => ({ filter: { ...filter, ...changes } }));
-  return refreshListing();
+export const setFilter = (changes) => list({ ...getState().filter, ...changes });
+
+export const refreshListing = () => list(getState().filter);
+
+/** Clears each filter that would hide a record that has just been saved. */
+async function reveal(saved, entries) {
+  setState({ pending: {} });
+  setFilter(await changesToShow(saved, entries, getState().filter, Date.now(), materialsById()));
 }
 
-// A filter is cleared if it would hide a record that has just been saved. All are cleared when the
-// last record goes, as the empty page has no controls for them.
-useRecords.subscribe(async ({ listed, status, entries, saved }, previous) => {
+// All filters are cleared when the last record goes, as the empty page has no controls for them.
+useRecords.subscribe(({ listed, status, entries, saved }, previous) => {
   if (!listed) return;
   if (status === 'ready' && entries.length === 0) setFilter(NO_FILTER);
   else if (!saved || saved === previous.saved) refreshListing();
-  else
-    setFilter(await changesToShow(saved, entries, getState().filter, Date.now(), materialsById()));
+  else reveal(saved, entries);
 });
 
 // A search also looks in each material's present name.

@@ -2,19 +2,26 @@ import { createFile } from '../api/files/newFiles';
 import { decimalMark } from '../api/locale';
 import { shareText } from '../api/shareText';
 import { csvFileName, writeCsv } from '../utils/records/csv';
+import { reportText } from '../utils/records/report';
 import { summaryText } from '../utils/words/summary';
 import { withProgress } from './progress';
-import { attempt, clearToast, reportFailure, reportSuccess } from './toasts';
+import { attempt, clearToast, orReport, reportFailure, reportSuccess } from './toasts';
 
-// A share can report itself dismissed, or never report at all, so neither action waits on one.
+// A share can report itself dismissed, or never report at all, so no action waits on one.
 
-export function shareMix(mix) {
+function share(text) {
   clearToast('share');
-  shareText(summaryText(mix, decimalMark)).then(
+  shareText(text).then(
     (copied) => copied && reportSuccess('share'),
     (error) => reportFailure('share', error),
   );
 }
+
+export const shareMix = (mix) => share(summaryText(mix, decimalMark));
+
+/** Resolves once the report has been handed over. `materials` is as for describeTotals.js. */
+export const shareReport = (listing, materials) =>
+  orReport('share', async () => share(await reportText(listing, materials, decimalMark)));
 
 /** Resolves to whether the file was written. `useProgress` has how far 'exportCsv' has come. */
 export const exportRecords = (records) =>

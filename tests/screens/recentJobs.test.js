@@ -36,12 +36,12 @@ test('the next batch takes three taps, and reads no more than the newest records
   const reads = readsOfAll();
   await openSheet();
   expect(offered()).toEqual(LATEST);
-  await tap('North roof · RAL 7016');
+  await tap('Warehouse B · RAL 7035');
   expect(offered()).toEqual(LATEST);
   await tap('Save');
   expect(readsOfAll()).toBe(reads);
   const newest = (await stored('records')).find(({ grandTotal }) => grandTotal === 3);
-  expect(newest).toMatchObject({ projectName: 'North roof', colorCode: 'RAL 7016' });
+  expect(newest).toMatchObject({ projectName: 'Warehouse B', colorCode: 'RAL 7035' });
 });
 
 test('typing offers the matching ones among all records, and a tap replaces both fields', async () => {
@@ -137,10 +137,12 @@ describe('Same notes', () => {
       mix(1, 'Hall', LOT),
       mix(2, 'Hall', 'An estimate', primer, AREA),
       mix(3, 'Hall', 'Another material', clearCoat),
-      mix(4, 'Hall 2', 'Another project'),
-      mix(5, 'Shed', 'A lot that was used up'),
-      mix(6, 'Shed', ''),
+      mix(4, 'Shed', 'Lot 51, from the pallet by the door, stirred for three minutes'),
+      mix(5, 'Shed', ''),
       ...times(300, (index) => record(10 + index)),
+      mix(400, 'Block A', 'Lot A1'),
+      record(401, { projectName: 'Block B', colorCode: 'Grey' }),
+      mix(402, 'Block B', 'Lot B2'),
     ];
     await launch({ materials: [primer], records, settings: { lastMaterialId: primer.id } });
     await openSheet();
@@ -155,11 +157,49 @@ describe('Same notes', () => {
     expect(saved.notes).toBe(LOT);
   });
 
-  test('is not offered over typed notes, for a new project, or after a mix without', async () => {
-    for (const name of ['Hal', 'Shed']) {
-      await typeProject(name);
-      expect(text('same-notes')).toBeNull();
-    }
+  test('is still on offer after a batch without notes, and shows their beginning', async () => {
+    await typeProject('Shed');
+    await tap('Same notes: Lot 51, from the pallet by the door, st…');
+    expect(field('Notes')).toHaveDisplayValue(/three minutes$/);
+  });
+
+  test('offers a project without any the latest from another, and names that one', async () => {
+    await typeProject('Garage');
+    await tap('Same notes as Block B: Lot B2');
+    expect(field('Notes')).toHaveDisplayValue('Lot B2');
+  });
+
+  test('offers no other project’s while its own may still be read', async () => {
+    const keys = Object.keys(engine.values);
+    let finish;
+    const held = new Promise((resolve) => (finish = () => resolve(keys)));
+    jest.spyOn(engine, 'getAllKeys').mockReturnValueOnce(held);
+    await typeProject('Hall');
+    expect(text('same-notes')).toBeNull();
+    finish();
+    await wait();
+    expect(text('same-notes')).toMatch(/^Same notes: Lot 24-0117/);
+  });
+
+  test('what it filled in goes with another project’s chip, but not with another colour’s', async () => {
+    for (const name of ['Block B', 'Same notes: Lot B2', 'Block B · Grey']) await tap(name);
+    expect(field('Notes')).toHaveDisplayValue('Lot B2');
+    await tap('Block A');
+    expect(field('Notes')).toHaveDisplayValue('');
+    expect(button('Same notes: Lot A1')).toBeEnabled();
+  });
+
+  test('notes that were edited since, or typed, stay with another project’s chip', async () => {
+    for (const name of ['Block B', 'Same notes: Lot B2']) await tap(name);
+    type({ Notes: 'Lot B2, dry' });
+    await tap('Block A');
+    expect(field('Notes')).toHaveDisplayValue('Lot B2, dry');
+    type({ Notes: 'Lot A1' });
+    await tap('Block B');
+    expect(field('Notes')).toHaveDisplayValue('Lot A1');
+  });
+
+  test('is not offered over typed notes', async () => {
     type({ Notes: 'Dry' });
     await typeProject('Hall');
     expect(text('same-notes')).toBeNull();

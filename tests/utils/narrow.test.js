@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { nameKey } from '../../src/utils/materials/materialNames';
 import { Entry, newestFirst } from '../../src/utils/records/entries';
 import { NO_FILTER, narrow } from '../../src/utils/records/narrow';
 import { TODAY, YESTERDAY, monthsOf } from '../../src/utils/records/periods';
@@ -7,8 +8,8 @@ import { record, times } from '../support/sampleData';
 import { dated } from '../support/sampleSite';
 
 const entriesOf = (records) => [...records].sort(newestFirst).map((row) => new Entry(row));
-const narrowed = (records, filter, now = 0) =>
-  narrow(entriesOf(records), { ...NO_FILTER, ...filter }, now, new Map());
+const narrowed = (records, filter, now = 0, isWanted) =>
+  narrow(entriesOf(records), { ...NO_FILTER, ...filter }, now, new Map(), isWanted);
 const named = (...names) => names.map((projectName, index) => record(index, { projectName }));
 const namesIn = ({ matches }) => matches.map((entry) => entry.record.projectName);
 
@@ -31,6 +32,50 @@ describe('projects', () => {
     expect(await offered('plot 1')).toEqual(['Plot 1', 'Plot 19', 'Plot 18', 'Plot 17', 'Plot 16']);
     expect(await offered('as on')).toEqual(['Hall']);
     expect((await offered('')).slice(0, 2)).toEqual(['Hall', 'Plot 19']);
+  });
+
+  test.each([
+    ['plot 1', 'Plot 1', 'Plot1'],
+    ['job y', 'Job Y', 'Y job'],
+    ['block a', 'Block (A)', 'Block AB'],
+    ['muller', 'Müller', 'Mullers'],
+  ])('“%s” offers %s before a newer %s', async (query, ...names) => {
+    const { projects } = await narrowed(named(...names), { query });
+    expect(projects.map(({ name }) => name)).toEqual(names);
+  });
+
+  test('all that a search finds are counted, each once', async () => {
+    const names = [...times(9, (index) => `Plot ${index}`), 'Hall', 'PLOT  1'];
+    expect((await narrowed(named(...names), { query: 'plot' })).projectCount).toBe(9);
+  });
+
+  test('no two have the same chip, offered or chosen, wherever their names differ', async () => {
+    const stem = fc.constantFrom(
+      'Riverside Business Park, north warehouse, level 2, loading dock and ramp',
+      'a'.repeat(70),
+      'ab '.repeat(23),
+      '第二倉庫屋上防水改修工事🏗'.repeat(5),
+      'Große Straße ΟΔΟΣΑ Cafe\u0301 '.repeat(3),
+    );
+    const edit = fc.tuple(fc.nat(72), fc.nat(3), fc.constantFrom('', 'a', 'B', '1', ' ', ' 12 '));
+    const edits = fc.array(fc.array(edit, { maxLength: 2 }), { minLength: 2, maxLength: 5 });
+    const differ = async (name, editsByProject) => {
+      const names = editsByProject.map((changes) => {
+        const letters = Array.from(name);
+        for (const change of changes) letters.splice(...change);
+        return letters.join('').trim();
+      });
+      const records = named(...names);
+      const { projects: offered } = await narrowed(records, {});
+      const chosen = [];
+      for (const project of offered)
+        chosen.push(...(await narrowed(records, { project })).projects);
+      for (const chips of [offered, chosen]) {
+        const looks = new Set(chips.map(({ label }) => nameKey(label)));
+        expect(looks.size).toBe(new Set(names.map(nameKey)).size);
+      }
+    };
+    await fc.assert(fc.asyncProperty(stem, edits, differ));
   });
 });
 
@@ -74,13 +119,8 @@ test('there are no totals until the list is narrowed', async () => {
   expect((await narrowed(named('Hall'), { query: ' , ' })).totals).toEqual([]);
 });
 
-test('a search that a later one overtakes gives nothing', async () => {
-  const records = named('Plot 1', 'Hall');
-  const [first, second] = await Promise.all([
-    narrowed(records, { query: 'plot 1' }),
-    narrowed(records, {}),
-  ]);
-  expect([first, namesIn(second)]).toEqual([null, ['Hall', 'Plot 1']]);
+test('a search that is no longer wanted gives nothing', async () => {
+  expect(await narrowed(named('Plot 1'), { query: 'plot' }, 0, () => false)).toBeNull();
 });
 
 test.each([0, 1, 1000, 1001, 4321])('sorting %i items in turns is sorting them', async (count) => {

@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import Fraction from 'fraction.js';
 import { writeCsv } from '../../src/utils/records/csv';
 import { Entry } from '../../src/utils/records/entries';
-import { addTo, amountsOf } from '../../src/utils/records/totals';
+import { amountsOf, totalLines } from '../../src/utils/records/totals';
 import { material, record, times, variedMaterial, variedRecord } from '../support/sampleData';
 
 function totalsOf(records) {
-  const totals = new Map();
-  for (const row of records) addTo(totals, new Entry(row));
-  return [...totals.values()];
+  const lines = totalLines();
+  for (const row of records) lines.add(new Entry(row));
+  return lines.all();
 }
 
 test.each([
@@ -19,6 +19,11 @@ test.each([
   [['1.000 L', '500.0 ml'], '1.500 L'],
   [['2.00 lb', '1.1 oz'], '2.06875 lb'],
   [['1.00 gal', '3.0 fl oz'], '1.0234375 gal'],
+  [['3.00 qt', '2.00 qt'], '5.00 qt'],
+  [['1.00 qt', '3.0 fl oz'], '1.09375 qt'],
+  [['3.00 qt', '1.00 gal'], '1.75 gal'],
+  [['16.0 fl oz', '1.50 qt', '2.00 gal'], '2.50 gal'],
+  [['1.00 qt', '1.00 L'], '1.00 L + 1.00 qt'],
   [['3.00 lb', '17.50 kg'], '17.50 kg + 3.00 lb'],
   [['4.0 oz', '1.00 L', '5.0 g'], '5.0 g + 1.00 L + 4.0 oz'],
 ])('%j add up to %s', (amounts, expected) => {
@@ -32,7 +37,13 @@ test.each([
   expect([shown.join(' + '), others]).toEqual([expected, []]);
 });
 
-const SMALL_UNITS = { g: ['kg', 1000], ml: ['L', 1000], oz: ['lb', 16], 'fl oz': ['gal', 128] };
+const SMALL_UNITS = {
+  g: ['kg', 1000],
+  ml: ['L', 1000],
+  oz: ['lb', 16],
+  'fl oz': ['gal', 128],
+  qt: ['gal', 4],
+};
 
 function addInLargeUnit(sums, digits, unit) {
   const [large, factor] = SMALL_UNITS[unit] ?? [unit, 1];

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, colors, radius, space, typography } from '../../utils/look/theme';
 import { MAX_SEARCH_LENGTH, isTooLong } from '../../utils/search/search';
 import { strings } from '../../utils/words/strings';
@@ -13,7 +13,8 @@ import { controlStyles } from './controlStyles';
 /** Above this text size the whole label would not fit in the field. */
 const LARGE_TEXT = 1.2;
 
-export function SearchField({ label, value, onChangeText, onFocus, testID }) {
+/** While a slow search has a `progress` to tell, a spinner by that name replaces the magnifier. */
+export function SearchField({ label, value, progress, onChangeText, onFocus, testID }) {
   const [focused, setFocused] = useState(false);
   const fontScale = useFontScale();
 
@@ -41,7 +42,16 @@ export function SearchField({ label, value, onChangeText, onFocus, testID }) {
         {/* On a view of its own: on Android a shadow on the input would cost it its padding. */}
         {focused && <View style={[StyleSheet.absoluteFill, styles.ring, controlStyles.focused]} />}
         <View style={styles.icon}>
-          <Icon name="search" tone="muted" />
+          {progress ? (
+            <ActivityIndicator
+              accessible
+              role="progressbar"
+              aria-label={progress}
+              color={colors.action}
+            />
+          ) : (
+            <Icon name="search" tone="muted" />
+          )}
         </View>
         {value !== '' && (
           <View style={styles.clear}>

@@ -4,7 +4,7 @@ import { Chip } from '../../components/buttons/Chip';
 import { NO_JOB, findJobs, jobKey } from '../../utils/records/jobs';
 import { joinPhrases } from '../../utils/words/describe';
 import { isolate } from '../../utils/words/isolate';
-import { useForm, useFormValue } from '../common/form/FormContext';
+import { useFormValue } from '../common/form/FormContext';
 import { useOffer } from './useOffer';
 
 function useJobs({ projectName, colorCode }) {
@@ -16,8 +16,7 @@ function useJobs({ projectName, colorCode }) {
 }
 
 /** The latest projects with their colours, or those that match what is typed. A tap fills in both. */
-export function JobChips() {
-  const { change } = useForm();
+export function JobChips({ onPick }) {
   const projectName = useFormValue('projectName') ?? '';
   const colorCode = useFormValue('colorCode') ?? '';
   const present = jobKey({ projectName, colorCode });
@@ -29,7 +28,7 @@ export function JobChips() {
 
   function fill(job) {
     setFilled({ key: jobKey(job), typed });
-    change(job);
+    onPick(job);
   }
 
   if (jobs.length === 0) return null;

@@ -4,33 +4,43 @@ import { Chip } from '../../components/buttons/Chip';
 import { findLastNotes } from '../../utils/records/jobs';
 import { visibleText } from '../../utils/words/invisible';
 import { isolate } from '../../utils/words/isolate';
-import { shorten } from '../../utils/words/shorten';
+import { beginningOf } from '../../utils/words/shorten';
 import { strings } from '../../utils/words/strings';
-import { useForm, useFormValue } from '../common/form/FormContext';
+import { useFormValue } from '../common/form/FormContext';
 import { useOffer } from './useOffer';
+
+const words = strings.record;
 
 const PREVIEW_LETTERS = 40;
 
-/** Offers the notes of the project's last mix of this material, unless others have been typed. */
-export function SameNotes({ inputs }) {
-  const { change } = useForm();
+/** Offers this material's latest notes, unless others have been typed. */
+export function SameNotes({ inputs, onPick }) {
   const projectName = useFormValue('projectName') ?? '';
   const typedNotes = useFormValue('notes') ?? '';
-  const { found: notes, isCurrent } = useOffer(
+  const { found, mayChange, isCurrent } = useOffer(
     useCallback((entries) => findLastNotes(projectName, inputs, entries), [inputs, projectName]),
   );
 
-  const preview = isCurrent && shorten(visibleText(notes), PREVIEW_LETTERS);
+  // Another project's notes are offered only once this one is known to have none.
+  if (!found || mayChange) return null;
+  const { notes, otherProject } = found;
   const chosen = typedNotes === notes;
-  if (!preview || (typedNotes.trim() !== '' && !chosen)) return null;
+  if (typedNotes.trim() !== '' && !chosen) return null;
+  const preview = isolate(beginningOf(visibleText(notes), PREVIEW_LETTERS));
   return (
     <ButtonRow>
       <Chip
         testID="same-notes"
-        label={strings.record.sameNotes(isolate(preview))}
+        label={
+          otherProject
+            ? words.sameNotesAs(isolate(otherProject), preview)
+            : words.sameNotes(preview)
+        }
         endIcon="duplicate"
         chosen={chosen}
-        onPress={() => change({ notes })}
+        // It keeps its place while a project is typed, so that the form does not jump with each key.
+        disabled={!isCurrent}
+        onPress={() => onPick(notes)}
       />
     </ButtonRow>
   );

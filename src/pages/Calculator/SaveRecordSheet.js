@@ -22,8 +22,7 @@ import { useCloseWarning } from '../common/form/useLeaveGuard';
 import { useLocalForm } from '../common/form/useLocalForm';
 import { SheetToast } from '../common/page/Toasts';
 import { RecordTextFields } from '../common/record/RecordTextFields';
-import { JobChips } from './JobChips';
-import { SameNotes } from './SameNotes';
+import { RecordOffers } from './RecordOffers';
 import { useRecordsForOffers } from './useOffer';
 
 const setUpForm = () => ({
@@ -94,8 +93,7 @@ export function SaveRecordSheet({ onClose }) {
     <Sheet title={title} onClose={close} onShow={() => firstInput.current?.focus()} footer={footer}>
       <FormScroll before={heading}>
         <RecordTextFields binding={binding} firstInput={firstInput}>
-          <JobChips />
-          <SameNotes inputs={mix.inputs} />
+          <RecordOffers inputs={mix.inputs} />
         </RecordTextFields>
       </FormScroll>
       <SheetToast />

@@ -18,10 +18,12 @@ export function useRecordsForOffers(saving) {
 
 /**
  * What `find(entries)` has `found` among the records, and whether that `isCurrent` or came from an
- * earlier `find`. The newest records usually settle it. The rest are read only if it `needsAll`.
+ * earlier `find`. The newest records are usually enough. The rest are read only if it `needsAll`,
+ * and until they have been, what was found `mayChange`.
  */
 export function useOffer(find) {
   const entries = useRecords((state) => state.entries);
+  const hasAll = useRecords((state) => state.status === 'ready');
   const saving = useFormState((state) => state.locked);
   const [offer, setOffer] = useState({});
 
@@ -30,14 +32,14 @@ export function useOffer(find) {
     if (wanted) {
       find(entries).then(({ found, needsAll }) => {
         if (!wanted) return;
-        setOffer({ found, find });
+        setOffer({ found, find, mayChange: needsAll && !hasAll });
         if (needsAll) loadRestQuietly();
       });
     }
     return () => {
       wanted = false;
     };
-  }, [entries, find, saving]);
+  }, [entries, find, hasAll, saving]);
 
-  return { found: offer.found, isCurrent: offer.find === find };
+  return { found: offer.found, mayChange: offer.mayChange, isCurrent: offer.find === find };
 }

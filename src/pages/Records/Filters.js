@@ -5,32 +5,16 @@ import { PickerField } from '../../components/Select/PickerField';
 import { setFilter } from '../../stores/recordList';
 import { useRecords } from '../../stores/records';
 import { space } from '../../utils/look/theme';
-import { ALL_DATES, TODAY, YESTERDAY, monthStart, monthsOf } from '../../utils/records/periods';
-import { shorten } from '../../utils/words/shorten';
+import { ALL_DATES, NAMED_PERIODS, monthsOf, periodName } from '../../utils/records/periods';
 import { strings } from '../../utils/words/strings';
 
 const words = strings.records;
 
-/** A longer name is shortened, as the chips stay one line high, and a chosen one ends in a cross. */
-const CHIP_LETTERS = { offered: 32, chosen: 20 };
-
-const NAMED_PERIODS = {
-  [ALL_DATES]: words.allDates,
-  [TODAY]: words.today,
-  [YESTERDAY]: words.yesterday,
-};
-
-const optionFor = (value) => ({
-  value,
-  label: NAMED_PERIODS[value] ?? monthStart(value).format('MMMM YYYY'),
-});
+const optionFor = (value) => ({ value, label: periodName(value) });
 
 const PeriodPicker = memo(function PeriodPicker({ period }) {
   const entries = useRecords((state) => state.entries);
-  const offered = useMemo(
-    () => [...Object.keys(NAMED_PERIODS), ...monthsOf(entries)].map(optionFor),
-    [entries],
-  );
+  const offered = useMemo(() => [...NAMED_PERIODS, ...monthsOf(entries)].map(optionFor), [entries]);
   // The chosen month stays on offer when its last record has gone.
   const isOffered = offered.some(({ value }) => value === period);
   const options = isOffered ? offered : [...offered, optionFor(period)];
@@ -46,8 +30,8 @@ const PeriodPicker = memo(function PeriodPicker({ period }) {
   );
 });
 
-const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen }) {
-  const label = shorten(name, chosen ? CHIP_LETTERS.chosen : CHIP_LETTERS.offered);
+/** Choosing a project clears the search, so that all of it is listed and totalled. */
+const ProjectChip = memo(function ProjectChip({ projectKey: key, name, label, chosen }) {
   return (
     <Chip
       testID="records-project"
@@ -55,7 +39,7 @@ const ProjectChip = memo(function ProjectChip({ projectKey: key, name, chosen })
       spokenLabel={chosen ? words.onlyProject(label) : undefined}
       chosen={chosen}
       endIcon={chosen ? 'close' : undefined}
-      onPress={() => setFilter({ project: chosen ? null : { key, name } })}
+      onPress={() => setFilter(chosen ? { project: null } : { project: { key, name }, query: '' })}
     />
   );
 });
@@ -65,7 +49,8 @@ export function Filters({ listing: { filter, projects } }) {
   const strip = useRef(null);
   const offset = useRef(0);
 
-  // Back to the start, where the likeliest project is. A browser lays the page out for any scroll.
+  // The likeliest project is at the start. A strip that is already there is left alone, as any
+  // scroll makes a browser lay the page out again.
   useLayoutEffect(() => {
     if (offset.current > 0) strip.current.scrollTo({ x: 0, animated: false });
   }, [filter]);
@@ -84,8 +69,14 @@ export function Filters({ listing: { filter, projects } }) {
       contentContainerStyle={styles.chips}
     >
       <PeriodPicker period={filter.period} />
-      {(filter.project ? [filter.project] : projects).map(({ key, name }) => (
-        <ProjectChip key={key} projectKey={key} name={name} chosen={filter.project !== null} />
+      {projects.map(({ key, name, label }) => (
+        <ProjectChip
+          key={key}
+          projectKey={key}
+          name={name}
+          label={label}
+          chosen={filter.project !== null}
+        />
       ))}
     </ScrollView>
   );

@@ -8,20 +8,23 @@ import { prepareSearch } from '../../utils/records/entries';
 import { NO_FILTER } from '../../utils/records/narrow';
 import { strings } from '../../utils/words/strings';
 import { StoredList } from '../common/list/StoredList';
+import { useProgressLabel } from '../common/page/useProgressLabel';
 import { Filters } from './Filters';
 import { ROW_HEIGHT, RecordRow } from './RecordRow';
-import { Totals } from './Totals';
+import { Summary } from './Summary';
 
 const words = strings.records;
 
-/** It has the query to itself, so that a key shows at once, however long its search takes. */
+/** Only this part follows the query, so that a key shows at once, however long its search takes. */
 const RecordSearch = memo(function RecordSearch() {
   const query = useRecordList(({ filter }) => filter.query);
+  const progress = useProgressLabel('searchRecords');
   return (
     <SearchField
       testID="records-search"
       label={words.search}
       value={query}
+      progress={progress}
       onFocus={() => prepareSearch(useRecords.getState().entries, useMaterials.getState().byId)}
       onChangeText={(text) => setFilter({ query: text })}
     />
@@ -48,7 +51,7 @@ export function RecordList({ ticks, onPress }) {
         />
       }
       filters={<Filters listing={listing} />}
-      header={listing.all && listing.totals.length > 0 && <Totals listing={listing} />}
+      header={<Summary listing={listing} />}
       matches={listing.matches}
       filter={listing.filter}
       saved={listing.saved}

@@ -12,7 +12,7 @@ import { rowStyle, tinted } from '../common/list/rowStyle';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 import { amountProps } from './amountProps';
 
-/** Unless a line wraps. */
+/** The height of a row in which no line wraps. */
 export const ROW_HEIGHT = 62;
 
 /** `ticked` is undefined outside selection mode. */

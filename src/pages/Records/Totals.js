@@ -1,48 +1,30 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { useSinglePress } from '../../components/buttons/useSinglePress';
 import { Text } from '../../components/text/Text';
-import { useMaterials } from '../../stores/materials';
+import { isDeleted, useMaterials } from '../../stores/materials';
+import { isUpToDate, useRecordList } from '../../stores/recordList';
+import { shareReport } from '../../stores/sharing';
 import { colors, radius, space } from '../../utils/look/theme';
-import { isByArea } from '../../utils/mix/modes';
-import { withMark } from '../../utils/numbers/decimal';
-import { ALL_DATES } from '../../utils/records/periods';
-import { amountsOf } from '../../utils/records/totals';
-import { describeParts } from '../../utils/words/describe';
-import { isolate } from '../../utils/words/isolate';
+import { describeLine, underHeadings } from '../../utils/records/describeTotals';
 import { strings } from '../../utils/words/strings';
-import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 import { amountProps } from './amountProps';
 
 const words = strings.records;
 
 /** Totals that are longer than `whole` lines start as `folded` ones, so that the rows stay near. */
-const LINES = { searching: { whole: 6, folded: 3 }, chosen: { whole: 12, folded: 6 } };
+const LINES = { whole: 12, folded: 6 };
 const MORE_LINES = 50;
 
-/** A material's present name, or else the one in its latest record. Custom's is its ratio. */
-function useLineName(record) {
-  const present = useMaterials(({ byId }) => byId.get(record.materialId)?.name);
-  const recorded = useRecordMaterialName(record);
-  if (record.materialId !== null) return present ? isolate(present) : recorded;
-  return `${recorded} ${describeParts({ ...record.inputs, thinnerParts: null }, decimalMark)}`;
-}
-
 /** Each part is a text of its own, so that a line breaks between them and never inside one. */
-function Line({ line }) {
-  const [{ record }] = line;
-  const name = useLineName(record);
-  const amounts = amountsOf(line).map(
-    ({ digits, unit }, index) =>
-      `${index > 0 ? ' + ' : ''}${withMark(digits, decimalMark)} ${unit}`,
-  );
+function Line({ name, count, amounts }) {
   return (
     <View style={styles.line}>
       <Text style={styles.name}>{name} </Text>
-      <Text variant="small">
-        {isByArea(record) ? words.estimates(line.length) : words.mixes(line.length)}
-      </Text>
+      <Text variant="small">{count}</Text>
       <View style={styles.amounts}>
         {amounts.map((amount, index) => (
           <Text key={index} {...amountProps(amount)}>
@@ -54,53 +36,66 @@ function Line({ line }) {
   );
 }
 
-function renderGroup(heading, lines) {
-  if (lines.length === 0) return null;
+function ShareReport({ listing, materials }) {
+  const upToDate = useRecordList(isUpToDate);
+  const [share] = useSinglePress(() => upToDate && shareReport(listing, materials));
   return (
-    <>
-      <Text variant="label">{heading}</Text>
-      {lines.map((line, index) => (
-        <Line key={index} line={line} />
-      ))}
-    </>
+    <Button
+      testID="records-share"
+      variant="plain"
+      icon="share"
+      label={words.shareReport}
+      disabled={!upToDate}
+      onPress={share}
+    />
   );
 }
 
-/** What the listed records add up to, by material. */
-export function Totals({ listing: { filter, totals } }) {
+/** What a project's or a period's records add up to, by material. */
+export function Totals({ listing }) {
+  const { filter, totals } = listing;
+  const state = useMaterials();
+  const materials = { byId: state.byId, isDeleted: (id) => isDeleted(state, id) };
   const [opened, setOpened] = useState(null);
-  const onlySearching = !filter.project && filter.period === ALL_DATES;
-  const { whole, folded } = onlySearching ? LINES.searching : LINES.chosen;
-  const atFirst = totals.length <= whole ? whole : folded;
+  const atFirst = totals.length <= LINES.whole ? LINES.whole : LINES.folded;
   const count = opened?.filter === filter ? opened.count : atFirst;
-  const shown = totals.slice(0, count);
-  const mixed = shown.filter(([{ record }]) => !isByArea(record));
-  const byArea = shown.filter(([{ record }]) => isByArea(record));
+  const shown = totals.slice(0, count).map((line) => describeLine(line, materials, decimalMark));
 
   return (
-    <View testID="records-totals" style={styles.box}>
-      {renderGroup(words.totalsMixed, mixed)}
-      {renderGroup(words.totalsByArea, byArea)}
-      {totals.length > count && (
-        <Button
-          testID="records-more-totals"
-          variant="plain"
-          label={words.moreTotals(totals.length - count)}
-          onPress={() => setOpened({ filter, count: count + MORE_LINES })}
-        />
-      )}
+    <View style={styles.box}>
+      <View testID="records-totals" style={styles.lines}>
+        {underHeadings(shown).map(({ heading, lines }) => (
+          <Fragment key={heading}>
+            <Text variant="label">{heading}</Text>
+            {lines.map((line, index) => (
+              <Line key={index} {...line} />
+            ))}
+          </Fragment>
+        ))}
+      </View>
+      <ButtonRow style={styles.buttons}>
+        {totals.length > count && (
+          <Button
+            testID="records-more-totals"
+            variant="plain"
+            label={words.moreTotals(totals.length - count)}
+            onPress={() => setOpened({ filter, count: count + MORE_LINES })}
+          />
+        )}
+        <ShareReport listing={listing} materials={materials} />
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  box: {
-    gap: 6,
-    marginBottom: space.m,
-    paddingHorizontal: space.m,
-    paddingVertical: space.m - 2,
-    borderRadius: radius.card,
-    backgroundColor: colors.tint,
+  box: { marginBottom: space.m, borderRadius: radius.card, backgroundColor: colors.tint },
+  lines: { gap: 6, paddingHorizontal: space.m, paddingVertical: space.m - 2 },
+  buttons: {
+    justifyContent: 'space-evenly',
+    rowGap: 0,
+    borderTopWidth: 1,
+    borderColor: colors.surface,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
   name: { flexShrink: 1 },

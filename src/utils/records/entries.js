@@ -1,16 +1,19 @@
 import { nameKey } from '../materials/materialNames';
-import { fold, joinFolded } from '../search/fold';
+import { fold, joinFolded, letterCount } from '../search/fold';
 import { inTurns } from '../work/inTurns';
-import { lineKey, summandOf } from './totals';
+import { materialKey, summandOf } from './totals';
 
 const names = new Map();
 
 /**
- * A name's `key`, which is equal for "Plot 1" and "plot  1", and its folded `text`. Names repeat
- * from record to record, so each is worked on only once.
+ * A name's `key`, which is equal for "Plot 1" and "plot  1", its folded `text`, and how many
+ * `letters` that has. Names repeat from record to record, so each is worked on only once.
  */
 function named(name) {
-  if (!names.has(name)) names.set(name, { key: nameKey(name), text: fold(name) });
+  if (!names.has(name)) {
+    const text = fold(name);
+    names.set(name, { key: nameKey(name), text, letters: letterCount(text) });
+  }
   return names.get(name);
 }
 
@@ -20,9 +23,10 @@ export class Entry {
     this.id = record.id;
     this.record = record;
     this.knownProject = null;
+    this.knownOwnText = null;
     this.knownMaterials = null;
     this.knownText = null;
-    this.knownLine = null;
+    this.knownMaterialKey = null;
     this.knownSummand = null;
   }
 
@@ -34,25 +38,30 @@ export class Entry {
     return named(this.record.colorCode);
   }
 
+  /** The record's own text, folded. Long notes are slow to fold, so no change of materials repeats it. */
+  get ownText() {
+    return (this.knownOwnText ??= joinFolded([
+      this.project.text,
+      this.colour.text,
+      named(this.record.materialName).text,
+      fold(this.record.notes),
+    ]));
+  }
+
   /** All that is searched, folded. A renamed material is there by its present name too. */
   textAmong(materialsById) {
     if (this.knownMaterials !== materialsById) {
-      const { materialId, materialName, notes } = this.record;
+      const { materialId, materialName } = this.record;
       const present = materialsById.get(materialId)?.name ?? materialName;
       this.knownMaterials = materialsById;
-      this.knownText = joinFolded([
-        this.project.text,
-        this.colour.text,
-        named(materialName).text,
-        present === materialName ? '' : named(present).text,
-        fold(notes),
-      ]);
+      this.knownText =
+        present === materialName ? this.ownText : joinFolded([this.ownText, named(present).text]);
     }
     return this.knownText;
   }
 
-  get line() {
-    return (this.knownLine ??= lineKey(this.record));
+  get materialKey() {
+    return (this.knownMaterialKey ??= materialKey(this.record.materialId, this.record.inputs));
   }
 
   get summand() {
@@ -60,25 +69,30 @@ export class Entry {
   }
 }
 
-const projectNamesByList = new WeakMap();
+const projectsByList = new WeakMap();
 
-async function gatherProjectNames(entries) {
-  const texts = new Set();
-  await inTurns(entries, ({ project }) => texts.add(project.text));
-  return joinFolded([...texts]);
+async function gatherProjects(entries) {
+  const projects = new Set();
+  await inTurns(entries, ({ project }) => projects.add(project));
+  return {
+    text: joinFolded([...projects].map(({ text }) => text)),
+    keys: [...projects].map(({ key }) => key).sort(),
+  };
 }
 
-/** Resolves to every project's name as one folded text, in which a search looks for its phrases. */
-export function projectNamesOf(entries) {
-  if (!projectNamesByList.has(entries))
-    projectNamesByList.set(entries, gatherProjectNames(entries));
-  return projectNamesByList.get(entries);
+/**
+ * Resolves to the names of all projects: as one folded `text`, in which a search looks for its
+ * phrases, and as sorted `keys`.
+ */
+export function projectsOf(entries) {
+  if (!projectsByList.has(entries)) projectsByList.set(entries, gatherProjects(entries));
+  return projectsByList.get(entries);
 }
 
-/** Fills in every entry ahead of time, so that the first key of a search is not slow. */
+/** Folds every entry's text ahead of time, so that the first key of a search is not slow. */
 export async function prepareSearch(entries, materialsById) {
-  await projectNamesOf(entries);
-  await inTurns(entries, (entry) => entry.textAmong(materialsById) && entry.line && entry.summand);
+  await projectsOf(entries);
+  await inTurns(entries, (entry) => entry.textAmong(materialsById));
 }
 
 /** Orders records. The id settles a tie, so that the order never changes by itself. */

@@ -2,8 +2,9 @@ import { nameKey } from '../materials/materialNames';
 import { isByArea } from '../mix/modes';
 import { fold, joinFolded } from '../search/fold';
 import { searchFor } from '../search/search';
+import { visibleText } from '../words/invisible';
 import { inTurns } from '../work/inTurns';
-import { projectNamesOf } from './entries';
+import { projectsOf } from './entries';
 import { materialKey } from './totals';
 
 // A job is the `{ projectName, colorCode }` of a record, which the next batch is likely to share.
@@ -23,7 +24,7 @@ export const jobKey = (job) => keyOf(nameKey(job.projectName), nameKey(job.color
 /** The latest few jobs that a `typed` one finds. Those of a project typed in full come first. */
 export async function findJobs(typed, entries) {
   const queries = Object.values(typed).filter((query) => query.trim() !== '');
-  const names = queries.length > 0 ? await projectNamesOf(entries) : '';
+  const names = queries.length > 0 ? (await projectsOf(entries)).text : '';
   const tests = queries.map((query) => searchFor(query, names));
   const typedName = fold(typed.projectName).trim();
   const [inFull, others] = [new Map(), new Map()];
@@ -42,16 +43,24 @@ export async function findJobs(typed, entries) {
   return { found, needsAll: queries.length > 0 || found.length < OFFERED_JOBS };
 }
 
-/** The notes of a project's last mix of the material in `inputs`. An Area estimate is no mix. */
+/**
+ * The latest `notes` that the material in `inputs` has in a project. If it has none there, they are
+ * its latest anywhere, with the name of that `otherProject`. A mix is not offered an estimate's notes.
+ */
 export async function findLastNotes(projectName, inputs, entries) {
   const [project, material] = [nameKey(projectName), materialKey(inputs.materialId, inputs)];
-  if (project === '') return { found: '', needsAll: false };
-  let last = null;
-  await inTurns(entries, (entry) => {
-    if (last || entry.project.key !== project) return;
+  if (project === '') return { found: null, needsAll: false };
+  let [own, other] = [null, null];
+
+  function step(entry) {
+    const isOwn = entry.project.key === project;
+    if (own || (other && !isOwn) || entry.materialKey !== material) return;
     const { record } = entry;
-    const counts = !isByArea(record) || isByArea(inputs);
-    if (counts && materialKey(record.materialId, record.inputs) === material) last = record;
-  });
-  return { found: last?.notes ?? '', needsAll: !last };
+    if ((isByArea(record) && !isByArea(inputs)) || visibleText(record.notes) === '') return;
+    if (isOwn) own = { notes: record.notes };
+    else other = { notes: record.notes, otherProject: record.projectName };
+  }
+
+  await inTurns(entries, step, { isWanted: () => !own });
+  return { found: own ?? other, needsAll: !own };
 }

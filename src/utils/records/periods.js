@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { strings } from '../words/strings';
 
 // A period is ALL_DATES, TODAY, YESTERDAY or a month such as "2027-01", in the device's time zone.
 
@@ -8,7 +9,21 @@ export const YESTERDAY = 'yesterday';
 
 const DAYS_AGO = { [TODAY]: 0, [YESTERDAY]: 1 };
 
-export const monthStart = (month) => dayjs(`${month}-01`);
+const NAMES = {
+  [ALL_DATES]: strings.records.allDates,
+  [TODAY]: strings.records.today,
+  [YESTERDAY]: strings.records.yesterday,
+};
+
+export const NAMED_PERIODS = Object.keys(NAMES);
+
+const monthStart = (month) => dayjs(`${month}-01`);
+
+export const periodName = (period) => NAMES[period] ?? monthStart(period).format('MMMM YYYY');
+
+/** A name that is still true tomorrow: a day goes by the date of a `record` in it. */
+export const datesOf = (period, record) =>
+  period in DAYS_AGO ? dayjs(record.createdAt).format('D MMMM YYYY') : periodName(period);
 
 /**
  * Returns a test for whether an entry is in the period. A day may have 23 or 25 hours.

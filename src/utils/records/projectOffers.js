@@ -1,36 +1,40 @@
+import { nameKey } from '../materials/materialNames';
+
 const OFFERED_PROJECTS = 5;
 
 /**
- * Collects the projects to offer as chips, from entries that are newest first: the latest, and
- * before them those that a search `finds` by name. The shortest of these leads, or "Plot 1" could
- * be lost among Plot 10 to 19.
+ * Counts the projects of entries that are newest first, and picks those to offer as chips: the
+ * latest, and before them those that the search for `query` `finds` by name. The one that was typed
+ * in full leads, and then the shortest, or "Plot 1" could be lost among Plot 10 to 19.
  */
-export function projectOffers(finds) {
-  const [byName, latest] = [new Map(), new Map()];
+export function projectOffers(query, finds) {
+  /** By a project's key, its latest entry. */
+  const latest = new Map();
+  const byName = [];
   let [shortest, previous] = [null, null];
-
-  function add(projects, entry) {
-    if (projects.size < OFFERED_PROJECTS && !projects.has(entry.project.key))
-      projects.set(entry.project.key, entry);
-  }
 
   return {
     consider(entry) {
-      add(latest, entry);
-      // A job's batches follow one another, and its name needs searching only once.
-      if (!finds || entry.project === previous) return;
-      previous = entry.project;
-      const { text } = entry.project;
-      const isShorter = !shortest || text.length < shortest.project.text.length;
-      if (!(isShorter || byName.size < OFFERED_PROJECTS) || !finds(text)) return;
-      add(byName, entry);
+      // Without a search, older entries cannot change the chips, and no count is shown.
+      if (!finds && latest.size === OFFERED_PROJECTS) return;
+      const { project } = entry;
+      // A job's batches follow one another, which spares most of the look-ups.
+      if (project === previous) return;
+      previous = project;
+      if (latest.has(project.key)) return;
+      latest.set(project.key, entry);
+      const isShorter = !shortest || project.letters < shortest.project.letters;
+      const hasRoom = byName.length < OFFERED_PROJECTS;
+      if (!(isShorter || hasRoom) || !finds?.(project.text)) return;
+      if (hasRoom) byName.push(entry);
       if (isShorter) shortest = entry;
     },
+    count: () => latest.size,
     picked() {
-      const all = new Map();
-      for (const entry of [shortest, ...byName.values(), ...latest.values()])
-        if (entry) add(all, entry);
-      return [...all].map(([key, { record }]) => ({ key, name: record.projectName }));
+      const first = [latest.get(nameKey(query)), shortest, ...byName].filter(Boolean);
+      return [...new Set([...first, ...[...latest.values()].slice(0, OFFERED_PROJECTS)])]
+        .slice(0, OFFERED_PROJECTS)
+        .map(({ project, record }) => ({ key: project.key, name: record.projectName }));
     },
   };
 }

@@ -9,20 +9,24 @@ import { csvDigits } from './csv';
 export const materialKey = (materialId, { baseParts, hardenerParts }) =>
   materialId ?? exact(hardenerParts).div(exact(baseParts)).toFraction();
 
-export const lineKey = (record) =>
-  `${isByArea(record)} ${materialKey(record.materialId, record.inputs)}`;
-
 /** A record's total as the CSV has it: 28.04 is a `count` of 2804 at 2 `places`. */
 export function summandOf(record) {
   const [whole, decimals = ''] = csvDigits(record, 'grandTotal').split('.');
   return { unit: record.unit, places: decimals.length, count: BigInt(whole + decimals) };
 }
 
-/** Puts an entry on its line in `totals`, a Map. Only the lines that are shown are added up. */
-export function addTo(totals, entry) {
-  const line = totals.get(entry.line);
-  if (line) line.push(entry);
-  else totals.set(entry.line, [entry]);
+/** Sorts entries into lines: the mixed ones, then the estimates. `amountsOf` adds a line up. */
+export function totalLines() {
+  const [mixed, byArea] = [new Map(), new Map()];
+  return {
+    add(entry) {
+      const lines = isByArea(entry.record) ? byArea : mixed;
+      const line = lines.get(entry.materialKey);
+      if (line) line.push(entry);
+      else lines.set(entry.materialKey, [entry]);
+    },
+    all: () => [...mixed.values(), ...byArea.values()],
+  };
 }
 
 /** One summand for each unit and number of places, as those can be added as whole numbers. */
@@ -39,7 +43,7 @@ function sumsOf(line) {
 /**
  * The digits of `sums` added up in `unit`, with the decimals of the finest in that unit, or more
  * where nothing else is exact: 12.00 kg and 750.0 g are 12.75, but 12.00 kg and 13.6 g 12.0136.
- * A smaller unit is a 1000th, 16th or 128th of its larger one, so the decimals always end.
+ * Joined units differ by a factor of 4, 16, 32, 128 or 1000, so the decimals always end.
  */
 function addUp(sums, unit) {
   const amount = sums
@@ -50,11 +54,18 @@ function addUp(sums, unit) {
   return countToDigits(countOf(amount, places), places);
 }
 
-/** A line's `{ digits, unit }` for each of its units. g joins kg where the line has both. */
+const smallestOf = (unit) => UNITS[unit].smaller ?? unit;
+const largerOf = (a, b) => (Number(UNITS[a].size) > Number(UNITS[b].size) ? a : b);
+
+/**
+ * A line's amounts, as `{ digits, unit }`. Units that share their smallest one, as fl oz, qt and gal
+ * do, are joined in the largest of them that the line has.
+ */
 export function amountsOf(line) {
   const sums = sumsOf(line);
   const units = UNIT_NAMES.filter((unit) => sums.some((sum) => sum.unit === unit));
-  const shownIn = (unit) => units.find((larger) => UNITS[larger].smaller === unit) ?? unit;
+  const shownIn = (unit) =>
+    units.filter((other) => smallestOf(other) === smallestOf(unit)).reduce(largerOf);
   return units
     .filter((unit) => shownIn(unit) === unit)
     .map((unit) => {

@@ -5,9 +5,9 @@ const ASCII = /^[\s -~]*$/;
 // Removed first, as Unicode would spell "™" out as "TM", and "´" as a space with an accent.
 const SIGNS = /[®™©℠´]/g;
 
-// Accents, Hebrew and Arabic vowel signs, Arabic's stretching stroke, and what draws nothing.
+// Accents, Hebrew and Arabic vowel signs, Arabic's stretching stroke, and curly apostrophes.
 // eslint-disable-next-line no-misleading-character-class -- each is meant alone
-const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670‘’ʼ]/g;
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u0640\u064b-\u065f\u0670‘’ʼ]/g;
 
 // Letters whose accent or ligature Unicode does not split off.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'oE', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
@@ -20,7 +20,7 @@ const plainLetters = (text) =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/([aou])\u0308/g, '$1E')
-    .replace(MARKS, '')
+    .replace(ACCENTS, '')
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16);
 
@@ -37,6 +37,9 @@ export function fold(text) {
     .replace(PUNCTUATION, '-')
     .replace(/-\s[\s-]*|\s[\s-]+|[^\S ]/g, ' ');
 }
+
+/** The length of a folded text without what a search may leave out. */
+export const letterCount = (text) => text.replace(/[ E-]/g, '').length;
 
 /** Several folded texts as one. No word is found across two of them. */
 export const joinFolded = (texts) => texts.join('\n');

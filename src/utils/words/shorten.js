@@ -7,3 +7,11 @@ export function shorten(name, room) {
   const end = letters.slice(-Math.floor(kept / 2)).join('');
   return `${start.trimEnd()}…${end.trimStart()}`;
 }
+
+/** Cuts from the end, for text that is read from its start. */
+export function beginningOf(text, room) {
+  const letters = Array.from(text);
+  if (letters.length <= room) return text;
+  const start = letters.slice(0, room - 1).join('');
+  return `${start.trimEnd()}…`;
+}

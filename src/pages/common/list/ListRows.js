@@ -22,7 +22,7 @@ export function ListRows({ matches, filter, saved, renderRow, rowHeight, header,
   const [scrolled, setScrolled] = useState(false);
   const { Cell, getItemLayout, onHeaderLayout } = useRowPlaces(rowHeight * useFontScale());
 
-  // Only if it has moved, as a browser lays the page out for any scroll.
+  // A list that is at the top is left alone, as any scroll makes a browser lay the page out again.
   useLayoutEffect(() => {
     if (offset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);

@@ -24,6 +24,13 @@ export const records = {
     estimates: (number) => count(number, 'estimate'),
     totalsByArea: 'Worked out by area',
     moreTotals: (number) => `Show more totals (${number})`,
+    shareReport: 'Share report',
+    found: (records, projects) =>
+      `${count(records, 'record')} in ${count(projects, 'project')}. Tap a project for its totals.`,
+    foundInProject: (records) =>
+      `${count(records, 'record')} in this project. Clear the search for its totals.`,
+    hiddenTicks: (number) =>
+      `${count(number, 'ticked record')} ${number === 1 ? 'is' : 'are'} hidden and left out.`,
     showAll: 'Show all records',
     deleted: (number) => (number === 1 ? 'Record deleted' : `${number} records deleted`),
     confirmDelete: (number) => confirmDelete(count(number, 'record')),
@@ -37,6 +44,14 @@ export const records = {
     deletedMaterial: (name) => `${name} (deleted)`,
   },
 
+  report: {
+    allProjects: 'All projects',
+    savedAs: (name, recorded) => `${name} (saved as ${recorded})`,
+    estimate: (total, area) => `${total} (estimate for ${area})`,
+    totalsOnly: (records, most) =>
+      `Totals only: there are ${records} records, and a report lists up to ${most}.`,
+  },
+
   search: { tooLong: (max) => `Too long to search for. Use at most ${max} characters.` },
 
   record: {
@@ -44,6 +59,7 @@ export const records = {
     delete: 'Delete record',
     recalculate: 'Recalculate',
     sameNotes: (notes) => `Same notes: ${notes}`,
+    sameNotesAs: (project, notes) => `Same notes as ${project}: ${notes}`,
     confirmSaveDeleted: {
       title: 'This record has been deleted',
       body: 'It was deleted elsewhere while it was open here. You can save it again, with what you typed.',
