@@ -408,13 +408,13 @@ test('long project names that differ only in the middle have different chips', a
     ),
   );
   expect(texts('records-project')).toEqual([
-    'Riverside Busine…Block C,…park',
-    'Riverside Busine…Block B,…park',
-    'Riverside Busine…Block A,…park',
+    'Riverside…Block C,…car park',
+    'Riverside…Block B,…car park',
+    'Riverside…Block A,…car park',
   ]);
   await search('lot 1');
-  await tap('Riverside Busine…Block B,…park');
-  expect(button('Only Riverside …Block B,…. Show all projects')).toBeVisible();
+  await tap('Riverside…Block B,…car park');
+  expect(button('Only Riverside…Block B,…. Show all projects')).toBeVisible();
   expect(rows()).toEqual([expect.stringContaining(named('B').projectName)]);
 });
 
@@ -439,7 +439,7 @@ describe('while a slow list is being made', () => {
     ['period', () => pick('Period', 'Today'), 'Export CSV'],
   ])('Export does not take the list from before a %s', async (_, narrow, label) => {
     await narrow();
-    press(/^Export CSV/);
+    press(/^(Export CSV|Searching)/);
     await finish();
     expect(phone.shares).toEqual([]);
     expect(button(label)).toBeVisible();

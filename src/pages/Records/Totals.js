@@ -38,7 +38,7 @@ function Line({ name, count, amounts }) {
 
 function ShareReport({ listing, materials }) {
   const upToDate = useRecordList(isUpToDate);
-  const [share] = useSinglePress(() => upToDate && shareReport(listing, materials));
+  const [share] = useSinglePress(() => shareReport(listing, materials));
   return (
     <Button
       testID="records-share"

@@ -5,6 +5,9 @@ import { projectsOf } from './entries';
 /** A longer name is shortened, as the chips stay one line high, and a chosen one ends in a cross. */
 const CHIP_LETTERS = { offered: 32, chosen: 20 };
 
+/** How much of its beginning a label keeps when it has to show a difference too. */
+const BEGINNING = 9;
+
 /** How far a label reaches to either side of a letter that it must show: enough for "Block A". */
 const CONTEXT = 7;
 
@@ -12,21 +15,21 @@ const CONTEXT = 7;
 const SHORTEST_CUT = 4;
 
 /**
- * The places at which a name first differs from each other one that has the same `start` letters.
+ * The places at which a name first differs from each other one that has the same BEGINNING.
  * In sorted `keys`, those that begin alike are neighbours, so their range narrows with each letter.
  */
-function firstDifferences(letters, start, keys) {
+function firstDifferences(letters, keys) {
   const ownKey = nameKey(letters.join(''));
   const places = [];
   let [from, to] = [0, keys.length];
-  for (let place = start - 1; place < letters.length && to - from > 1; place += 1) {
+  for (let place = BEGINNING - 1; place < letters.length && to - from > 1; place += 1) {
     const beginning = nameKey(letters.slice(0, place + 1).join(''));
     // A letter can change with the next, as an e does with its accent.
     if (!ownKey.startsWith(beginning)) continue;
     const alike = to - from;
     while (from < to && !keys[from].startsWith(beginning)) from += 1;
     while (from < to && !keys[to - 1].startsWith(beginning)) to -= 1;
-    if (to - from < alike && place >= start) places.push(place);
+    if (to - from < alike && place >= BEGINNING) places.push(place);
   }
   // A longer name that begins with the whole of this one differs just after its end.
   return from < to && keys[to - 1] !== ownKey ? [...places, letters.length] : places;
@@ -42,15 +45,15 @@ function around(letters, place) {
 
 /**
  * A long name's beginning, whatever tells it from the names with these `keys`, and its last words
- * if there is still `room`: "Riverside Busine…Block A…floor". Where two names first differ, both
+ * if there is still `room`: "Riverside…Block A…car park". Where two names first differ, both
  * labels show it, so no two are alike.
  */
 function labelAmong(name, room, keys) {
   const letters = Array.from(name);
-  let end = room / 2;
-  const places = firstDifferences(letters, end, keys);
-  if (places.length === 0) return shorten(name, room);
+  const places = firstDifferences(letters, keys);
+  if (places.every((place) => place < room / 2)) return shorten(name, room);
 
+  let end = BEGINNING;
   const label = letters.slice(0, end);
   function show(from, to) {
     if (from - end >= SHORTEST_CUT) label.push('…', ...letters.slice(from, to));
@@ -60,7 +63,7 @@ function labelAmong(name, room, keys) {
   for (const place of places) show(...around(letters, place));
   const lastSpace = letters.indexOf(' ', letters.length - (room - label.length));
   show(lastSpace < 0 ? letters.length : lastSpace + 1, letters.length);
-  return label.join('');
+  return label.join('').replace(' …', '…');
 }
 
 /** Resolves to `projects`, each with a `label` for its chip that no other project of `entries` has. */
