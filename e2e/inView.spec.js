@@ -131,8 +131,9 @@ for (const [width, height] of [
       const field = app.get(`input-${mode}`);
       await field.click();
       await app.page.waitForTimeout(300);
-      const places = () =>
-        Promise.all([field, app.get('input-thinner')].map((each) => each.boundingBox()));
+      // In Area, the batches come between the coverage and the recipe.
+      const below = app.get(mode === 'area' ? 'input-coverage' : 'input-thinner');
+      const places = () => Promise.all([field, below].map((each) => each.boundingBox()));
       const before = await places();
       for (const amount of ['0.015', '187.5', mode === 'area' ? '2400' : '1000000']) {
         for (const key of [...amount, ...Array(amount.length).fill('Backspace')]) {

@@ -29,21 +29,23 @@ const { getState, setState } = useCalculator;
 /** Takes a step. Undo ends with it, as undoing would then take this step back too. */
 export function update(changes) {
   clearToast('undo');
-  setState(stateFor({ ...getState(), ...changes }, getState()));
+  setState(stateFor({ ...getState(), lastTyped: null, ...changes }, getState()));
 }
 
-/** Begins anew. If that drops typed work, a toast says what went and offers it back. */
-function updateWithUndo(changes) {
+/** Takes a step. If that drops typed work, a toast says what went and offers it back. */
+export function updateWithUndo(changes) {
   const before = getState();
-  update({ ...changes, fresh: before.fresh + 1 });
+  update(changes);
   const dropped = describeDropped(before, getState(), decimalMark);
   if (dropped.length === 0) return;
   function undo() {
-    update(before);
+    update({ ...before, lastTyped: null });
     followMaterial();
   }
   reportSuccess('undo', { text: strings.calculator.dropped(dropped), undo });
 }
+
+const beginAnew = (changes) => updateWithUndo({ ...changes, fresh: getState().fresh + 1 });
 
 /** The calculation on screen, in the terms of a record. */
 export function currentMix() {
@@ -61,7 +63,7 @@ export const changeForm = (changes) => update(steps.edit(getState(), changes));
 
 /** Loads a material's own values, or Custom's own for null. */
 export const pickMaterial = (id) =>
-  updateWithUndo(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
+  beginAnew(steps.pick(getState(), lookUp(id).stored ?? CUSTOM, decimalMark));
 
 /** Chooses a material that was just made `fromCustom`, or is the first while Custom has no amount. */
 export function pickNew(id, fromCustom) {
@@ -72,13 +74,18 @@ export function pickNew(id, fromCustom) {
   }
 }
 
-export const returnToOwnCustom = () => updateWithUndo(steps.toOwnCustom(getState()));
+export const returnToOwnCustom = () => beginAnew(steps.toOwnCustom(getState()));
 
 /** Takes these changed settings back to the material's. */
 export const takeBack = (settings) =>
-  update({ form: takenBack(getState(), settings, decimalMark) });
+  updateWithUndo({ form: takenBack(getState(), settings, decimalMark) });
 
-export const keepChanges = () => update({ stale: [] });
+/** Keeps the old changes that this mode asks about. The others wait for their own mode. */
+export function keepChanges() {
+  const { stale, toConfirm } = getState();
+  update({ stale: stale.filter((setting) => !toConfirm.includes(setting)) });
+}
+
 export const dismissNotice = () => update({ notice: null });
 
 /** After a mix is saved, its project is done with, and a sample ratio has become a real one. */
@@ -96,11 +103,11 @@ export function resetCalculator() {
   const { form, job, notice } = getState();
   const next = steps.reset(getState(), decimalMark);
   // A second Reset must not take the first one's Undo away.
-  if (!shallow(next.form, form) || job || notice) updateWithUndo(next);
+  if (!shallow(next.form, form) || job || notice) beginAnew(next);
 }
 
 export const recalculate = (record) =>
-  updateWithUndo(fromRecord(getState(), record, lookUp(record.materialId), decimalMark));
+  beginAnew(fromRecord(getState(), record, lookUp(record.materialId), decimalMark));
 
 /** Follows the chosen material when it is edited or deleted. */
 export function followMaterial() {

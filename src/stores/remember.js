@@ -1,10 +1,10 @@
 import { watchAppState } from '../api/appState';
 import { decimalMark } from '../api/locale';
 import { storage } from '../api/storage';
-import { afterLongAway } from '../utils/calculator/calculation';
+import { afterLongAway, carryOn } from '../utils/calculator/calculation';
 import { fromSettings, isLongAway, toSettings } from '../utils/calculator/remembered';
 import { afterPause } from '../utils/work/afterPause';
-import { followMaterial, update, useCalculator } from './calculator';
+import { followMaterial, update, updateWithUndo, useCalculator } from './calculator';
 import { useMaterials } from './materials';
 import { attempt } from './toasts';
 
@@ -12,33 +12,36 @@ import { attempt } from './toasts';
 
 const PAUSE_MS = 500;
 
-/** When the stored calculation was last this app's own. Another browser tab may replace it. */
-let storedAt = null;
+const { getState, getInitialState } = useCalculator;
 
-/** Returns to the stored calculation, unless the user has already begun another. */
+/** The calculator's `state` that was last stored or read, and the time that is stored with it. */
+let stored = {};
+
+/** Returns to the stored calculation. One that was begun after a failed start carries on. */
 export function resume(settings) {
-  if (useCalculator.getState() !== useCalculator.getInitialState()) return;
-  storedAt = settings.calculation?.leftAt ?? null;
+  const begun = getState();
   update(fromSettings(settings, useMaterials.getState().byId, decimalMark, Date.now()));
   followMaterial();
+  stored = { state: getState(), leftAt: settings.calculation?.leftAt ?? null };
+  if (begun !== getInitialState()) updateWithUndo(carryOn(getState(), begun, decimalMark));
 }
 
-/** Unless it `isNew`, this only notes the time, and so leaves another tab's calculation alone. */
-function store(isNew) {
-  const now = Date.now();
-  const remembered = toSettings(useCalculator.getState(), decimalMark, now);
-  attempt('remember', () =>
-    storage.transaction(async ({ settings, putSettings }) => {
-      if (!isNew && settings.calculation?.leftAt !== storedAt) return;
-      await putSettings(remembered);
-      storedAt = now;
-    }),
-  );
+function store() {
+  const [state, leftAt] = [getState(), Date.now()];
+  async function write({ settings, putSettings }) {
+    // Another browser tab has stored its own, which a calculation that was only looked at leaves alone.
+    if (state === stored.state && settings.calculation?.leftAt !== stored.leftAt) return false;
+    await putSettings(toSettings(state, decimalMark, leftAt));
+    return true;
+  }
+  attempt('remember', async () => {
+    if (await storage.transaction(write)) stored = { state, leftAt };
+  });
 }
 
 /** Stores the calculation after each pause and on leaving, until the returned function is called. */
 export function keepRemembering() {
-  const pause = afterPause(PAUSE_MS, () => store(true));
+  const pause = afterPause(PAUSE_MS, store);
   let leftAt;
 
   const stopFollowing = useCalculator.subscribe((state, previous) => {
@@ -46,18 +49,22 @@ export function keepRemembering() {
     if (state.material.id === previous.material.id && state.form.mode === previous.form.mode)
       return;
     pause.cancel();
-    store(true);
+    store();
   });
 
   const stopWatching = watchAppState({
     onLeave() {
       leftAt = Date.now();
-      store(pause.cancel());
+      pause.cancel();
+      store();
     },
     onReturn() {
       if (!isLongAway(leftAt, Date.now())) return;
-      update(afterLongAway(useCalculator.getState(), decimalMark));
-      // The user changed nothing, and the stored time of leaving leads to the same.
+      const wasStored = getState() === stored.state;
+      update(afterLongAway(getState(), decimalMark));
+      if (!wasStored) return;
+      // The user changed nothing, and a start from the stored time of leaving would do the same.
+      stored.state = getState();
       pause.cancel();
     },
   });

@@ -25,9 +25,10 @@ export async function openData() {
       settings,
       materials: await getAll('materials'),
     }));
+    const { resumed } = useStartup.getState();
     useStartup.setState({ resumed: true });
     showMaterials(materials);
-    resume(settings);
+    if (!resumed) resume(settings);
   } catch (error) {
     if (error instanceof Refusal) {
       if (error.cause) logError('openData', error.cause);

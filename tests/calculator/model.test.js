@@ -165,7 +165,10 @@ const ACTIONS = {
     pickMaterial(picked);
   },
   pickUnit(model, { unit }) {
+    const name = amountName(model);
+    const justTyped = model.justTyped && name in model.typed && { [name]: model.typed[name] };
     setRecipe(model, { ...model.today, unit });
+    model.typed = { ...model.typed, ...justTyped };
     model.stale = model.stale.filter((setting) => setting !== 'unit');
     changeForm({ unit });
   },
@@ -207,7 +210,9 @@ const ACTIONS = {
     await save(id, { kitUnit: 'kg', [field === 'coats' ? 'defaultCoats' : field]: value });
   },
   async saveToMaterial(model) {
-    const onScreen = changes(model).filter((setting) => shapes(model, setting));
+    const onScreen = changes(model).filter(
+      (setting) => shapes(model, setting) && !['unit', 'coats'].includes(setting),
+    );
     if (onScreen.length === 0) return;
     const own = model.materials[model.id];
     const edited = taking(onScreen, model.today, own);
@@ -268,13 +273,14 @@ const ACTIONS = {
     await restart(model, 600);
   },
   answer(model, { orCustom: keeps }) {
-    if (model.stale.length === 0) return;
+    const asked = model.stale.filter((setting) => shapes(model, setting));
+    if (asked.length === 0) return;
     if (keeps) keepChanges();
     else {
-      setRecipe(model, taking(model.stale, model.materials[model.id], model.today));
-      takeBack(useCalculator.getState().stale);
+      setRecipe(model, taking(asked, model.materials[model.id], model.today));
+      takeBack(useCalculator.getState().toConfirm);
     }
-    model.stale = [];
+    model.stale = model.stale.filter((setting) => !asked.includes(setting));
   },
 };
 
@@ -340,7 +346,10 @@ async function play(steps) {
   changeForm({ decimals: 2 });
   try {
     for (const step of steps) {
+      const before = useCalculator.getState();
       await ACTIONS[step.action](model, step);
+      // An action that did not apply, or that concerned another material, is no change.
+      if (useCalculator.getState() !== before) model.justTyped = step.action === 'typeAmount';
       model.stale = model.stale.filter((setting) => changes(model).includes(setting));
       expectToMatch(model);
     }

@@ -41,7 +41,7 @@ test('is marked in the caption, and taken back', () => {
 
 test('is asked about after an hour', () => {
   expect(evaluated(tinted, { stale: ['tint'] })).toMatchObject({
-    asksToKeep: true,
+    toConfirm: ['tint'],
     mix: undefined,
   });
 });

@@ -91,8 +91,8 @@ const state = () => useCalculator.getState();
 /** Fills in all that the card asks for, so that most steps end in amounts. */
 function fillIn({ number, flag }) {
   for (let tries = 0; state().needs && tries < 8; tries += 1) {
-    const { needs, readings, stale } = state();
-    if (needs === 'stale') (flag ? calculator.keepChanges : calculator.takeBack)(stale);
+    const { needs, readings, toConfirm } = state();
+    if (needs === 'stale') (flag ? calculator.keepChanges : calculator.takeBack)(toConfirm);
     else if (needs.endsWith('Counted')) changeForm({ [needs]: flag });
     else changeForm(readings[needs].answers?.[0].changes ?? { [needs]: String(number) });
   }

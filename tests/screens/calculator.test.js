@@ -131,7 +131,7 @@ test('500 g never becomes 500 kg, and a coverage keeps its meaning', async () =>
   expect(screen.getByText(/^That is 500 g\/m²\./)).toBeVisible();
 
   await pick('Unit', 'L');
-  await tap('Change to L');
+  await tap('Empty');
   expect(field('Coverage per coat')).toHaveDisplayValue('');
   expect(text('result-status')).toBe('Enter the ratio by volume');
   await pick('Unit', 'ml');

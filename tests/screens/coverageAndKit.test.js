@@ -108,8 +108,19 @@ describe('sand that is counted, with thinner on top', () => {
       'One coat covers 21.4 m² at 1.5 mm, before waste, with thinner on top and Sand in the coverage.',
     );
     await openNewestRecord();
-    expect(screen.getByText(counted, { exact: false })).toBeVisible();
-    expect(screen.getByText(held, { exact: false })).toBeVisible();
+    expect(texts('record-input')).toEqual([
+      'Ratio 85 : 15 by weight',
+      'Thinner 2 % of base + hardener',
+      'Sand 50 % of base + hardener',
+      'Mode Area',
+      'Area 240 m²',
+      'Coats 1',
+      'Thickness per coat 1.5 mm',
+      'Extra waste 0 %',
+      `Coverage per coat 1.4 kg/m² at 1 mm${counted}`,
+      `Kit size 30 kg${held}`,
+      expect.stringMatching(/^The job takes 12 kitsMix: 11 × 1 kit/),
+    ]);
   });
 
   test('Change asks about each again, the additive first, and marks a reversed answer', async () => {

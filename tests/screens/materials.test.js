@@ -60,7 +60,7 @@ test('every field is saved, once for a double tap, and reopens as typed', async 
   type({ Name: ' Hull ', 'Base parts': '3' });
   expect(text('save-obstacle')).toBe('Enter hardener parts to save.');
   await pick('Unit', 'L');
-  await tap('Change to L');
+  await tap('Empty');
   await pick('Decimals', '3');
   await pick('Coverage unit', 'm²/L');
   type({ ...RATIO, Thinner: '2,5', Additive: '0.4', 'Additive name': 'Flow aid' });
@@ -169,11 +169,11 @@ test('going from weight to volume asks, and takes the coverage away', async () =
   await pick('Unit', 'g');
   expect(screen.getByText(/That is 500\sg\/m²\.$/)).toBeVisible();
   await pick('Unit', 'L');
-  await tap('Keep g');
+  await tap('Cancel');
   expect(picked('Unit')).toBe('g');
   await pick('Unit', 'L');
-  expect(screen.getByText(/ratio.*coverage/)).toBeVisible();
-  await tap('Change to L');
+  expect(screen.getByText(/coverage.* will be emptied/)).toBeVisible();
+  await tap('Empty');
   expect(button('Save')).toBeDisabled();
   type(RATIO);
   await tap('Save');

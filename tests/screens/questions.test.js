@@ -217,7 +217,7 @@ describe('weight to volume', () => {
     await pick('Unit', 'L');
     type({ 'Base parts': '5' });
     await pick('Unit', 'lb');
-    await tap('Keep L');
+    await tap('Cancel');
     expect(text('result-recipe')).toBe('5 : 1 by volume');
   });
 
@@ -233,8 +233,8 @@ describe('weight to volume', () => {
     await openTab('Materials');
     await tap('Edit Hull');
     await pick('Unit', 'kg');
-    expect(screen.getByText(/empties the ratio, thinner, coverage and kit size,/)).toBeVisible();
-    await tap('Change to kg');
+    expect(screen.getByText(/7 : 1 and 5 % thinner.*coverage and kit size/)).toBeVisible();
+    await tap('Empty');
     const labels = [
       'Base parts',
       'Hardener parts',
@@ -262,7 +262,7 @@ describe('weight to volume', () => {
     await launch();
     type({ 'Base parts': '2' });
     await pick('Unit', 'US gal');
-    await tap('Change to US gal');
+    await tap('Empty');
     expect(text('result-status')).toBe('Enter the ratio by volume');
   });
 
@@ -271,7 +271,7 @@ describe('weight to volume', () => {
     type({ 'Target total': '3' });
     await saveRecord({ 'Project name': 'Hall' });
     await pick('Unit', 'L');
-    expect(screen.getByText('Mix by volume?')).toBeVisible();
+    expect(screen.getByText('Is 2 : 1 the ratio by volume?')).toBeVisible();
   });
 
   test('in a new material asks before it drops a coverage', async () => {
@@ -280,7 +280,7 @@ describe('weight to volume', () => {
     await tap('Add material');
     type({ 'Coverage per coat': '0.3' });
     await pick('Unit', 'L');
-    await tap('Keep kg');
+    await tap('Cancel');
     expect(field('Coverage per coat')).toHaveDisplayValue('0.3');
   });
 });

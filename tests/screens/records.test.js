@@ -98,13 +98,12 @@ test('a record shows its frozen inputs, finer figures and the disclaimer', async
   await openRoof([]);
   expect(amounts()).toBe('0.14 0.01 0.00 0.00 0.15');
   expect(text('result-hardener-fine')).toBe('13.6 g');
-  for (const shown of [
-    /^Primer \(deleted\)/,
-    '10 : 1 by weight',
-    /target total 0.15 kg/,
-    'Flow aid',
-    /^Reference values only/,
-  ]) {
+  expect(texts('record-input')).toEqual([
+    'Ratio 10 : 1 by weight',
+    'Mode Total',
+    'Target total 0.15 kg',
+  ]);
+  for (const shown of [/^Primer \(deleted\)/, 'Flow aid', /^Reference values only/]) {
     expect(screen.getByText(shown)).toBeVisible();
   }
 });

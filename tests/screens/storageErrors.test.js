@@ -6,7 +6,10 @@ import {
   field,
   front,
   launch,
+  leaveFor,
   openTab,
+  pause,
+  pick,
   picked,
   saveRecord,
   stored,
@@ -128,6 +131,68 @@ test('when materials fail to load, Custom works, nothing is written, and Retry r
   engine.mend();
   await tap('Retry');
   expect([picked('Material'), amounts()]).toEqual(['Custom', '2.00 1.00 0.00 0.00 3.00']);
+});
+
+test('a change whose write failed is stored on leaving', async () => {
+  await launch();
+  type({ 'Base parts': '3' });
+  await pause();
+  engine.failNextWrite();
+  type({ 'Base parts': '4' });
+  await pause();
+  expect(text('toast')).toBe('Could not remember this calculation');
+  await leaveFor(1);
+  await launch();
+  expect(text('result-recipe')).toBe('4 : 1 by weight');
+});
+
+describe('Custom’s recipe outlasts a failed start', () => {
+  async function failStartAndRetry(typed) {
+    await pause();
+    engine.failReads();
+    await launch();
+    type(typed);
+    engine.mend();
+    await tap('Retry');
+  }
+
+  async function typeAndRestart(typed) {
+    type(typed);
+    await pause();
+    await launch();
+  }
+
+  beforeEach(async () => {
+    await launch({ materials: [primer] });
+    type({ 'Base parts': '100', 'Hardener parts': '17' });
+  });
+
+  test('and takes the sample’s place, with the amount that was typed meanwhile', async () => {
+    await failStartAndRetry({ 'Target total': '1.17' });
+    expect(amounts()).toBe('1.00 0.17 0.00 0.00 1.17');
+    await typeAndRestart({ 'Target total': '12' });
+    expect(amounts()).toBe('10.26 1.74 0.00 0.00 12.00');
+  });
+
+  test('and is kept aside if another was typed meanwhile', async () => {
+    await failStartAndRetry({ 'Base parts': '5' });
+    await typeAndRestart({ 'Target total': '12' });
+    expect(amounts()).toBe('10.00 2.00 0.00 0.00 12.00');
+    await tap('Use mine');
+    expect(text('result-recipe')).toBe('100 : 17 by weight');
+  });
+
+  test('and a material’s changes are offered back', async () => {
+    await pick('Material', 'Primer');
+    type({ Thinner: '5' });
+    await failStartAndRetry({ 'Target total': '1.17' });
+    expect([text('result-recipe'), text('toast')]).toEqual([
+      '100 : 17 by weight',
+      'Cleared 5 % thinner',
+    ]);
+    await tap('Undo');
+    expect([picked('Material'), text('result-changed')]).toEqual(['Primer', '5 % thinner']);
+  });
 });
 
 test('unreadable rows are counted beside those that load', async () => {

@@ -80,7 +80,7 @@ describe('saving the chosen material', () => {
     expect([field('Target total').props.value, field('Thinner').props.value]).toEqual(['', '20']);
     await editMaterial('Floor', async () => {
       await pick('Unit', 'L');
-      await tap('Change to L');
+      await tap('Empty');
       type({ 'Base parts': '3', 'Hardener parts': '1', Thinner: '10' });
     });
     expect(field('Thinner')).toHaveDisplayValue('10');
@@ -88,10 +88,10 @@ describe('saving the chosen material', () => {
   });
 });
 
-test('a base amount is cleared on a change of unit', async () => {
+test('an earlier base amount is cleared on a change of unit', async () => {
   await launch();
   await choose('Base');
-  type({ 'Base amount': '500' });
+  type({ 'Base amount': '500', Thinner: '5' });
   await pick('Unit', 'g');
   expect([field('Base amount').props.value, amounts()]).toEqual(['', NO_RESULT]);
 });
@@ -215,16 +215,18 @@ describe('the calculation', () => {
       expect([text('result-total'), text('result-changed')]).toEqual(['3.30', '20 % thinner']);
     });
 
-    test('asks about today’s unit and coverage, and takes all changes back at once', async () => {
+    test('asks about today’s unit in Total, and about the coverage in Area', async () => {
       await choose('Area');
       type({ Area: '11', 'Coverage per coat': '0.4' });
       await choose('Total');
       await pick('Unit', 'g');
       await leaveFor(61);
       await comeBack[how]();
-      expect(text('away-keep')).toBe('Keep g as the unit and 0.4 kg/m²');
+      expect(text('away-keep')).toBe('Keep g as the unit');
       await tap('Use the material’s');
       await choose('Area');
+      expect(text('away-question')).toBe('Still 0.4 kg/m²?');
+      await tap('Use the material’s');
       expect(amounts()).toBe('2.00 1.00 0.30 0.00 3.30');
     });
 

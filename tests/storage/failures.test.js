@@ -1,7 +1,11 @@
 import { createStorage } from '../../src/api/storage/createStorage';
 import { migrations } from '../../src/api/storage/migrations';
+import { changeForm, useCalculator } from '../../src/stores/calculator';
 import { deleteMaterial, duplicateMaterial, saveMaterial } from '../../src/stores/materials';
 import { addRecord, deleteRecords, editRecord } from '../../src/stores/recordChanges';
+import { keepRemembering } from '../../src/stores/remember';
+import { openData, useStartup } from '../../src/stores/startup';
+import { tellAppState } from '../support/device';
 import { createMemoryEngine, engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';
 import { idOf, material, record, storedValues } from '../support/sampleData';
@@ -38,10 +42,88 @@ async function reopened(values) {
   return [await fresh.getAll('materials'), await fresh.getAll('records')];
 }
 
+const settle = () => jest.advanceTimersByTimeAsync(1000);
+
+async function start() {
+  forgetState();
+  await openData();
+}
+
+async function typeAndPause(changes) {
+  changeForm(changes);
+  await settle();
+}
+
+/** Does some `work` in an app that has started, and then leaves it. */
+async function workAndLeave(work) {
+  const stop = keepRemembering();
+  await work();
+  tellAppState('change', 'background');
+  await settle();
+  stop();
+}
+
+/** Stores 100 : 17 as Custom's recipe, beside START. */
+async function rememberRatio() {
+  engine.reset(START);
+  await start();
+  await workAndLeave(() => typeAndPause({ baseParts: '100', hardenerParts: '17' }));
+}
+
+async function callsOf(work) {
+  const before = engine.calls.length;
+  await work();
+  return engine.calls.length - before;
+}
+
+async function formAfterRestart() {
+  await start();
+  return useCalculator.getState().form;
+}
+
 describe.each([
   ['once', false],
   ['for good', true],
 ])('when the Nth engine call fails %s', (_, forGood) => {
+  test('a changed calculation is stored on leaving', async () => {
+    await rememberRatio();
+    let callCount;
+    await workAndLeave(async () => {
+      callCount = await callsOf(() => typeAndPause({ hardenerParts: '20' }));
+    });
+    expect(callCount).toBeGreaterThan(1);
+
+    for (let n = 1; n <= callCount; n += 1) {
+      await rememberRatio();
+      const before = { ...engine.values };
+      await workAndLeave(async () => {
+        engine.failCall(n, forGood);
+        await typeAndPause({ hardenerParts: '20' });
+        expect(engine.values).toEqual(before);
+        engine.mend();
+      });
+      expect(await formAfterRestart()).toMatchObject({ baseParts: '100', hardenerParts: '20' });
+    }
+  });
+
+  test('a start loses neither the remembered recipe nor what is typed before Retry', async () => {
+    await rememberRatio();
+    const callCount = await callsOf(start);
+    expect(callCount).toBeGreaterThan(1);
+
+    for (let n = 1; n <= callCount; n += 1) {
+      await rememberRatio();
+      engine.failCall(n, forGood);
+      await start();
+      expect(useStartup.getState().resumed).toBe(false);
+      changeForm({ totalAmount: '12' });
+      engine.mend();
+      await openData();
+      await workAndLeave(settle);
+      expect(await formAfterRestart()).toMatchObject({ hardenerParts: '17', totalAmount: '12' });
+    }
+  });
+
   test.each(Object.keys(ACTIONS))('%s leaves the old state or the new', async (name) => {
     engine.reset(START);
     expect(await ACTIONS[name]()).toBeTruthy();

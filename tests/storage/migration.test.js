@@ -107,7 +107,10 @@ describe('a calculation that version 2 remembered', () => {
 
   test('still asks about a change that was an hour old', () => {
     const form = { ...calculation.form, baseParts: '5' };
-    expect(reopened({ form, wasAway: true })).toMatchObject({ asksToKeep: true, stale: ['ratio'] });
+    expect(reopened({ form, wasAway: true })).toMatchObject({
+      toConfirm: ['ratio'],
+      mix: undefined,
+    });
   });
 });
 

@@ -103,7 +103,7 @@ describe('a remembered calculation', () => {
   test('still asks about a reversed answer that was an hour old', async () => {
     const reversed = { ...IN_AREA, thinnerPct: '0', coverageBasis: 'unthinned' };
     expect((await reopen(reversed, { stale: ['coverageBasis'] })).obstacle).toBe(
-      'Confirm Sand on top',
+      'Confirm additive in the coverage',
     );
   });
 

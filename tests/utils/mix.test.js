@@ -266,6 +266,8 @@ test.each([
   expectEqual(convert(new Fraction(1), from, to), new Fraction(amount));
 });
 
+const CATALYSED = { mode: 'base', baseParts: 100 };
+
 const AREA = {
   mode: 'area',
   areaM2: 20,
@@ -295,6 +297,18 @@ test.each([
     { mode: 'base', given: 'hardener', hardenerAmount: 540, baseParts: 4, unit: 'g', decimals: 0 },
     'Scale reads',
     '2700|540|||',
+  ],
+  // 175 g of catalyst, weighed apart, brings the pail to 35.175, so 35.35 pours the thinner's 176 g.
+  [
+    { ...CATALYSED, baseAmount: 35, hardenerParts: 0.5, thinnerPct: 0.5 },
+    'Scale reads',
+    '35.00|Separately|35.35||',
+  ],
+  // From 30.045, a reading of 30.35 would pour 305 g of thinner in place of 300.
+  [
+    { ...CATALYSED, baseAmount: 30, hardenerParts: 0.15, thinnerPct: 1 },
+    'Scale reads',
+    '30.00|Separately|Separately||',
   ],
   [AREA, 'Per coat', '8.80 kg|2.20 kg|||11.00 kg'],
   [{ ...AREA, areaM2: 0.5 }, 'Per coat', '0.22 kg|55 g|||275 g'],

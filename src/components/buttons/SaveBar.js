@@ -1,22 +1,35 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../utils/look/theme';
+import { TOUCH_SIZE, space } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
+import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { ActionBar } from './ActionBar';
 import { Button } from './Button';
+import { Tappable } from './Tappable';
+
+function Obstacle({ text, onPress }) {
+  const line = (props) => (
+    <Text testID="save-obstacle" {...props}>
+      {strings.obstacle.toSave(text)}
+    </Text>
+  );
+  if (!onPress) return line({ variant: 'small', style: styles.obstacle });
+  return (
+    <Tappable onPress={onPress} style={styles.link}>
+      {line({ variant: 'label', tone: 'action', style: styles.linkText })}
+      <Icon name="next" tone="action" size={20} />
+    </Tappable>
+  );
+}
 
 /**
  * A form's buttons, ending in Save. An `obstacle` disables it and says what it waits for.
  * While `saving` it says so, and takes no tap.
  */
-export function SaveBar({ obstacle, disabled, saving, onSave, testID, children }) {
+export function SaveBar({ obstacle, onObstaclePress, disabled, saving, onSave, testID, children }) {
   return (
     <View>
-      {obstacle && (
-        <Text testID="save-obstacle" variant="small" style={styles.obstacle}>
-          {strings.obstacle.toSave(obstacle)}
-        </Text>
-      )}
+      {obstacle && <Obstacle text={obstacle} onPress={onObstaclePress} />}
       <ActionBar>
         {children}
         <Button
@@ -33,4 +46,12 @@ export function SaveBar({ obstacle, disabled, saving, onSave, testID, children }
 
 const styles = StyleSheet.create({
   obstacle: { paddingHorizontal: space.m, paddingTop: space.s },
+  link: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -space.s,
+    paddingHorizontal: space.m,
+  },
+  linkText: { flexShrink: 1 },
 });

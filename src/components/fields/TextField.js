@@ -54,7 +54,7 @@ export function TextField({
 
   return (
     <View ref={field} collapsable={false} style={[controlStyles.field, cell]}>
-      <Text variant="label">{label}</Text>
+      {label && <Text variant="label">{label}</Text>}
       <View
         ref={box}
         collapsable={false}

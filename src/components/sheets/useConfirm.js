@@ -7,7 +7,8 @@ import { Sheet, SheetTitle } from './Sheet';
 
 /**
  * Returns `[dialog, ask]`. Render `dialog`; `ask({ title, body, yes, no }, onYes, { safe })` opens
- * it. Unless `safe`, its yes button is red. It is not `Alert`, which does nothing in a browser.
+ * it. Unless `safe`, its yes button is red. A question with `keep` has a third button, for the
+ * option `onKeep`. It is not `Alert`, which does nothing in a browser.
  */
 export function useConfirm() {
   const [asked, setAsked] = useState(null);
@@ -17,10 +18,10 @@ export function useConfirm() {
   );
   const close = () => setAsked(null);
 
-  function confirm() {
+  const answerWith = (action) => () => {
     close();
-    asked.onYes();
-  }
+    action();
+  };
 
   const dialog = asked && (
     <Sheet title={asked.question.title} onClose={close}>
@@ -30,7 +31,13 @@ export function useConfirm() {
           {asked.question.body}
         </Text>
       </ScrollView>
-      <ConfirmButtons question={asked.question} safe={asked.safe} onYes={confirm} onNo={close} />
+      <ConfirmButtons
+        question={asked.question}
+        safe={asked.safe}
+        onYes={answerWith(asked.onYes)}
+        onKeep={answerWith(asked.onKeep)}
+        onNo={close}
+      />
     </Sheet>
   );
   return [dialog, ask];

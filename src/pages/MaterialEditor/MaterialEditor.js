@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { newId } from '../../api/ids';
 import { decimalMark } from '../../api/locale';
 import { SaveBar } from '../../components/buttons/SaveBar';
@@ -22,6 +22,7 @@ import { useLeaveGuard } from '../common/form/useLeaveGuard';
 import { useLocalForm } from '../common/form/useLocalForm';
 import { Page } from '../common/page/Page';
 import { MaterialFields } from './MaterialFields';
+import { RecipeChanges } from './RecipeChanges';
 
 const words = strings.editor;
 
@@ -48,6 +49,7 @@ export function MaterialEditor({ navigation, route }) {
   const { binding, obstacle, edited, locked } = useLocalForm(() =>
     setUpForm(opened, fromCalculator),
   );
+  const form = useRef(null);
   const [dialog, ask] = useConfirm();
   const leave = useLeaveGuard(edited, ask, locked);
 
@@ -70,16 +72,18 @@ export function MaterialEditor({ navigation, route }) {
         <SaveBar
           testID="material-save"
           obstacle={obstacle}
+          onObstaclePress={() => form.current.reveal(binding.store.getState().blocked[0])}
           saving={locked}
           onSave={() => save(opened)}
         />
       }
     >
-      <FormScroll>
-        <FormContext value={binding}>
+      <FormContext value={binding}>
+        <FormScroll ref={form}>
           <MaterialFields />
-        </FormContext>
-      </FormScroll>
+        </FormScroll>
+        {opened && <RecipeChanges stored={opened} />}
+      </FormContext>
       {dialog}
     </Page>
   );

@@ -10,28 +10,22 @@ import { Text } from '../../components/text/Text';
 import { space } from '../../utils/look/theme';
 import { calculateMix } from '../../utils/mix/mix';
 import { describeMoment } from '../../utils/words/describe';
-import { describeInput } from '../../utils/words/describeInput';
-import { describeKits } from '../../utils/words/describePlan';
+import { describeKitCount } from '../../utils/words/describePlan';
 import { sideColumn } from '../../utils/words/sideColumn';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
+import { RecordInputs } from './RecordInputs';
 
-/** A record's frozen inputs and figures. The side column and the kits follow from those inputs. */
+/** A record's frozen figures, and then its inputs. The side column and the kits follow from those. */
 export const RecordCard = memo(function RecordCard({ record }) {
   const { inputs, figures } = record;
   const materialName = useRecordMaterialName(record);
   const { width } = useMargins();
   const mix = calculateMix(inputs);
-  const lines = [...describeInput(inputs, decimalMark), describeKits(mix, inputs, decimalMark)];
   const caption = (
     <>
       <View style={styles.caption}>
         <Text variant="strong">{materialName}</Text>
         <Text variant="label">{describeMoment(record.createdAt)}</Text>
-        {lines.filter(Boolean).map((line) => (
-          <Text key={line} variant="small">
-            {line}
-          </Text>
-        ))}
       </View>
       <View style={styles.bar}>
         <MixBar recipe={inputs} />
@@ -45,11 +39,13 @@ export const RecordCard = memo(function RecordCard({ record }) {
           input={inputs}
           figures={figures}
           side={sideColumn(mix, inputs, decimalMark)}
+          kits={describeKitCount(mix, inputs)}
           mark={decimalMark}
           pageWidth={width}
         />
       </MixCard>
       <Disclaimer />
+      <RecordInputs inputs={inputs} mix={mix} />
     </View>
   );
 });

@@ -1,11 +1,13 @@
-import { AMOUNT_FIELDS, JOB_FIELDS } from '../fields/fields';
+import { AMOUNT_FIELDS, JOB_FIELDS, RECIPE_FIELDS } from '../fields/fields';
 import { pickFields } from '../fields/kinds';
 import { SETTINGS, keptThroughEdit, pickSettings } from '../fields/settings';
-import { CUSTOM, clearOtherUnits, withChanges } from '../forms/recipeForm';
+import { isEdited } from '../forms/form';
+import { CUSTOM, clearOtherUnits, typedField, withChanges } from '../forms/recipeForm';
 import { isByKits } from '../mix/modes';
 import { sameFamily } from '../mix/units';
+import { describeSettings } from '../words/describeSettings';
 import { NO_AMOUNTS, blankForm, sampleForm, startingFrom } from './calculatorForm';
-import { changesIn, settingsIn } from './changes';
+import { changesIn, endedUnasked, settingsIn } from './changes';
 
 // Each step takes a Calculation, and returns those of its properties that change.
 
@@ -14,9 +16,10 @@ import { changesIn, settingsIn } from './changes';
  * @property {object} material The chosen one, or CUSTOM.
  * @property {object} form What is typed and picked.
  * @property {?object} ownCustom Custom's form, while a material or a record's recipe is on show.
- * @property {?{reason, id, name}} notice Why it is not as the user might expect, and of which material.
+ * @property {?{reason, id, name, ended}} notice Why it is not as the user might expect.
  * @property {?{projectName, colorCode}} job Of the record that it was recalculated from.
  * @property {string[]} stale The changed settings that are over an hour old.
+ * @property {?string} lastTyped The field that the last step typed in. It is not remembered.
  */
 
 const SETTLED = { notice: null, job: null, stale: [] };
@@ -34,12 +37,13 @@ function givenAfter(form, changes) {
   return changes.given ?? (returnsToBase ? 'base' : form.given);
 }
 
-export function edit({ form, stale }, changes) {
-  const next = withChanges(startingFrom(givenAfter(form, changes), form), changes);
+export function edit({ form, stale, lastTyped }, changes) {
+  const next = withChanges(startingFrom(givenAfter(form, changes), form), changes, lastTyped);
   const isTypedNow = (setting) => SETTINGS[setting].some(({ name }) => name in changes);
   return {
     form: next,
     stale: stale.filter((setting) => !isTypedNow(setting)),
+    lastTyped: typedField(changes),
   };
 }
 
@@ -110,18 +114,43 @@ export function follow(calculation, found, mark) {
   if (!stored) return { ...toOwnCustom(calculation), notice: noticeFor(material, found) };
 
   const [before, after] = [material, stored].map((each) => blankForm(each, form.mode, mark));
-  const kept = keptThroughEdit(...[before, after, form].map((each) => settingsIn(each, mark)));
+  const recipes = [before, after, form].map((each) => settingsIn(each, mark));
+  const kept = keptThroughEdit(...recipes);
   const next = withAmountsOf(
     JOB_FIELDS,
     form,
     { ...after, ...pickSettings(kept, form) },
     form.given,
   );
-  const isNewFamily = !sameFamily(material.unit, stored.unit);
+  const followed = { material: stored, form: next };
+  if (!sameFamily(material.unit, stored.unit)) {
+    return { ...followed, notice: noticeFor(stored, found, 'newFamily') };
+  }
+  const ended = describeSettings(endedUnasked(...recipes), recipes[2], mark);
+  return ended.length > 0
+    ? { ...followed, notice: { ...noticeFor(stored, found, 'endedChanges'), ended } }
+    : followed;
+}
+
+const isSample = (form, mark) =>
+  form.hasSampleRatio && !isEdited(RECIPE_FIELDS, form, sampleForm(form.mode, mark));
+
+/**
+ * Carries on with a calculation that was `begun` before the stored one could be read. Custom's
+ * stored recipe takes the sample's place, or is kept aside if another has been typed.
+ */
+export function carryOn(stored, begun, mark) {
+  const { material, form, notice, job, stale } = begun;
+  const own = stored.ownCustom ?? stored.form;
+  const ownCustom = isSample(own, mark) ? begun.ownCustom : own;
+  if (material !== CUSTOM || !isSample(form, mark)) {
+    return { material, form, ownCustom, notice, job, stale };
+  }
+  const next = toOwnCustom({ form, ownCustom: own });
+  const { coats, wastePct } = form;
   return {
-    material: stored,
-    form: next,
-    ...(isNewFamily && { notice: noticeFor(stored, found, 'newFamily') }),
+    ...next,
+    form: withAmountsOf(AMOUNT_FIELDS, form, { ...next.form, coats, wastePct }, form.given),
   };
 }
 

@@ -1,6 +1,8 @@
 import { SETTING_FIELDS } from '../fields/fields';
 import {
   differences,
+  differingFields,
+  keptThroughEdit,
   pickForMaterial,
   pickSettings,
   SETTING_NAMES,
@@ -11,7 +13,7 @@ import {
 import { readField } from '../forms/form';
 import { CUSTOM, clearOtherUnits } from '../forms/recipeForm';
 import { withMaterialChanges } from '../materials/materialForm';
-import { ANSWERS } from '../mix/recipe';
+import { ANSWERS, EXTRAS, extrasIn } from '../mix/recipe';
 import { blankForm } from './calculatorForm';
 
 // A calculation is a material and today's changes to it.
@@ -32,11 +34,24 @@ const reverses = (answer, today, material) =>
   today[answer] !== null &&
   (answer !== 'additiveCounted' || today.additiveName === material.additiveName);
 
+const changesFrom = (own, today) =>
+  differences(today, own).filter(
+    (setting) => !ANSWERS.includes(setting) || reverses(setting, today, own),
+  );
+
 /** The settings in which `today`, from settingsIn, differs from the material. */
-export function changesIn(today, material) {
-  if (material === CUSTOM) return [];
-  return differences(today, settingsOf(material)).filter(
-    (setting) => !ANSWERS.includes(setting) || reverses(setting, today, material),
+export const changesIn = (today, material) =>
+  material === CUSTOM ? [] : changesFrom(settingsOf(material), today);
+
+/**
+ * Today's changes that an edit of the material from `before` to `after` ends, although none of
+ * their fields was edited: 3 : 1 ends with a new thinner in parts.
+ */
+export function endedUnasked(before, after, today) {
+  const kept = keptThroughEdit(before, after, today);
+  const isEdited = ({ name }) => before[name] !== after[name];
+  return changesFrom(before, today).filter(
+    (setting) => !kept.includes(setting) && !differingFields(setting, before, today).some(isEdited),
   );
 }
 
@@ -58,9 +73,15 @@ export function takenBack({ form, material }, settings, mark) {
   return clearOtherUnits(form, { ...form, ...pickSettings(linked, own) });
 }
 
-/** An editor's `form`, with those settings of a calculation that are on its screen. */
-export const withSettingsOnScreen = (editorForm, { form, input, changed }) => ({
-  ...withMaterialChanges(editorForm, pickForMaterial(shaping(SETTING_NAMES, input), form)),
-  decimals: input.decimals,
-  decimalsPicked: form.decimalsPicked && !changed.includes('unit'),
-});
+/** These belong to the job, and are not saved over a material's. */
+const OF_THE_JOB = ['unit', 'coats', 'wastePct'];
+
+/** An editor's `form`, with the settings that a calculation has on screen, and their answers. */
+export function withSettingsOnScreen(editorForm, { material, form, input }) {
+  const answers = extrasIn(input).map((name) => EXTRAS[name].counted);
+  const onScreen = [...shaping(SETTING_NAMES, input), ...answers];
+  const taking = (settings) => withMaterialChanges(editorForm, pickForMaterial(settings, form));
+  return material === CUSTOM
+    ? { ...taking([...onScreen, 'decimals']), decimalsPicked: form.decimalsPicked }
+    : taking(onScreen.filter((setting) => !OF_THE_JOB.includes(setting)));
+}

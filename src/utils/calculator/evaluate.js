@@ -12,7 +12,7 @@ import { isByArea, isByKits } from '../mix/modes';
 import { ANSWERS, hasShares, tellsArea } from '../mix/recipe';
 import { UNITS } from '../mix/units';
 import { describeCovers, describeKitCount } from '../words/describePlan';
-import { describeSettings } from '../words/describeSettings';
+import { briefNoun, describeSettings } from '../words/describeSettings';
 import { sideColumn } from '../words/sideColumn';
 import { strings } from '../words/strings';
 import { startsFor } from './calculatorForm';
@@ -103,7 +103,8 @@ function compareSettings({ form, material }, mark) {
  * While it does, `obstacle` says why, `needs` names the field, and there is no `mix`, `figures` or
  * `side`. `today` has the settings as typed, `changes` names those that differ from the material's,
  * and `changed` those of them that this mode marks. Typing an amount leaves these as they were in
- * the `last` evaluated calculation, so that nothing draws them again.
+ * the `last` evaluated calculation, so that nothing draws them again. `toConfirm` are the marked
+ * ones that are over an hour old. It `isReadable` if at most the coverage's answers are missing.
  */
 export function evaluate(calculation, mark, last) {
   const { today, changes, changed, starts } =
@@ -111,7 +112,8 @@ export function evaluate(calculation, mark, last) {
   const { values, readings, blocked, obstacle } = read(calculation, starts, mark);
   const input = { ...values, materialId: calculation.material.id };
   const stale = calculation.stale.filter((setting) => changes.includes(setting));
-  const asksToKeep = stale.some((setting) => changed.includes(setting));
+  const toConfirm = stale.filter((setting) => changed.includes(setting));
+  const asksToKeep = toConfirm.length > 0;
   const needs = asksToKeep ? 'stale' : blocked[0];
   const mix = needs ? undefined : calculateMix(input);
   return {
@@ -122,11 +124,11 @@ export function evaluate(calculation, mark, last) {
     changes,
     changed,
     stale,
-    asksToKeep,
+    toConfirm,
     isReadable: !asksToKeep && blocked.every((name) => ANSWERS.includes(name)),
     needs,
     obstacle: asksToKeep
-      ? strings.obstacle.confirm(describeSettings(stale, today, mark))
+      ? strings.obstacle.confirm(toConfirm.map((setting) => briefNoun(setting, today)))
       : obstacle,
     mix,
     figures: mix && toFigures(mix, input),

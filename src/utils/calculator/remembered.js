@@ -50,7 +50,9 @@ const isJob = (job) =>
   ['projectName', 'colorCode'].every((name) => isValid(RECORD_FIELDS[name], job?.[name]));
 
 const isNotice = (notice) =>
-  Object.keys(strings.calculator.notices).includes(notice?.reason) && isText(notice.name);
+  Object.keys(strings.calculator.notices).includes(notice?.reason) &&
+  isText(notice.name) &&
+  (notice.reason !== 'endedChanges' || Array.isArray(notice.ended));
 
 function asCalculation(stored, mark, now) {
   const form = asForm(stored?.form, stored?.mark, mark);

@@ -1,7 +1,7 @@
 import { JOB_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS } from '../fields/fields';
 import { defaultsOf } from '../fields/kinds';
 import { SETTINGS, SETTING_NAMES } from '../fields/settings';
-import { ANSWERS, EXTRAS, EXTRA_NAMES, measureOf, numberOf } from '../mix/recipe';
+import { ANSWERS, EXTRAS, EXTRA_NAMES, shareField } from '../mix/recipe';
 import { UNITS, sameFamily } from '../mix/units';
 import { parseNumber } from '../numbers/parseNumber';
 import { strings } from '../words/strings';
@@ -56,11 +56,12 @@ function followUnit(form, unit) {
   return changes;
 }
 
-/** What follows from a new measure: 10 % never becomes 10 parts, so only a 0 is kept. */
-const followMeasure = (form, name, measure) => ({
-  [EXTRAS[name][measureOf(name, form)]]: null,
-  [EXTRAS[name][measure]]: isZero(numberOf(name, form)) ? '0' : null,
-});
+/** What follows from a new measure. 10 % never becomes 10 parts, unless the 10 was `lastTyped`. */
+function followMeasure(form, name, measure, lastTyped) {
+  const field = shareField(name, form);
+  const kept = field === lastTyped ? form[field] : null;
+  return { [field]: null, [EXTRAS[name][measure]]: isZero(form[field]) ? '0' : kept };
+}
 
 const MEASURED = Object.entries(JOB_FIELDS).filter(([, field]) => field.unit);
 
@@ -73,8 +74,17 @@ export function clearOtherUnits(form, next) {
   return { ...next, ...Object.fromEntries(stale.map(([name]) => [name, null])) };
 }
 
-/** A form after the user's `changes`, with all that follows from them. */
-export function withChanges(form, changes) {
+/** The field that these changes are the typing of, or null if they fill in several. */
+export function typedField(changes) {
+  const names = Object.keys(changes);
+  return names.length === 1 ? names[0] : null;
+}
+
+/**
+ * A form after the user's `changes`, with all that follows from them. People type a number and then
+ * pick its unit, so that pick keeps the field that was `lastTyped`, by the change just before.
+ */
+export function withChanges(form, changes, lastTyped) {
   const next = { ...form };
   const differs = (name) => name in changes && changes[name] !== form[name];
   if (differs('unit')) Object.assign(next, followUnit(form, changes.unit));
@@ -82,7 +92,10 @@ export function withChanges(form, changes) {
   if ('baseParts' in changes || 'hardenerParts' in changes) next.hasSampleRatio = false;
   for (const name of EXTRA_NAMES) {
     const { measure } = EXTRAS[name];
-    if (differs(measure)) Object.assign(next, followMeasure(form, name, changes[measure]));
+    if (differs(measure))
+      Object.assign(next, followMeasure(form, name, changes[measure], lastTyped));
   }
-  return clearOtherUnits(form, Object.assign(next, changes));
+  Object.assign(next, changes);
+  const picksItsUnit = differs('unit') && JOB_FIELDS[lastTyped]?.unit?.(next) === next.unit;
+  return { ...clearOtherUnits(form, next), ...(picksItsUnit && { [lastTyped]: form[lastTyped] }) };
 }

@@ -25,8 +25,8 @@ const typedShare = (form) =>
  * As withChanges. What was said of an additive does not hold for one of another name, nor a kit
  * that includes it for another share.
  */
-export function withMaterialChanges(form, changes) {
-  const next = withChanges(form, changes);
+export function withMaterialChanges(form, changes, lastTyped) {
+  const next = withChanges(form, changes, lastTyped);
   if (typedName(next) !== typedName(form)) {
     return { ...next, additiveCounted: changes.additiveCounted ?? null, additiveInKit: null };
   }

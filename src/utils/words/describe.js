@@ -66,15 +66,19 @@ export function describeParts(recipe, mark) {
     .join(' : ');
 }
 
+/** "5 %" or "12 parts". */
+export const describeShare = (name, recipe, mark) =>
+  words.quantity(formatNumber(numberOf(name, recipe), mark), measureOf(name, recipe));
+
 /** "5 % thinner", "12 parts Sand" or "no thinner". */
 export function describeExtra(name, recipe, mark) {
   const [number, measure] = [numberOf(name, recipe), measureOf(name, recipe)];
   if (number === null) return null;
   if (number === 0) return words.none(extraName(name, recipe));
-  const phrase = `${words.quantity(formatNumber(number, mark), measure)} ${extraName(name, recipe)}`;
+  const phrase = `${describeShare(name, recipe, mark)} ${extraName(name, recipe)}`;
   // With no ratio on show, parts would be on no scale.
   return measure === 'parts' && recipe.hardenerParts === 0 && recipe.baseParts !== null
-    ? words.toBase(phrase, formatNumber(recipe.baseParts, mark))
+    ? `${phrase} ${words.toBaseParts(formatNumber(recipe.baseParts, mark))}`
     : phrase;
 }
 

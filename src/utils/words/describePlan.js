@@ -96,9 +96,12 @@ export const describeKitCount = (mix, input) =>
 export const describeJobKits = (mix, input, mark) =>
   words.kits(describeKitCount(mix, input), describeKitSize(input, mark));
 
+export const describeBatchList = (mix, input, mark) =>
+  words.batches(input.coats, describeBatches(mix, input, mark));
+
 /** The kits, what they hold and their batches; null if the calculation counts no kits. */
 export function describeKits(mix, input, mark) {
   if (!countsKits(input)) return null;
-  const batches = words.batches(input.coats, describeBatches(mix, input, mark));
+  const batches = describeBatchList(mix, input, mark);
   return `${describeJobKits(mix, input, mark)} ${describeKitContents(input)} ${batches}`;
 }

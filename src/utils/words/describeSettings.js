@@ -1,7 +1,8 @@
 import { SETTINGS, recipeDifferences, settingsOf, shaping } from '../fields/settings';
-import { EXTRA_NAMES, isCounted, measureOf, numberOf } from '../mix/recipe';
+import { EXTRA_NAMES, isCounted, numberOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
+  briefName,
   describeAnswer,
   describeCoverageValue,
   describeExtra,
@@ -9,6 +10,7 @@ import {
   describeKitSize,
   describeMeasure,
   describeParts,
+  describeShare,
   extraName,
   isInRatio,
   joinPhrases,
@@ -24,6 +26,10 @@ const settingLabel = (setting) => strings.settings[setting] ?? strings.fields[se
 /** "ratio", "kit size" or "Sand", for within a sentence. */
 export const settingNoun = (setting, recipe) =>
   EXTRA_NAMES.includes(setting) ? extraName(setting, recipe) : settingLabel(setting).toLowerCase();
+
+/** The same for a text that must fit one line. */
+export const briefNoun = (setting, recipe) =>
+  EXTRA_NAMES.includes(setting) ? briefName(setting, recipe) : settingNoun(setting, recipe);
 
 const PHRASES = {
   unit: ({ unit }) => words.inUnit(strings.optionLabel(unit)),
@@ -63,7 +69,7 @@ export const describeSettings = (settings, recipe, mark) =>
     );
 
 function extraValue(name, recipe, mark) {
-  const share = words.quantity(formatNumber(numberOf(name, recipe), mark), measureOf(name, recipe));
+  const share = describeShare(name, recipe, mark);
   return name === 'additive' && recipe.additiveName ? `${share} ${extraName(name, recipe)}` : share;
 }
 
@@ -92,7 +98,7 @@ const VALUES = {
   wastePct: ({ wastePct }, mark) => words.quantity(formatNumber(wastePct, mark), '%'),
 };
 
-const describeValue = (setting, recipe, mark) =>
+export const describeValue = (setting, recipe, mark) =>
   VALUES[setting] ? VALUES[setting](recipe, mark) : describeSetting(setting, recipe, mark);
 
 /** Two materials side by side: `{ label, texts, differs }` for each setting that either has. */
@@ -134,3 +140,10 @@ export function recipePhrases(input, mark, changed = []) {
 
 export const describeRecipe = (input, mark) =>
   joinPhrases(...recipePhrases(input, mark).map(({ text }) => text));
+
+/** What an edit changes in a material's recipe: "Thinner 5 % to 8 %. Coats 1 to 2." */
+export const describeEdit = (before, after, mark) =>
+  describeDifferences(before, after, mark)
+    .filter(({ differs }) => differs)
+    .map(({ label, texts }) => strings.editor.change(label, ...texts))
+    .join(' ');

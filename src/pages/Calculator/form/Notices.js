@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { decimalMark } from '../../../api/locale';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
@@ -26,19 +27,18 @@ import { RetryButton } from '../../common/page/RetryButton';
 
 const words = strings.calculator;
 
-const selectKeepLabel = ({ today, stale }) =>
-  words.away.keep(describeSettings(stale, today, decimalMark));
+const selectOldChanges = ({ today, toConfirm }) => describeSettings(toConfirm, today, decimalMark);
 
 function KeepQuestion() {
-  const number = useCalculator(({ stale }) => stale.length);
+  const changes = useCalculator(useShallow(selectOldChanges));
   return (
-    <Question testID="away-question" anchor="stale" text={words.away.question(number)}>
+    <Question testID="away-question" anchor="stale" text={words.away.question(changes)}>
       <ButtonRow>
-        <Button testID="away-keep" label={useCalculator(selectKeepLabel)} onPress={keepChanges} />
+        <Button testID="away-keep" label={words.away.keep(changes)} onPress={keepChanges} />
         <Button
           testID="away-drop"
           label={words.away.drop}
-          onPress={() => takeBack(useCalculator.getState().stale)}
+          onPress={() => takeBack(useCalculator.getState().toConfirm)}
         />
       </ButtonRow>
     </Question>
@@ -46,11 +46,11 @@ function KeepQuestion() {
 }
 
 /** Null once a material that was missing is back. */
-function describeNotice({ reason, id, name }, byId) {
+function describeNotice({ reason, id, name, ended }, byId) {
   const material = byId.get(id);
   const isAboutMissing = reason === 'deleted' || reason === 'unreadable';
   if (isAboutMissing === Boolean(material)) return null;
-  return words.notices[reason](isolate(name), material && describeMeasure(material.unit));
+  return words.notices[reason](isolate(name), material && describeMeasure(material.unit), ended);
 }
 
 function CalculationNotice({ text, borrowed }) {
@@ -82,7 +82,7 @@ export function Notices() {
     ({ material, ownCustom }) => material === CUSTOM && ownCustom !== null,
   );
   const notice = borrowed ? words.ownKept(reason) : reason;
-  const asksToKeep = useCalculator((state) => state.asksToKeep);
+  const asksToKeep = useCalculator(({ toConfirm }) => toConfirm.length > 0);
   return (
     <>
       {status === 'failed' && (

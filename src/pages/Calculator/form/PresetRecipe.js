@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { FieldRow } from '../../../components/fields/FieldRow';
+import { controlStyles } from '../../../components/fields/controlStyles';
+import { FieldRow, useRowCell } from '../../../components/fields/FieldRow';
 import { Icon } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useCalculator } from '../../../stores/calculator';
@@ -41,13 +42,37 @@ function ShareInput({ component, ...props }) {
   );
 }
 
-/** Two shares that wrap to a new line together. */
-function Pair({ first, second, secondLabel }) {
-  const width = useCalculator(({ form }) => widthIn(form, first) + space.s + widthIn(form, second));
+/** The colon, with the gap on either side. */
+const COLON_WIDTH = space.m;
+
+/** Two fields that read as one ratio, as "Hardener 15" would look like an amount. */
+function Ratio() {
+  const width = useCalculator(
+    ({ form }) => widthIn(form, 'base') + COLON_WIDTH + widthIn(form, 'hardener'),
+  );
+  return (
+    <View style={[controlStyles.field, useRowCell(width)]}>
+      <Text variant="label">{strings.form.ratio}</Text>
+      <View style={styles.ratio}>
+        <ShareInput component="base" shownLabel={false} />
+        <Text aria-hidden variant="title">
+          :
+        </Text>
+        <ShareInput component="hardener" shownLabel={false} />
+      </View>
+    </View>
+  );
+}
+
+/** Thinner and additive, which wrap to a new line together. */
+function Extras() {
+  const width = useCalculator(
+    ({ form }) => widthIn(form, 'thinner') + space.s + widthIn(form, 'additive'),
+  );
   return (
     <FieldRow width={width}>
-      <ShareInput component={first} />
-      <ShareInput component={second} shownLabel={secondLabel} />
+      <ShareInput component="thinner" />
+      <ShareInput component="additive" />
     </FieldRow>
   );
 }
@@ -59,8 +84,8 @@ export function PresetRecipe() {
     <>
       <KitContents />
       <Fields names={[...RATIO, ...useExtraFields()]}>
-        <Pair first="base" second="hardener" secondLabel={strings.amounts.hardener} />
-        <Pair first="thinner" second="additive" />
+        <Ratio />
+        <Extras />
       </Fields>
       <Changes />
       {notes !== '' && (
@@ -76,6 +101,7 @@ export function PresetRecipe() {
 }
 
 const styles = StyleSheet.create({
+  ratio: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 3 },
   notes: { flexDirection: 'row', gap: space.s },
   text: { flex: 1, paddingTop: 2 },
 });

@@ -7,7 +7,8 @@ import { noteKey, noteLeaving, useMessage } from './typing';
 
 /**
  * A TextField bound to the enclosing form's field `name`. Its message is shown by FieldMessage.
- * `label` replaces the field's own, and `shownLabel` replaces it for the eye only.
+ * `label` replaces the field's own, and `shownLabel` replaces it for the eye only, or if false
+ * leaves it out.
  */
 export function BoundField({ name, label, shownLabel, ...props }) {
   const form = useForm();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { decimalMark } from '../../../api/locale';
 import { isEdited, readForm } from '../../../utils/forms/form';
+import { typedField } from '../../../utils/forms/recipeForm';
 
 function createForm({ fields, start, form = start, idPrefix, read, apply }) {
   const stateFor = (form) => ({
@@ -15,8 +16,10 @@ function createForm({ fields, start, form = start, idPrefix, read, apply }) {
     store,
 
     change(changes) {
-      const { form, locked } = store.getState();
-      if (!locked) store.setState(stateFor(apply ? apply(form, changes) : { ...form, ...changes }));
+      const { form, locked, lastTyped } = store.getState();
+      if (locked) return;
+      const next = apply ? apply(form, changes, lastTyped) : { ...form, ...changes };
+      store.setState({ ...stateFor(next), lastTyped: typedField(changes) });
     },
 
     /** Starts afresh from `form`, as after a save. */

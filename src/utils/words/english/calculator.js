@@ -20,8 +20,7 @@ export const calculator = {
     dropped: (phrases) => `Cleared ${list(phrases)}`,
 
     away: {
-      question: (number) =>
-        `${number > 1 ? 'These changes are' : 'This change is'} over an hour old.`,
+      question: (changes) => `Still ${list(changes)}?`,
       keep: (changes) => `Keep ${list(changes)}`,
       drop: 'Use the material’s',
     },
@@ -34,6 +33,7 @@ export const calculator = {
       noCoverage: (name) => `This is Custom, as “${name}” no longer has a coverage.`,
       newFamily: (name, measure) =>
         `“${name}” is now mixed ${measure}, so the values that you had typed for it were dropped.`,
+      endedChanges: (name, measure, ended) => `Editing “${name}” ended today’s ${list(ended)}.`,
     },
     ownKept: (notice) =>
       notice

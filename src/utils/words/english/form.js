@@ -65,6 +65,7 @@ export const form = {
 
   form: {
     clear: (label) => `Clear ${label.toLowerCase()}`,
+    ratio: 'Base : hardener',
     hardenerOrNone: 'Hardener parts (0 for none)',
     extrasHint: '% is of base + hardener, so “filled 1 : 0.5” is 50 %. Parts are as in 4 : 1 : 1.',
     coverageHint: 'As the data sheet prints it. For “per mm”, type 1 mm.',
@@ -80,11 +81,19 @@ export const form = {
       no: { thinner: 'No: on top (most data sheets)', additive: 'No: it goes on top' },
       change: 'Change what the coverage counts',
     },
-    confirmMeasure: (measure, from, to, emptied) => ({
-      title: `Mix ${measure}?`,
-      body: `A product’s figures by weight and by volume differ. This empties the ${list(emptied)}, for you to enter ${measure} from the data sheet.`,
-      yes: `Change to ${to}`,
-      no: `Keep ${from}`,
+    confirmFamily: ({ measure, ratio, shares, lost }) => ({
+      title: ratio ? `Is ${ratio} the ratio ${measure}?` : `Mix ${measure}?`,
+      body: [
+        'A product’s figures by weight and by volume differ.',
+        shares.length > 0 && `Keep ${list(shares)} only if the data sheet gives that ${measure}.`,
+        lost.length > 0 &&
+          `The ${list(lost)} will be emptied${shares.length > 0 ? ' either way' : ''}.`,
+      ]
+        .filter(Boolean)
+        .join(' '),
+      keep: shares.length > 0 && `Keep ${shares[0]}`,
+      yes: 'Empty',
+      no: 'Cancel',
     }),
   },
 
@@ -126,6 +135,7 @@ export const form = {
     newTitle: 'New material',
     editTitle: 'Edit material',
     groups: { ratio: (measure) => `Mixing ratio ${measure}`, area: 'Coverage' },
+    change: (label, from, to) => `${label} ${from} to ${to}.`,
     optional: (label) => `${label} (optional)`,
     atThickness: 'At a thickness of',
     areaHint: 'Area mode needs a coverage. Waste is added on top.',

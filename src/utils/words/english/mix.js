@@ -28,7 +28,9 @@ export const mix = {
     quantity: (number, name) => `${number} ${measure(name, number)}`,
     extras: { thinner: 'thinner', additive: 'additive' },
     none: (extra) => `no ${extra}`,
-    toBase: (phrase, baseParts) => `${phrase} to ${baseParts} of base`,
+    toBaseParts: (baseParts) => `to ${baseParts} of base`,
+    ofResin: 'of base + hardener',
+    mode: 'Mode',
     percentOf: 'Percentages are of base + hardener.',
     counted(inIt, onTop) {
       const start = inIt.length > 0 ? `counts the ${list(inIt)}` : 'is of base + hardener';
@@ -60,6 +62,7 @@ export const mix = {
   plan: {
     kitCount: (kits) => count(kits, 'kit'),
     kits: (kits, size) => `The job takes ${kits} of ${size}.`,
+    forTheJob: 'The job takes',
     notCounted: (settings) => `Kits are not counted, as a kit holds ${list(settings)}.`,
     inCustom: 'A saved material can also count kits.',
     mix: batchesHeading,
