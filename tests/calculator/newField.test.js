@@ -14,60 +14,76 @@ import { material, record } from '../support/sampleData';
 jest.mock('../../src/utils/fields/fields', () => {
   const tables = jest.requireActual('../../src/utils/fields/fields');
   const { number } = jest.requireActual('../../src/utils/fields/kinds');
-  const tint = number({ max: 10, whenEmpty: 0, default: 0, unit: () => '%', since: 5 });
+  const { isByArea } = jest.requireActual('../../src/utils/mix/modes');
+  const roughness = number({
+    max: 10,
+    whenEmpty: 0,
+    default: 0,
+    unit: () => '%',
+    shapesIf: isByArea,
+    since: 5,
+  });
   for (const name of ['RECIPE_FIELDS', 'MATERIAL_FIELDS', 'SETTING_FIELDS', 'INPUT_FIELDS']) {
-    tables[name].tint = tint;
+    tables[name].roughness = roughness;
   }
   return tables;
 });
-strings.fields.tint = 'Tint';
+strings.fields.roughness = 'Roughness';
 
-const paint = material(0, { tint: 2 });
+const paint = material(0, { coveragePerCoat: 0.3, roughness: 2 });
 const evaluated = (calculation, step) => {
   const next = { ...calculation, ...step };
   return { ...next, ...evaluate(next, '.') };
 };
-const start = newCalculation(paint, 'total', '.');
-const tinted = evaluated(start, edit(start, { totalAmount: '3', tint: '5' }));
+const start = newCalculation(paint, 'area', '.');
+const rough = evaluated(start, edit(start, { areaM2: '3', roughness: '5' }));
 
 test('is marked in the caption, and taken back', () => {
-  expect(recipePhrases(tinted.today, '.', tinted.changed)).toContainEqual({
-    text: 'tint 5 %',
+  expect(recipePhrases(rough.today, '.', rough.changed)).toContainEqual({
+    text: 'roughness 5 %',
     changed: true,
   });
-  expect(waysBack(tinted)).toEqual([['tint']]);
-  expect(takenBack(tinted, ['tint'], '.').tint).toBe('2');
+  expect(waysBack(rough)).toEqual([['roughness']]);
+  expect(takenBack(rough, ['roughness'], '.').roughness).toBe('2');
 });
 
 test('is asked about after an hour', () => {
-  expect(evaluated(tinted, { stale: ['tint'] })).toMatchObject({
-    toConfirm: ['tint'],
+  expect(evaluated(rough, { stale: ['roughness'] })).toMatchObject({
+    toConfirm: ['roughness'],
     mix: undefined,
   });
 });
 
 test('stays through another edit of the material, and follows its own', () => {
-  const after = (changes) => follow(tinted, { stored: { ...paint, ...changes } }, '.').form.tint;
-  expect([after({ baseParts: 4 }), after({ tint: 3 })]).toEqual(['5', '3']);
+  const after = (changes) =>
+    follow(rough, { stored: { ...paint, ...changes } }, '.').form.roughness;
+  expect([after({ baseParts: 4 }), after({ roughness: 3 })]).toEqual(['5', '3']);
 });
 
 test('comes back with a record, and is in its shared text', () => {
-  const made = record(1, {}, paint, { tint: 5 });
+  const made = record(1, {}, paint, {
+    mode: 'area',
+    totalAmount: null,
+    areaM2: 3,
+    coats: 1,
+    wastePct: 0,
+    roughness: 5,
+  });
   const again = evaluated(start, recalculate(start, made, { stored: paint }, '.'));
-  expect([again.input.tint, again.changed]).toEqual([5, ['tint']]);
-  expect(summaryText(made, '.')).toContain('2 : 1 by weight · tint 5 %');
+  expect([again.input.roughness, again.changed]).toEqual([5, ['roughness']]);
+  expect(summaryText(made, '.')).toContain('2 : 1 by weight · roughness 5 %');
 });
 
 test('is listed and replaced by Restore', () => {
-  const backedUp = { ...paint, tint: 4 };
+  const backedUp = { ...paint, roughness: 4 };
   expect(describeDifferences(paint, backedUp, '.')).toContainEqual({
-    label: 'Tint',
-    texts: ['tint 2 %', 'tint 4 %'],
+    label: 'Roughness',
+    texts: ['roughness 2 %', 'roughness 4 %'],
     differs: true,
   });
   expect(withRecipeOf(paint, backedUp)).toEqual(backedUp);
 });
 
 test('is not carried from weight to volume', () => {
-  expect(emptiedByUnit(tinted.form, 'L')).toEqual(['ratio', 'tint']);
+  expect(emptiedByUnit(rough.form, 'L')).toEqual(['ratio', 'coverage', 'roughness']);
 });

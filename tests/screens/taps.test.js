@@ -213,6 +213,24 @@ test('Save to material shows what it overwrites, and leaves the job’s values t
 });
 
 describe('an edit of the material', () => {
+  test('lists what it adds, removes and answers, and nothing for a name', async () => {
+    await launchOn(floor);
+    await openTab('Materials');
+    await tap('Edit Floor');
+    type({ Name: 'Hall floor' });
+    expect(text('material-changes')).toBeNull();
+    type({ Thinner: '2', 'Kit size': '' });
+    await pause();
+    await choose(/^Yes/);
+    expect(text('material-changes')).toBe(
+      'Thinner 0 % to 2 %. Kit size 30 kg removed. The coverage counts the thinner.',
+    );
+    await tap('Save');
+    await tap('Edit Hall floor');
+    type({ 'Kit size': '25' });
+    expect(text('material-changes')).toBe('Kit size 25 kg added.');
+  });
+
   test('says which of today’s changes went with it, also after a restart', async () => {
     await launchOn(clear);
     type({ 'Base parts': '3' });

@@ -9,8 +9,9 @@ import { useMargins } from '../../components/screen/useMargins';
 import { Text } from '../../components/text/Text';
 import { space } from '../../utils/look/theme';
 import { calculateMix } from '../../utils/mix/mix';
-import { describeMoment } from '../../utils/words/describe';
+import { describeMoment, joinPhrases } from '../../utils/words/describe';
 import { describeKitCount } from '../../utils/words/describePlan';
+import { isolate } from '../../utils/words/isolate';
 import { sideColumn } from '../../utils/words/sideColumn';
 import { useRecordMaterialName } from '../common/record/useRecordMaterialName';
 import { RecordInputs } from './RecordInputs';
@@ -25,7 +26,9 @@ export const RecordCard = memo(function RecordCard({ record }) {
     <>
       <View style={styles.caption}>
         <Text variant="strong">{materialName}</Text>
-        <Text variant="label">{describeMoment(record.createdAt)}</Text>
+        <Text variant="label">
+          {joinPhrases(isolate(record.projectName), describeMoment(record.createdAt))}
+        </Text>
       </View>
       <View style={styles.bar}>
         <MixBar recipe={inputs} />

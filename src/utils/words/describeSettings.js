@@ -1,9 +1,10 @@
 import { SETTINGS, recipeDifferences, settingsOf, shaping } from '../fields/settings';
-import { EXTRA_NAMES, isCounted, numberOf } from '../mix/recipe';
+import { ANSWERS, EXTRA_NAMES, isCounted, numberOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
   briefName,
   describeAnswer,
+  describeCounted,
   describeCoverageValue,
   describeExtra,
   describeKit,
@@ -142,8 +143,14 @@ export const describeRecipe = (input, mark) =>
   joinPhrases(...recipePhrases(input, mark).map(({ text }) => text));
 
 /** What an edit changes in a material's recipe: "Thinner 5 % to 8 %. Coats 1 to 2." */
-export const describeEdit = (before, after, mark) =>
-  describeDifferences(before, after, mark)
-    .filter(({ differs }) => differs)
-    .map(({ label, texts }) => strings.editor.change(label, ...texts))
-    .join(' ');
+export function describeEdit(before, after, mark) {
+  const edited = recipeDifferences(before, after);
+  const sentences = edited
+    .filter((setting) => !ANSWERS.includes(setting))
+    .map((setting) => {
+      const values = [before, after].map((of) => describeValue(setting, settingsOf(of), mark));
+      return strings.editor.change(settingLabel(setting), ...values);
+    });
+  const isAnswered = ANSWERS.some((answer) => edited.includes(answer) && after[answer] !== null);
+  return [...sentences, isAnswered && describeCounted(after)].filter(Boolean).join(' ');
+}

@@ -135,7 +135,10 @@ export const form = {
     newTitle: 'New material',
     editTitle: 'Edit material',
     groups: { ratio: (measure) => `Mixing ratio ${measure}`, area: 'Coverage' },
-    change: (label, from, to) => `${label} ${from} to ${to}.`,
+    change(label, from, to) {
+      if (from && to) return `${label} ${from} to ${to}.`;
+      return to ? `${label} ${to} added.` : `${label} ${from} removed.`;
+    },
     optional: (label) => `${label} (optional)`,
     atThickness: 'At a thickness of',
     areaHint: 'Area mode needs a coverage. Waste is added on top.',
