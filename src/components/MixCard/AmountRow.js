@@ -6,21 +6,29 @@ import { strings } from '../../utils/words/strings';
 import { contained } from '../screen/contained';
 import { CardText } from './CardText';
 
-/** Each row's `rounded`, `finer` and `side` digits, by amount. */
+/** Each row's `rounded`, `finer` and `side` digits and its `kits`, by amount. */
 export const DigitsContext = createContext(null);
 
 /** A bare string. Most keystrokes render these and no view around them. */
 const Digits = ({ name, part }) => useContext(DigitsContext)[name][part];
 
+/** The space after the count also holds its line open while there is no result. */
+function Kits({ name, size }) {
+  const { kits } = useContext(DigitsContext)[name];
+  return (
+    <CardText look="action" size={size}>
+      {kits && <Text testID="result-kits">{kits}</Text>}
+      {'\u00a0'}
+    </CardText>
+  );
+}
+
 /** One amount. With a `finerUnit` the finer figure leads, and the rounded one is a note. */
 export const AmountRow = memo(function AmountRow(props) {
   const { row, shape, size, finerUnit, sideWords, sideSize, sideWidth } = props;
-  const { name, unit, quiet, total, typed, stacked } = row;
+  const { name, unit, quiet, total, typed, counted, stacked } = row;
   const id = `result-${total ? 'total' : name}`;
-  // The total of an Area job is the required total too, and answers to both names.
-  const alsoRequired = (ending, text) =>
-    row.required ? <Text testID={`result-required${ending}`}>{text}</Text> : text;
-  const rounded = alsoRequired('', <Digits name={name} part="rounded" />);
+  const rounded = <Digits name={name} part="rounded" />;
   const finer = finerUnit && (
     <>
       <Digits name={name} part="finer" />
@@ -29,7 +37,7 @@ export const AmountRow = memo(function AmountRow(props) {
       </CardText>
     </>
   );
-  const hasNote = Boolean(typed || finer);
+  const hasNote = Boolean(typed || counted || finer);
   const noteUnder = hasNote && !stacked && shape.noteUnder;
 
   const dot = !total && (
@@ -61,6 +69,7 @@ export const AmountRow = memo(function AmountRow(props) {
             {!stacked && label}
             {hasNote && (
               <CardText look="quiet" size={shape.note}>
+                {counted && <Kits name={name} size={shape.kits} />}
                 {typed && `${strings.card.typed} `}
                 {finer && (
                   <>
@@ -76,7 +85,7 @@ export const AmountRow = memo(function AmountRow(props) {
               look={quiet ? 'quiet' : 'strong'}
               size={size}
             >
-              {finer ? alsoRequired('-fine', finer) : rounded}
+              {finer || rounded}
             </CardText>
             {!finer && (
               <CardText

@@ -8,6 +8,7 @@ import { isByArea } from '../../utils/mix/modes';
 import { numberOf } from '../../utils/mix/recipe';
 import { withMark } from '../../utils/numbers/decimal';
 import { amountLabel } from '../../utils/words/describe';
+import { countsKits } from '../../utils/words/describePlan';
 import { strings } from '../../utils/words/strings';
 import { useFontScale } from '../screen/useFontScale';
 import { AmountRow, DigitsContext } from './AmountRow';
@@ -18,19 +19,20 @@ const words = strings.card;
 /** "27.30 kg" is "27.30" and " kg". "Separately" has no digits. */
 const splitDigits = (text) => /^([\d.,]*)(.*)$/.exec(text ?? '').slice(1);
 
-function textsOf(name, { input, figures, side: column, mark }) {
+function textsOf(name, { input, figures, side: column, kits, mark }) {
   const rounded = figures ? withMark(figures[name].rounded, mark) : strings.noAmount;
   const [finer, finerUnit] = splitDigits(figures && finerText(figures[name], input.unit, mark));
   const [side, sideWords] = splitDigits(column?.texts[name]);
   const typed = name === 'hardener' && input.given === name ? `${words.typed} ` : '';
   const note = typed + (finer && `≈ ${rounded} ${input.unit}`);
-  return { rounded, finer, finerUnit, side, sideWords, note };
+  return { rounded, finer, finerUnit, side, sideWords, note, kits: name === 'grandTotal' && kits };
 }
 
 function useShape({ input, pageWidth, rowsHeight = Infinity, compact }) {
   const fontScale = useFontScale();
   const { unit, additiveName, given } = input;
   const required = isByArea(input);
+  const counted = countsKits(input);
   const lacking = COMPONENTS.filter((name) => numberOf(name, input) === 0).join();
   return useMemo(() => {
     const rows = COMPONENTS.map((name) => ({
@@ -46,12 +48,23 @@ function useShape({ input, pageWidth, rowsHeight = Infinity, compact }) {
       name: 'grandTotal',
       unit,
       label,
-      shortLabel: words.shortRequired,
+      shortLabel: counted ? strings.amounts.grandTotal : words.shortRequired,
       total: true,
-      required,
+      counted,
     };
     return shapeCard(cardSizes(pageWidth, fontScale), [...rows, total], rowsHeight, compact);
-  }, [unit, additiveName, given, required, lacking, pageWidth, rowsHeight, compact, fontScale]);
+  }, [
+    unit,
+    additiveName,
+    given,
+    required,
+    counted,
+    lacking,
+    pageWidth,
+    rowsHeight,
+    compact,
+    fontScale,
+  ]);
 }
 
 /** The ground of the running readings. The total's row covers its end. */
@@ -61,7 +74,8 @@ const Tint = memo(function Tint({ width }) {
 
 /**
  * The five amounts of `input` in pouring order, with their `side` column, in about `rowsHeight`.
- * Without `figures` each shows a dash, under the `status`. `pageWidth` includes the card's margins.
+ * Without `figures` each shows a dash, under the `status`. `kits`, such as "12 kits", stands by the
+ * total. `pageWidth` includes the card's margins.
  */
 export function MixAmounts(props) {
   const { input, side, status, onStatusPress, compact } = props;

@@ -85,10 +85,17 @@ const slimFace = (tone, style) =>
     iconSize: 18,
   });
 
-/** For the dark header. The `slim` ones are one small line, for when height is short. */
+/** For the dark header. The `slim` ones are small and low, for when height is short. */
 export const HEADER_FACES = {
   full: {
     title: faceOf({ box: styles.title, variant: 'title', tone: 'surface', iconSize: 26 }),
+    smallTitle: faceOf({
+      box: styles.title,
+      variant: 'label',
+      tone: 'surface',
+      textStyle: fonts.bold,
+      iconSize: 26,
+    }),
     unit: faceOf({ box: styles.onHeader, tone: 'surface' }),
     markedUnit: faceOf({
       box: [styles.onHeader, styles.marked],
@@ -97,7 +104,7 @@ export const HEADER_FACES = {
     }),
   },
   slim: {
-    title: slimFace('surface'),
+    smallTitle: slimFace('surface'),
     unit: slimFace('surface'),
     markedUnit: slimFace('noticeGround', styles.underlined),
   },

@@ -11,8 +11,8 @@ export function Segmented(props) {
         <View style={[styles.face, chosen && styles.chosen]}>
           <Text
             variant={disabled ? 'body' : 'button'}
-            tone={chosen ? 'surface' : disabled ? 'muted' : 'ink'}
-            style={[styles.label, disabled && styles.struck]}
+            tone={chosen ? 'surface' : 'ink'}
+            style={[styles.label, disabled && styles.dimmed]}
           >
             {label}
           </Text>
@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   label: { textAlign: 'center' },
-  struck: { textDecorationLine: 'line-through' },
+  dimmed: { color: colors.dimmed },
   chosen: { backgroundColor: colors.action },
 });

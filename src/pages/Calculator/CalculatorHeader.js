@@ -19,10 +19,11 @@ const LONG_WORD = textWidth('Polyurethane');
 const optionFor = ({ id, name }) => ({ value: id ?? 'custom', label: name });
 
 /**
- * The material picker as the page's title, with the unit and the way to About. When `slim` it shows
- * one small line, and its targets reach down over the card's caption.
+ * The material picker as the page's title, with the unit and the way to About. `name` is the
+ * material's name as far as it fits. When `slim` all its text is small, and its targets reach down
+ * over the card's caption.
  */
-export const CalculatorHeader = memo(function CalculatorHeader({ slim }) {
+export const CalculatorHeader = memo(function CalculatorHeader({ slim, name, smallName }) {
   const navigation = useNavigation();
   const inNameOrder = useMaterials((state) => state.inNameOrder);
   const material = useCalculator((state) => state.material);
@@ -34,8 +35,9 @@ export const CalculatorHeader = memo(function CalculatorHeader({ slim }) {
     [started, inNameOrder, material],
   );
   const faces = HEADER_FACES[slim ? 'slim' : 'full'];
-  const nameSize = useFontScale() * (slim ? textSizes.small : textSizes.input);
-  const flexBasis = TOUCH_SIZE + nameSize * Math.min(LONG_WORD, textWidth(material.name));
+  const nameSize = useFontScale() * (smallName ? textSizes.small : textSizes.input);
+  const flexBasis = TOUCH_SIZE + nameSize * Math.min(LONG_WORD, textWidth(name));
+  const Title = smallName ? faces.smallTitle : faces.title;
 
   return (
     <View style={[styles.header, slim ? styles.slim : styles.full]}>
@@ -43,7 +45,7 @@ export const CalculatorHeader = memo(function CalculatorHeader({ slim }) {
         <PickerField
           testID="material-picker"
           label={strings.calculator.material}
-          face={faces.title}
+          face={(look) => <Title {...look} text={name} />}
           options={options}
           value={optionFor(material).value}
           onChange={pickMaterial}

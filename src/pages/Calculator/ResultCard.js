@@ -9,15 +9,10 @@ import { withUnitsKept } from '../../components/text/withUnitsKept';
 import { useCalculator } from '../../stores/calculator';
 import { fonts, textSize } from '../../utils/look/fonts';
 import { SLIM_REACH, colors, space, textSizes } from '../../utils/look/theme';
-import { recipePhrases } from '../../utils/words/describeSettings';
 import { strings } from '../../utils/words/strings';
 
-// Each part listens to the store by itself, so that a key renders none of the views around them.
-
-function Recipe({ compact }) {
+function Caption({ phrases, compact }) {
   const today = useCalculator((state) => state.today);
-  const changes = useCalculator((state) => state.changed);
-  const phrases = recipePhrases(today, decimalMark, changes);
   const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
   const marked = (text) => (
     <Span key={text} testID="result-changed" style={styles.changed}>
@@ -41,16 +36,17 @@ function Recipe({ compact }) {
   );
 }
 
+/** It listens to the store by itself, so that a key renders none of the views around it. */
 function Amounts(props) {
-  const { input, figures, side, obstacle } = useCalculator();
-  const result = { input, figures, side, status: obstacle };
+  const { input, figures, side, kits, obstacle } = useCalculator();
+  const result = { input, figures, side, kits, status: obstacle };
   return <MixAmounts {...result} mark={decimalMark} {...props} />;
 }
 
 /** The recipe and its five amounts. */
-export const ResultCard = memo(function ResultCard(props) {
+export const ResultCard = memo(function ResultCard({ caption, ...props }) {
   return (
-    <MixCard caption={<Recipe compact={props.compact} />}>
+    <MixCard caption={<Caption phrases={caption} compact={props.compact} />}>
       <Amounts {...props} />
     </MixCard>
   );

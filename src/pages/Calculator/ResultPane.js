@@ -10,7 +10,7 @@ import { ResultCard } from './ResultCard';
  * place: to the amounts while the user types, and back to the header afterwards.
  */
 export function ResultPane({ layout, onStatusPress }) {
-  const { sideBySide, sides, width, compact, rowsHeight, typing } = layout;
+  const { sideBySide, sides, width, compact, name, caption, rowsHeight, typing } = layout;
   const scroll = useRef(null);
   const settle = () =>
     typing
@@ -31,11 +31,12 @@ export function ResultPane({ layout, onStatusPress }) {
       >
         <View style={[styles.header, compact && styles.slimHeader, padding]}>
           <View style={[styles.ground, styles.behindHeader, compact && styles.behindSlimHeader]} />
-          <CalculatorHeader slim={compact} />
+          <CalculatorHeader slim={compact} name={name.text} smallName={name.small} />
         </View>
         <View style={padding}>
           <View style={[styles.ground, { height: compact ? SLIM_REACH : TOUCH_SIZE }]} />
           <ResultCard
+            caption={caption}
             pageWidth={width}
             rowsHeight={rowsHeight}
             compact={compact}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useFontScale } from '../../components/screen/useFontScale';
 import { useKeyboardShown } from '../../components/screen/useKeyboardShown';
@@ -18,11 +18,11 @@ import {
   textSizes,
 } from '../../utils/look/theme';
 import { AMOUNTS } from '../../utils/mix/mix';
+import { joinPhrases } from '../../utils/words/describe';
+import { captionPhrases, fitName } from './longNames';
 
 /** The least width of the card and of the form, for them to stand side by side. */
 const LEAST_PANE = 280;
-/** What the header's arrow, unit and About button take from the name's width. */
-const BESIDE_NAME = 4 * TOUCH_SIZE - space.m;
 /** A field's box, the mode selector or a row of buttons, with its gap. */
 const CONTROL = TOUCH_SIZE + space.s;
 /** The card's paddings, borders and mix bar. */
@@ -36,6 +36,8 @@ const CARD_TRIM = 2 * space.xl;
 export function useCalculatorLayout() {
   const [height, setHeight] = useState(useWindowDimensions().height - TAB_BAR_HEIGHT);
   const name = useCalculator(({ material }) => material.name);
+  const today = useCalculator((state) => state.today);
+  const changed = useCalculator((state) => state.changed);
   const fontScale = useFontScale();
   const keyboardShown = useKeyboardShown();
   const wide = useMargins(2 * CONTENT_WIDTH);
@@ -53,14 +55,22 @@ export function useCalculatorLayout() {
     height >= (sideBySide ? 2 * field + actions : LOW_SCREEN * slowScale(fontScale));
   const room = height - (sideBySide ? 0 : field + (showsActions ? actions : 0));
 
-  const nameHeight = (size) =>
-    linesFor(name, size * fontScale, width - BESIDE_NAME) * LINE * size * fontScale;
-  // The caption and the headings take a line each, and the disclaimer more as its text grows.
+  const card = useMemo(() => cardSizes(width, fontScale), [width, fontScale]);
+  const caption = useMemo(() => captionPhrases(today, changed, card), [today, changed, card]);
+  const captionText = joinPhrases(...caption.map(({ text }) => text));
+  const fullName = fitName(name, width, fontScale, false);
+  const slimName = fitName(name, width, fontScale, true);
+  const captionHeight = (size) =>
+    linesFor(captionText, size * fontScale, card.width) * LINE * size * fontScale;
+  // The headings take a line, and the disclaimer more as its text grows.
   const fullFrame =
-    Math.max(HEADER_HEIGHT, nameHeight(textSizes.input)) + CARD_TRIM + (2 + 2 * fontScale) * line;
-  const compactFrame = nameHeight(textSizes.small) + SLIM_REACH + 2 * line;
-  const { leastRow, labelLine } = cardSizes(width, fontScale);
-  const leastRows = AMOUNTS.length * (leastRow + labelLine);
+    Math.max(HEADER_HEIGHT, fullName.height) +
+    CARD_TRIM +
+    captionHeight(textSizes.small) +
+    (1 + 2 * fontScale) * line;
+  const compactFrame =
+    slimName.height + Math.max(SLIM_REACH, captionHeight(textSizes.note)) + 2 * line;
+  const leastRows = AMOUNTS.length * (card.leastRow + card.labelLine);
   const compact = room - fullFrame < leastRows + 2 * line;
   const most = room - (compact ? compactFrame : fullFrame);
   // Once its rows have what they need, the card leaves room for the modes, or for a wrapped line.
@@ -71,6 +81,8 @@ export function useCalculatorLayout() {
     width,
     sides,
     compact,
+    name: compact ? slimName : fullName,
+    caption,
     showsActions,
     leastForm: field,
     rowsHeight: Math.max(Math.min(most, leastRows), most - spared),

@@ -1,4 +1,4 @@
-import { textWidth } from './textWidth';
+import { linesFor, textWidth } from './textWidth';
 import { LINE, space, textSizes } from './theme';
 
 // Sizes the five amounts by arithmetic. Heights follow from the recipe and the screen alone, so
@@ -49,8 +49,9 @@ export function cardSizes(pageWidth, fontScale) {
 }
 
 /**
- * Shares `height` out between `rows`, which have a `label` and a `shortLabel`, and may be `quiet`
- * or the `total`. A `stacked` row's label has a line of its own, for a long name or large text.
+ * Shares `height` out between `rows`, which have a `label` and a `shortLabel`, and may be `quiet`,
+ * the `total`, or `counted` in kits. A `stacked` row's label has a line of its own: with large text,
+ * and for a long name if the figures leave the height for it. Otherwise a long name is not used.
  */
 export function shapeCard(sizes, rows, height, compact) {
   const quietHeight = Math.ceil(LINE * sizes.unit) + (compact ? 0 : space.xs);
@@ -64,33 +65,47 @@ export function shapeCard(sizes, rows, height, compact) {
   );
   const figure = Math.min(sizes.largest, Math.round(rowHeight / LINE));
 
-  function shapeRow(row) {
-    const largest = row.total ? textSizes.body : textSizes.strong;
-    const labelSize = row.quiet ? sizes.unit : clamp(SHARES.label * figure, sizes.label, largest);
-    const isLong = textWidth(row.label) > Math.max(USUAL_LABEL, sizes.width / 3 / labelSize);
-    const shortens = isLong && (row.quiet || row.total || compact);
-    const label = shortens ? row.shortLabel : row.label;
-    const stacked = !row.quiet && (labelLine > 0 || (isLong && !shortens));
-    return { ...row, label, labelSize, stacked, height: row.quiet ? quietHeight : rowHeight };
-  }
-
+  const spare = (share - rowHeight - labelLine) * (rows.length - quietRows) + labelLine;
   // A label gives up what a note under it needs. In too low a row the note stands beside it.
   const overNote = rowHeight / LINE - sizes.note;
+  const noteUnder = overNote >= textSizes.small;
+
+  function shapeRow(row) {
+    const largest = row.total ? textSizes.body : textSizes.strong;
+    const size = row.quiet ? sizes.unit : clamp(SHARES.label * figure, sizes.label, largest);
+    const isLong = textWidth(row.label) > Math.max(USUAL_LABEL, sizes.width / 3 / size);
+    const nameHeight = linesFor(row.label, sizes.label, sizes.width - INDENT) * LINE * sizes.label;
+    const ownLine = isLong && !(row.quiet || row.total || compact) && nameHeight <= spare;
+    const shortens = (isLong && !ownLine) || (row.counted && !noteUnder);
+    return {
+      ...row,
+      label: shortens ? row.shortLabel : row.label,
+      labelSize: ownLine ? sizes.label : size,
+      stacked: !row.quiet && (labelLine > 0 || ownLine),
+      height: row.quiet ? quietHeight : rowHeight,
+    };
+  }
+
   const unitWidth = space.xs + Math.ceil(textWidth(rows[0].unit) * sizes.unit);
   return {
     ...sizes,
     figure,
     unitWidth,
     overNote,
-    noteUnder: overNote >= textSizes.small,
+    noteUnder,
+    kits: clamp(
+      Math.floor(rowHeight / LINE) - Math.max(sizes.label, textSizes.body),
+      sizes.note,
+      textSizes.body,
+    ),
     rows: rows.map(shapeRow),
   };
 }
 
 /** The largest size at which a row's leading figure fits beside its words and the side column. */
-function figureRoom(shape, row, { rounded, finer, finerUnit, note }, sideWidth) {
+function figureRoom(shape, row, { rounded, finer, finerUnit, note, kits }, sideWidth) {
   const label = row.stacked ? 0 : textWidth(row.label) * row.labelSize + space.xs;
-  const noted = textWidth(note) * shape.note;
+  const noted = textWidth(note) * shape.note + (kits ? textWidth(`${kits} `) * shape.kits : 0);
   const words = shape.noteUnder ? Math.max(label, noted) : label + noted;
   const room = shape.width - sideWidth - words - (row.total || row.stacked ? 0 : INDENT);
   if (!finer) return (room - shape.unitWidth) / textWidth(rounded);

@@ -37,7 +37,10 @@ export function linesFor(text, fontSize, width) {
   // A figure stays on one line with the word after it, which may be its unit.
   for (const word of text.split(/(?<!\d) /)) {
     if (used > 0 && used + textWidth(word) * size > width) [lines, used] = [lines + 1, 0];
-    used += textWidth(`${word} `) * size;
+    // A word that is longer than a line, as all of a Japanese name is, breaks where it has to.
+    const breaks = Math.floor((textWidth(word) * size) / width);
+    lines += breaks;
+    used += textWidth(`${word} `) * size - breaks * width;
   }
   return lines;
 }

@@ -16,6 +16,7 @@ export const colors = {
   notice: '#553a00',
   noticeGround: '#fff3d1',
   disabled: '#e0e6eb',
+  dimmed: '#8d99a3',
   outline: '#66757f',
   divider: '#d5dde3',
   shadow: 'rgba(16, 28, 38, 0.3)',
