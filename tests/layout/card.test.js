@@ -1,6 +1,7 @@
 /** @jest-environment ./tests/layout/engine/environment.cjs */
 
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { NO_RESULT, amounts, choose, launchOn, picked, text, type } from '../support/app';
 import { PHONES, hold } from '../support/device';
 import { LONGEST } from '../support/extremes';
@@ -36,6 +37,61 @@ describe.each([
       expect([mode, ...notWhole(AMOUNTS), ...faults()]).toEqual([mode]);
     }
   });
+});
+
+describe('with the keyboard up', () => {
+  async function typeOn(phone, fontScale) {
+    hold(phone, fontScale);
+    await launchOn({ ...LONGEST, baseParts: 2, hardenerParts: 1, additivePct: 5, decimals: 2 });
+    type({ 'Target total': '32' });
+    await settle();
+    await focus(inputWith('input-total'));
+  }
+
+  const { small, usual, large } = PHONES;
+  const { roomy, cramped } = Platform.select({
+    ios: {
+      roomy: [
+        [usual.sideways, 1.12],
+        [usual.sideways, 1.3],
+        [usual.upright, 2],
+      ],
+      cramped: [
+        [small.sideways, 1.12],
+        [usual.sideways, 2],
+      ],
+    },
+    android: {
+      roomy: [
+        [large.sideways, 1],
+        [usual.upright, 2],
+      ],
+      cramped: [
+        [usual.sideways, 1.12],
+        [small.sideways, 1],
+      ],
+    },
+  });
+  const cases = (screens) =>
+    screens.map(([phone, scale]) => [phone.width, phone.height, scale, phone]);
+
+  test.each(cases(roomy))(
+    '%d × %d at text size %d shows all five amounts',
+    async (width, height, fontScale, phone) => {
+      await typeOn(phone, fontScale);
+      expect(notWhole(AMOUNTS)).toEqual([]);
+    },
+  );
+
+  test.each(cases(cramped))(
+    '%d × %d at text size %d shows the amounts that fit, from the first',
+    async (width, height, fontScale, phone) => {
+      await typeOn(phone, fontScale);
+      expect(notWhole(['result-base', 'result-hardener', 'result-total'])).toEqual([
+        'result-total',
+      ]);
+    },
+  );
 });
 
 describe.each(Object.keys(PHONES))('the kit count on a %s phone', (size) => {

@@ -18,7 +18,7 @@ import { material, record } from '../support/sampleData';
 import { faults } from './engine/faults';
 import { holdersOf } from './engine/mounting';
 import { focus, focusedElement, mounting, pressBack, settle, takeMoves } from './engine/native';
-import { inputWith, surveyTyping } from './engine/survey';
+import { inputSizes, inputWith, surveyTyping } from './engine/survey';
 
 // What becomes of the field that is being typed in, while the screen changes around it.
 
@@ -128,6 +128,40 @@ test('a number is selected by each tap, and by a change of mode', async () => {
   expect(setSelection.mock.calls).toEqual([[0, 3]]);
   await choose('Base');
   expect(setSelection.mock.calls.slice(1)).toEqual([[0, 5]]);
+});
+
+// On iOS a new size would end the selection, and typing 5 over 3.3 would give 53.3.
+test.each([
+  ['375 × 667', { width: 375, height: 667, top: 20, keyboard: 260 }, 1.12],
+  ['a phone on its side', PHONES.usual.sideways, 1],
+  ['a large phone on its side', PHONES.large.sideways, 1],
+])('on %s the keyboard changes the size of no input’s text', async (name, phone, fontScale) => {
+  hold(phone, fontScale);
+  await launch();
+  type({ 'Target total': '3.3' });
+  await settle();
+  const before = inputSizes();
+  await tapField('input-total');
+  expect([keyboardIsUp(), inputSizes()]).toEqual([true, before]);
+});
+
+test('a number that changes size is selected again, unless it is being typed', async () => {
+  const { setSelection } = TextInput.prototype;
+  await launchOn(epoxy, [epoxy], 'area');
+  await tapField('input-area');
+  const fullSize = inputSizes()['input-area'];
+  setSelection.mockClear();
+  await typing('123456.75')();
+  await settle();
+  expect(inputSizes()['input-area']).toBeLessThan(fullSize);
+  expect(setSelection).not.toHaveBeenCalled();
+
+  await choose('Total');
+  await settle();
+  await choose('Area');
+  setSelection.mockClear();
+  await settle();
+  expect(setSelection.mock.calls).toEqual([[0, 9]]);
 });
 
 test('the last field of a form comes out from behind the keyboard', async () => {

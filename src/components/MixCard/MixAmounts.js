@@ -78,7 +78,7 @@ const Tint = memo(function Tint({ width }) {
  * total. `pageWidth` includes the card's margins.
  */
 export function MixAmounts(props) {
-  const { input, side, status, onStatusPress, compact } = props;
+  const { input, side, status, onStatusPress, compact, rowsRef } = props;
   const shape = useShape(props);
   const texts = byAmount((name) => textsOf(name, props));
   const { sizes, sideSize, sideWidth } = fitCard(shape, Object.values(texts));
@@ -107,8 +107,10 @@ export function MixAmounts(props) {
         shape={shape}
         compact={compact}
       />
-      {pouringOrder(input).map((name) => rows[name])}
-      {rows.grandTotal}
+      <View ref={rowsRef} collapsable={false}>
+        {pouringOrder(input).map((name) => rows[name])}
+        {rows.grandTotal}
+      </View>
     </DigitsContext>
   );
 }

@@ -1,7 +1,6 @@
-import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useCallback, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { WordsInput } from './WordsInput';
-
-const selectAll = (input, source) => input.setSelection(0, source.getText().length);
 
 /**
  * An input for a number. Its text is selected, so that typing replaces it, when it is focused or
@@ -11,13 +10,23 @@ const selectAll = (input, source) => input.setSelection(0, source.getText().leng
  * once more when the focused input is next laid out, so a second digit could replace the first.
  * Both drop a `setSelection` that a key has overtaken.
  */
-export function NumberInput({ ref, source, onFocus, ...props }) {
+export function NumberInput({ ref, source, onFocus, onChangeText, ...props }) {
   const input = useRef(null);
+  // The source that has had a key since its text was selected, if any.
+  const typedIn = useRef(null);
+  const { fontSize } = StyleSheet.flatten(props.style);
   useImperativeHandle(ref, () => input.current, []);
 
-  useLayoutEffect(() => {
-    if (input.current.isFocused()) selectAll(input.current, source);
+  const selectAll = useCallback(() => {
+    typedIn.current = null;
+    input.current.setSelection(0, source.getText().length);
   }, [source]);
+
+  // On iOS a new text size ends the selection, as when a long number meets a narrower box. A
+  // number that shrinks while it is typed must stay unselected, or the next key would replace it.
+  useLayoutEffect(() => {
+    if (input.current.isFocused() && typedIn.current !== source) selectAll();
+  }, [source, fontSize, selectAll]);
 
   return (
     <WordsInput
@@ -26,10 +35,14 @@ export function NumberInput({ ref, source, onFocus, ...props }) {
       keyboardType="decimal-pad"
       autoCorrect={false}
       onFocus={() => {
-        selectAll(input.current, source);
+        selectAll();
         onFocus();
       }}
-      onPress={() => selectAll(input.current, source)}
+      onPress={selectAll}
+      onChangeText={(text) => {
+        typedIn.current = source;
+        onChangeText(text);
+      }}
       {...props}
     />
   );

@@ -1,21 +1,27 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Disclaimer } from '../../components/MixCard/Disclaimer';
+import { useKeyboardRisen } from '../../components/screen/useKeyboardShown';
 import { SLIM_REACH, TOUCH_SIZE, colors, space } from '../../utils/look/theme';
 import { CalculatorHeader } from './CalculatorHeader';
 import { ResultCard } from './ResultCard';
 
 /**
  * The header and the card, over the disclaimer. Where height runs out they scroll in their own
- * place: to the amounts while the user types, and back to the header afterwards.
+ * place: to the first amount while the user types, and back to the header afterwards.
  */
 export function ResultPane({ layout, onStatusPress }) {
   const { sideBySide, sides, width, compact, name, caption, rowsHeight, typing } = layout;
   const scroll = useRef(null);
-  const settle = () =>
-    typing
-      ? scroll.current?.scrollToEnd({ animated: false })
-      : scroll.current?.scrollTo({ y: 0, animated: false });
+  const content = useRef(null);
+  const rows = useRef(null);
+  const settle = useCallback(() => {
+    const scrollTo = (y) => scroll.current?.scrollTo({ y, animated: false });
+    // Where all rows fit, the scroll view stops at its end before the first row is at its top.
+    if (typing) rows.current?.measureLayout(content.current, (left, top) => scrollTo(top));
+    else scrollTo(0);
+  }, [typing]);
+  useKeyboardRisen(settle);
   const padding = sideBySide ? { paddingLeft: sides.paddingLeft } : sides;
 
   return (
@@ -29,19 +35,24 @@ export function ResultPane({ layout, onStatusPress }) {
         onLayout={settle}
         onContentSizeChange={settle}
       >
-        <View style={[styles.header, compact && styles.slimHeader, padding]}>
-          <View style={[styles.ground, styles.behindHeader, compact && styles.behindSlimHeader]} />
-          <CalculatorHeader slim={compact} name={name.text} smallName={name.small} />
-        </View>
-        <View style={padding}>
-          <View style={[styles.ground, { height: compact ? SLIM_REACH : TOUCH_SIZE }]} />
-          <ResultCard
-            caption={caption}
-            pageWidth={width}
-            rowsHeight={rowsHeight}
-            compact={compact}
-            onStatusPress={onStatusPress}
-          />
+        <View ref={content} collapsable={false}>
+          <View style={[styles.header, compact && styles.slimHeader, padding]}>
+            <View
+              style={[styles.ground, styles.behindHeader, compact && styles.behindSlimHeader]}
+            />
+            <CalculatorHeader slim={compact} name={name.text} smallName={name.small} />
+          </View>
+          <View style={padding}>
+            <View style={[styles.ground, { height: compact ? SLIM_REACH : TOUCH_SIZE }]} />
+            <ResultCard
+              caption={caption}
+              pageWidth={width}
+              rowsRef={rows}
+              rowsHeight={rowsHeight}
+              compact={compact}
+              onStatusPress={onStatusPress}
+            />
+          </View>
         </View>
       </ScrollView>
       <View style={padding}>

@@ -12,6 +12,14 @@ export function inputWith(testID) {
   return box.element;
 }
 
+/** The size of each input's text, by test ID. */
+export const inputSizes = () =>
+  Object.fromEntries(
+    frontBoxes()
+      .filter(({ type }) => type === 'TextInput')
+      .map(({ props, style }) => [props.testID, style.fontSize]),
+  );
+
 const placeOf = ({ width, height }, fontScale) => `${width} × ${height}, ${fontScale * 100} %`;
 
 /**
@@ -26,8 +34,12 @@ export async function survey({ fields = [], mustShow } = {}) {
   takeMoves();
   for (const phone of Object.values(PHONES).flatMap(Object.values)) {
     for (const fontScale of TEXT_SIZES) {
-      const look = (state) => {
-        const all = new Set([...takeMoves().map(({ fault }) => fault), ...faults(mustShow)]);
+      const look = (state, others = []) => {
+        const all = new Set([
+          ...takeMoves().map(({ fault }) => fault),
+          ...faults(mustShow),
+          ...others,
+        ]);
         for (const fault of all) found.push(`${placeOf(phone, fontScale)}, ${state}: ${fault}`);
       };
       hold(phone, fontScale);
@@ -37,9 +49,14 @@ export async function survey({ fields = [], mustShow } = {}) {
       }
       await blur();
       look('no keyboard');
+      const sizes = inputSizes();
       for (const testID of fields) {
         await focus(inputWith(testID));
-        look(`in ${testID}`);
+        const resized = inputSizes()[testID] !== sizes[testID];
+        look(
+          `in ${testID}`,
+          resized ? ['its text changed size, which ends its selection on iOS'] : [],
+        );
       }
     }
   }

@@ -28,7 +28,7 @@ export function AmountFields({ compact, width }) {
     <View style={controlStyles.field}>
       <Fields names={byArea ? [name, 'coats', 'wastePct'] : [name]} height={amountHeight(compact)}>
         {offersGiven && <GivenChoice />}
-        <AmountInput name={name} compact={compact} />
+        <AmountInput name={name} />
         {byArea && <FieldInput name="coats" width={56} />}
         {byArea && <FieldInput name="wastePct" width={82} />}
       </Fields>

@@ -19,13 +19,14 @@ import { suffixOf } from '../../../utils/words/describe';
 import { strings } from '../../../utils/words/strings';
 import { BoundField } from '../../common/form/BoundField';
 
-/** The text is never larger than the amounts on the card. */
-const SIZES = { usual: { text: 28, box: TOUCH_SIZE + space.s }, compact: { text: 20, box: 0 } };
-
-const sizesFor = (compact) => SIZES[compact ? 'compact' : 'usual'];
+/**
+ * The same with the keyboard up or down. On iOS a new size ends the selection that a tap has just
+ * made, so typing 5 over 3.3 would give 53.3.
+ */
+const TEXT_SIZE = 26;
 
 /** The height of the amount's row. */
-export const amountHeight = (compact) => sizesFor(compact).box;
+export const amountHeight = (compact) => (compact ? 0 : TOUCH_SIZE + space.s);
 
 const selectKitsLabel = ({ form, input }) =>
   isByKits(input) ? strings.form.kitsOf(`${form.kitSize} ${form.kitUnit}`) : null;
@@ -50,11 +51,11 @@ function ClearButton({ name, input }) {
 }
 
 /** The one large field. It keeps its width, and sets a long number smaller, so that nothing moves. */
-export function AmountInput({ name, compact }) {
+export function AmountInput({ name }) {
   const input = useRef(null);
   const [boxWidth, setBoxWidth] = useState(Infinity);
   const fontScale = useFontScale();
-  const largest = Math.round(sizesFor(compact).text * slowScale(fontScale));
+  const largest = Math.round(TEXT_SIZE * slowScale(fontScale));
   const suffix = useCalculator(({ form }) => suffixOf(name, form, form[name]));
   const label = useCalculator(selectKitsLabel);
   const room =
