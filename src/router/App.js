@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Button } from '../components/buttons/Button';
 import { DoubleTapShield } from '../components/buttons/DoubleTapShield';
@@ -48,7 +48,8 @@ export function App() {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar barStyle="light-content" />
+      {/* On iOS the root view controller sets the style, and StatusBar would report an error. */}
+      {Platform.OS === 'android' && <StatusBar barStyle="light-content" />}
       {/* Under Android's edge-to-edge nothing else makes room for the keyboard. */}
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.app}>
         <ErrorBoundary FallbackComponent={Crashed} onReset={recover}>

@@ -42,8 +42,8 @@ describe.each([
 describe('with the keyboard up', () => {
   async function typeOn(phone, fontScale) {
     hold(phone, fontScale);
-    await launchOn({ ...LONGEST, baseParts: 2, hardenerParts: 1, additivePct: 5, decimals: 2 });
-    type({ 'Target total': '32' });
+    await launchOn(LONGEST);
+    type({ 'Target total': '3210' });
     await settle();
     await focus(inputWith('input-total'));
   }

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Keyboard, Modal, Platform, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, Modal, Platform, StatusBar, StyleSheet, TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DoubleTapShield } from '../../src/components/buttons/DoubleTapShield';
 import { Select } from '../../src/components/Select/Select';
@@ -31,6 +31,11 @@ async function editEpoxy() {
   await openTab('Materials');
   await tap('Edit Epoxy');
 }
+
+test('only on Android does JavaScript set the status bar, and to light text', () => {
+  const styles = screen.UNSAFE_queryAllByType(StatusBar).map(({ props }) => props.barStyle);
+  expect(styles).toEqual(android ? ['light-content'] : []);
+});
 
 test('a declined pick leaves the picker showing what is saved', async () => {
   await editEpoxy();

@@ -50,13 +50,23 @@ for (const platform of PLATFORMS) {
       platform,
       '--dev',
       'false',
+      // Gradle and Xcode hand Hermes an unminified bundle.
+      '--minify',
+      'false',
       '--entry-file',
       'index.js',
       '--bundle-output',
       bundle,
+      '--sourcemap-output',
+      `${bundle}.map`,
     );
-    assert.match(readFile(bundle), /Reference values only/);
-    assert.doesNotMatch(readFile(bundle), /navigator\.locks|indexedDB/, 'a browser twin got in');
+    const { sources } = JSON.parse(readFile(`${bundle}.map`));
+    const own = sources.filter((file) => file.startsWith(path.resolve('src')));
+    assert.ok(own.includes(path.resolve('src/components/MixCard/Disclaimer.js')));
+    assert.deepEqual(
+      own.filter((file) => file.endsWith('.web.js')),
+      [],
+    );
     run(HERMESC, '-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle);
     assert.ok(statSync(`${bundle}.hbc`).size > 0);
   });
