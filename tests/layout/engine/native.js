@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { Keyboard, Platform, ScrollView, TextInput, View } from 'react-native';
 import { hideKeyboard, showKeyboard, useDevice } from '../../support/device';
 import { layOut, nameOf } from './boxes';
+import { commitCount } from './commits';
 import { mountingOf, whyMoved } from './mounting';
 
 // The native side of layout: it sends layout, scroll and focus events, and answers measurements.
@@ -102,7 +103,7 @@ const isControl = ({ type, props }) =>
 /** Lays the screen out. An input that is moved loses the focus; Android hands it on if it has gone. */
 function mount() {
   const { width, height, fontScale } = useDevice.getState();
-  const now = [globalThis.reactCommits, width, height, fontScale].join();
+  const now = [commitCount(), width, height, fontScale].join();
   if (now === laidOutFor) return;
   laidOutFor = now;
 
