@@ -6,7 +6,7 @@ export const DIGIT_WIDTH = 0.575;
 const WIDTHS = {};
 for (const [width, letters] of [
   [0.25, ' ,'],
-  [0.28, '.il'],
+  [0.28, '.:·il'],
   [0.36, 'ft'],
   [0.38, 'r²'],
   [0.52, 'csvxyz'],
