@@ -10,35 +10,29 @@ import { inputWith } from './engine/survey';
 
 const epoxy = material(0, { name: 'Epoxy', coveragePerCoat: 0.5 });
 
-/** Each has its fields' prefix, and opens a form in which a thinner raises the coverage question. */
+// In each of these forms a thinner raises the question about the coverage.
+
+async function openArea() {
+  await launchOn(epoxy, [epoxy], 'area');
+  type({ Area: '40' });
+}
+
+async function openCustomArea() {
+  await launch({ settings: { lastMode: 'area' } });
+  type({ Area: '40', 'Coverage per coat': '0.5' });
+}
+
+async function openEditor() {
+  await launchOn(epoxy);
+  await openTab('Materials');
+  await tap('Edit Epoxy');
+}
+
 const FORMS = [
-  [
-    'Area',
-    'input',
-    async () => {
-      await launchOn(epoxy, [epoxy], 'area');
-      type({ Area: '40' });
-    },
-  ],
-  [
-    'Custom’s Area',
-    'input',
-    async () => {
-      await launch({ settings: { lastMode: 'area' } });
-      type({ Area: '40', 'Coverage per coat': '0.5' });
-    },
-  ],
-  [
-    'the editor',
-    'material',
-    async () => {
-      await launchOn(epoxy);
-      await openTab('Materials');
-      await tap('Edit Epoxy');
-    },
-  ],
+  ['Area', 'input', openArea],
+  ['Custom’s Area', 'input', openCustomArea],
+  ['the editor', 'material', openEditor],
 ];
-const [[, , openArea]] = FORMS;
 
 const SCREENS = [
   ['a small phone', PHONES.small.upright, 1],
@@ -89,6 +83,26 @@ describe.each(SCREENS)('on %s', (_, phone, fontScale) => {
     await press('result-status');
     expect(sightOf('input-coverage-question')).toMatch(/whole|beginning/);
     expect(focusedElement()?.props.testID).toBeUndefined();
+  });
+
+  test('a tap on the line above Save goes back up to the question’s beginning', async () => {
+    await openEditor();
+    await typeThinner('material');
+    await blur();
+    await dragTo(inputWith('material-notes'));
+    await press('save-obstacle');
+    expect(sightOf('material-coverage-question')).toMatch(/whole|beginning/);
+  });
+
+  test('a second question shows from its beginning, after a scroll to the first’s answers', async () => {
+    await openArea();
+    type({ Thinner: '5', Additive: '50' });
+    await pause();
+    await settle();
+    await dragTo(screen.getByTestId('input-coverage-ready'));
+    await press('input-coverage-ready');
+    expect(text('input-coverage-question')).toMatch(/thinner/);
+    expect(sightOf('input-coverage-question')).toMatch(/whole|beginning/);
   });
 });
 

@@ -134,9 +134,11 @@ describe('a toast stays with its page', () => {
   });
 });
 
-test('a record’s page shows its project and colour once, in their fields', async () => {
+test('a record’s page has its project over the amounts, and its colour only in the field', async () => {
   await launch({ records: [record(0, { projectName: 'North roof', colorCode: 'RAL 7035' })] });
   await openNewestRecord();
   expect(field('Project name')).toHaveDisplayValue('North roof');
-  expect(screen.queryAllByText(/North roof|RAL 7035/)).toEqual([]);
+  expect([/North roof/, /RAL 7035/].map((each) => screen.queryAllByText(each).length)).toEqual([
+    1, 0,
+  ]);
 });

@@ -40,7 +40,7 @@ test('only on Android does JavaScript set the status bar, and to light text', ()
 test('a declined pick leaves the picker showing what is saved', async () => {
   await editEpoxy();
   await pick('Unit', 'L');
-  await tap(/^Keep/);
+  await tap('Cancel');
   expect(picked('Unit')).toBe('kg');
   type({ Name: 'Epoxy 2' });
   await tap('Save');
