@@ -43,6 +43,7 @@ async function recalculate(now, inputs, then) {
 test.each([
   ['in Total, another coverage', { coveragePerCoat: 1, defaultCoats: 3 }, IN_TOTAL, []],
   ['in Area, no answer of its own', { thinnerCounted: null }, BY_AREA, []],
+  ['in Area, another unit for no thickness', { thicknessUnit: 'µm' }, BY_AREA, []],
   ['in Area, a kit', { kitSize: 5 }, BY_AREA, []],
   ['a name for its absent additive', { additiveName: 'Sand' }, IN_TOTAL, []],
   [

@@ -5,6 +5,7 @@ import { INPUT_FIELDS, MATERIAL_FIELDS, RECORD_FIELDS } from '../../src/utils/fi
 import { asMaterial, asRecord } from '../../src/utils/fields/rowChecks';
 import { CUSTOM } from '../../src/utils/forms/recipeForm';
 import { materialForm, readMaterialForm } from '../../src/utils/materials/materialForm';
+import { describeDifferences } from '../../src/utils/words/describeSettings';
 import { strings } from '../../src/utils/words/strings';
 import { anyValues } from '../support/arbitraries';
 import { material, record } from '../support/sampleData';
@@ -26,6 +27,14 @@ test('any material opens in the editor and saves as it was, with either decimal 
       const read = readMaterialForm(materialForm(values, mark), mark, () => false);
       expect([read.obstacle, read.values]).toEqual([undefined, values]);
       expect(asMaterial(material(0, values))).toEqual(material(0, values));
+    }),
+  ));
+
+test('whatever differs between two recipes also reads differently', () =>
+  fc.assert(
+    fc.property(anyValues(MATERIAL_FIELDS), anyValues(MATERIAL_FIELDS), (a, b) => {
+      const alike = describeDifferences(a, b, '.').filter(({ texts }) => texts[0] === texts[1]);
+      expect(alike.filter(({ differs }) => differs)).toEqual([]);
     }),
   ));
 

@@ -60,7 +60,12 @@ export const RECIPE_FIELDS = {
     max: 40,
     optional: true,
   }),
-  thicknessUnit: choice(Object.keys(THICKNESS_UNITS), { ...COVERAGE, default: 'mm', since: 3 }),
+  thicknessUnit: choice(Object.keys(THICKNESS_UNITS), {
+    ...COVERAGE,
+    default: 'mm',
+    unitOf: 'coverageThickness',
+    since: 3,
+  }),
   coverageThickness: thickness({ ...COVERAGE, optional: true }),
   coverageUnit: choice(({ unit }) => coverageUnitsFor(unit), {
     ...COVERAGE,

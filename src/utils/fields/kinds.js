@@ -9,6 +9,7 @@ import { isTypable } from '../numbers/decimal';
  * @property {boolean} [optional] Whether it may be null.
  * @property {function} [usedIf] Given the row or form, whether it applies. If not, it is null.
  * @property {function} [unit] Given the form, its unit. When that changes, the field is cleared.
+ * @property {string} [unitOf] The optional number whose unit it is. Without that it is not compared.
  * @property {string} [emptiedBy] Another field, any change of which clears it too.
  * @property {string} [setting] What it is compared, marked and taken back with, if not by itself.
  * @property {function} [shapesIf] Given a calculation, whether it shapes the amounts, if not always.

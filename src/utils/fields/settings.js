@@ -19,13 +19,16 @@ export const shapesAmounts = ({ shapesIf }, input) => shapesIf?.(input) ?? true;
 export const shaping = (settings, input) =>
   settings.filter((setting) => SETTINGS[setting].some((field) => shapesAmounts(field, input)));
 
-/** The fields of one setting that differ. 0 % of thinner does not differ from 0 parts. */
+/** The fields of one setting that differ. 0 % of thinner does not differ from 0 parts, nor no mm from no µm. */
 export function differingFields(setting, a, b) {
   const numbers = SETTINGS[setting].filter(({ kind }) => kind === 'number');
   const figureOf = (recipe) => numbers.reduce((found, { name }) => found ?? recipe[name], null);
   const isAbsent = numbers.length > 0 && !figureOf(a) && figureOf(a) === figureOf(b);
   return SETTINGS[setting].filter(
-    ({ name, kind }) => (!isAbsent || kind === 'text') && (a[name] ?? null) !== (b[name] ?? null),
+    ({ name, kind, unitOf }) =>
+      (!isAbsent || kind === 'text') &&
+      !(unitOf && a[unitOf] === null && b[unitOf] === null) &&
+      (a[name] ?? null) !== (b[name] ?? null),
   );
 }
 

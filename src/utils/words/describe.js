@@ -56,14 +56,15 @@ export const suffixOf = (name, input, text) =>
 export const isInRatio = (name, recipe) =>
   name === 'thinner' && recipe.thinnerParts > 0 && recipe.hardenerParts > 0 && recipe.baseParts > 0;
 
+export const joinParts = (parts, mark) => parts.map((each) => formatNumber(each, mark)).join(' : ');
+
 /** "2 : 1" or "4 : 1 : 1". */
 export function describeParts(recipe, mark) {
   const { baseParts, hardenerParts, thinnerParts } = recipe;
   if (baseParts === null || hardenerParts === null) return null;
   if (hardenerParts === 0) return words.singleComponent;
-  return [baseParts, hardenerParts, ...(isInRatio('thinner', recipe) ? [thinnerParts] : [])]
-    .map((parts) => formatNumber(parts, mark))
-    .join(' : ');
+  const third = isInRatio('thinner', recipe) ? [thinnerParts] : [];
+  return joinParts([baseParts, hardenerParts, ...third], mark);
 }
 
 /** "5 %" or "12 parts". */

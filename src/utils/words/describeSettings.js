@@ -14,6 +14,7 @@ import {
   describeShare,
   extraName,
   isInRatio,
+  joinParts,
   joinPhrases,
 } from './describe';
 import { strings } from './strings';
@@ -89,7 +90,7 @@ const answerValue = (name, recipe) =>
 const VALUES = {
   unit: ({ unit }) => strings.optionLabel(unit),
   decimals: ({ decimals }) => String(decimals),
-  ratio: (recipe, mark) => describeParts({ ...recipe, thinnerParts: null }, mark),
+  ratio: ({ baseParts, hardenerParts }, mark) => joinParts([baseParts, hardenerParts], mark),
   thinner: (recipe, mark) => extraValue('thinner', recipe, mark),
   additive: (recipe, mark) => extraValue('additive', recipe, mark),
   additiveCounted: (recipe) => answerValue('additive', recipe),
@@ -99,7 +100,7 @@ const VALUES = {
   wastePct: ({ wastePct }, mark) => words.quantity(formatNumber(wastePct, mark), '%'),
 };
 
-export const describeValue = (setting, recipe, mark) =>
+const describeValue = (setting, recipe, mark) =>
   VALUES[setting] ? VALUES[setting](recipe, mark) : describeSetting(setting, recipe, mark);
 
 /** Two materials side by side: `{ label, texts, differs }` for each setting that either has. */

@@ -9,11 +9,11 @@ import {
   describeKitContents,
   describeKitSize,
   describeMeasure,
+  describeParts,
   describeShare,
   describeTyped,
 } from './describe';
 import { describeBatchList, describeKitCount } from './describePlan';
-import { describeValue } from './describeSettings';
 import { strings } from './strings';
 
 const words = strings.describe;
@@ -31,7 +31,7 @@ export function inputRows(input, mix, mark) {
     value: describeTyped(name, input, mark),
   });
   const job = [
-    { label: strings.fields.coats, value: describeValue('coats', input, mark) },
+    { label: strings.fields.coats, value: String(input.coats) },
     typed('thickness'),
     typed('wastePct'),
     {
@@ -43,7 +43,7 @@ export function inputRows(input, mix, mark) {
   return [
     {
       label: strings.settings.ratio,
-      value: `${describeValue('ratio', input, mark)} ${describeMeasure(input.unit)}`,
+      value: `${describeParts({ ...input, thinnerParts: null }, mark)} ${describeMeasure(input.unit)}`,
     },
     ...extrasIn(input).map((name) => ({
       label: amountLabel(name, input),

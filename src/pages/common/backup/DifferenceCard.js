@@ -78,7 +78,12 @@ export const DifferenceCard = memo(function DifferenceCard({
           {heading}
         </Text>
       </View>
-      <View role="radiogroup" aria-label={spokenLabel} style={styles.options}>
+      <View
+        testID={`restore-${difference.field}`}
+        role="radiogroup"
+        aria-label={spokenLabel}
+        style={styles.options}
+      >
         {options.map((option) => (
           <Option
             key={option.version}
