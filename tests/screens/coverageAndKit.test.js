@@ -105,7 +105,7 @@ describe('sand that is counted, with thinner on top', () => {
     await saveRecord({ 'Project name': 'Hall' });
     await tap(/^11 × 1 kit/);
     expect(text('covers')).toBe(
-      'One coat covers 21.4 m² at 1.5 mm, before waste, with thinner on top and Sand in the coverage.',
+      'One coat covers 21.4 m² at 1.5 mm, before waste.That is with thinner on top and Sand in the coverage.',
     );
     await openNewestRecord();
     expect(texts('record-input')).toEqual([

@@ -170,7 +170,7 @@ describe('an Area job’s kits', () => {
     await tap(/^1 kit, with 1.50 kg thinner/);
     expect([kitsField().props.value, amounts()]).toEqual(['1', '23.70 6.30 1.50 0.00 31.50']);
     expect(text('covers')).toBe(
-      'One coat covers 100 m² at 0.3 kg/m², before waste, with thinner on top.',
+      'One coat covers 100 m² at 0.3 kg/m², before waste.That is with thinner on top.',
     );
     type({ Thinner: '0' });
     expect(text('result-base')).toBe('23.70');

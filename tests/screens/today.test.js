@@ -66,7 +66,7 @@ test('a coverage changed in Area is marked, shared, and named by Covers', async 
   await choose('Base');
   type({ 'Base amount': '4' });
   expect(text('covers')).toBe(
-    'One coat covers 10 m² at 0.6 kg/m², before waste, with thinner on top.',
+    'One coat covers 10 m² at 0.6 kg/m², before waste.That is with thinner on top.',
   );
 });
 
@@ -78,7 +78,7 @@ test('Covers names an answer that differs from the material’s', async () => {
   await choose('Total');
   type({ 'Target total': '3' });
   expect(text('covers')).toBe(
-    'One coat covers 10 m² at 0.3 kg/m², before waste, with thinner in the coverage.',
+    'One coat covers 10 m² at 0.3 kg/m², before waste.That is with thinner in the coverage.',
   );
 });
 

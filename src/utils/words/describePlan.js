@@ -1,5 +1,5 @@
 import { countsKits, kitsIn, planBatches } from '../mix/batches';
-import { areaUnitOf, hasThickness } from '../mix/coverage';
+import { areaUnitOf } from '../mix/coverage';
 import { leadingText, toFigure } from '../mix/figures';
 import { resinPerKit } from '../mix/kits';
 import { COMPONENTS, areaCovered, scaleMix } from '../mix/mix';
@@ -17,8 +17,6 @@ import {
 } from './describe';
 import { strings } from './strings';
 
-export { countsKits };
-
 // What a result means for the job.
 
 const words = strings.plan;
@@ -26,29 +24,33 @@ const words = strings.plan;
 export const describeAmount = (amount, recipe, mark) =>
   leadingText(toFigure(amount, recipe), recipe.unit, mark);
 
-/** Stands in for the area, so that the line has its height before there is one. */
-const USUAL_AREA = '00.0';
+/** The sentence has room for an area of this length, so that typing does not change its height. */
+const AREA_DIGITS = 7;
 
 /**
- * The `text` on the area that a mix covers, with the thickness or the coverage that it used. A
- * coverage that `isChanged` for today is always named. Without a `mix` it gives the coverage alone,
- * in the `room` of the whole sentence.
+ * The `text` on the area that a mix covers, with the thickness or the coverage that it used, and
+ * what that has `counted`. A coverage that `isChanged` for today is always named. Without a `mix`
+ * the text gives the coverage alone. `room` is a text as long as it usually gets.
  */
 export function describeCovers(mix, input, mark, isChanged) {
-  const area = mix ? withMark(threeDigits(areaCovered(mix, input)), mark) : USUAL_AREA;
+  const area = mix ? withMark(threeDigits(areaCovered(mix, input)), mark) : '';
   const thickness = describeTyped(
     'thickness',
     { ...input, thickness: input.thickness ?? input.coverageThickness },
     mark,
   );
   const coverage = describeCoverageValue(input, mark);
-  const room = words.covers(
-    `${area} ${areaUnitOf(input)}`,
-    thickness,
-    (isChanged || !hasThickness(input)) && coverage,
-    extrasIn(input).map((name) => describeAnswer(name, input)),
-  );
-  return { room, text: mix ? room : words.coversNothingYet(coverage) };
+  const sentenceFor = (digits) =>
+    words.covers(
+      `${digits} ${areaUnitOf(input)}`,
+      thickness,
+      (isChanged || !thickness) && coverage,
+    );
+  return {
+    text: mix ? sentenceFor(area) : words.coversNothingYet(coverage),
+    room: sentenceFor(area.padEnd(AREA_DIGITS, '0')),
+    counted: words.coversWith(extrasIn(input).map((name) => describeAnswer(name, input))),
+  };
 }
 
 export const oneKit = (recipe) => scaleMix(sharesOf(recipe), resinPerKit(recipe));

@@ -8,6 +8,7 @@ import { FieldInput, Fields } from '../../common/form/Field';
 import { FieldMessage } from '../../common/form/FieldMessage';
 import { AmountInput, amountHeight } from './AmountInput';
 import { Covers } from './Covers';
+import { KitContents } from './KitContents';
 
 const selectStarts = ({ starts }) => starts;
 
@@ -33,6 +34,7 @@ export function AmountFields({ compact, width }) {
         {byArea && <FieldInput name="wastePct" width={82} />}
       </Fields>
       <FieldMessage name="kitSize" />
+      <KitContents />
       <Covers width={width} />
     </View>
   );

@@ -17,13 +17,16 @@ function CoversText({ wraps }) {
 export function Covers({ width }) {
   const size = textSizes.small * useFontScale();
   const lines = useCalculator(({ covers }) => (covers ? linesFor(covers.room, size, width) : 0));
+  const counted = useCalculator(({ covers }) => covers?.counted);
+  if (lines === 0) return null;
   return (
-    lines > 0 && (
+    <View testID="covers">
       <View style={{ height: Math.ceil(lines * LINE * size) }}>
-        <Text testID="covers" variant="small" style={[contained, { includeFontPadding: false }]}>
+        <Text variant="small" style={[contained, { includeFontPadding: false }]}>
           <CoversText wraps={lines > 1} />
         </Text>
       </View>
-    )
+      {counted && <Text variant="small">{counted}</Text>}
+    </View>
   );
 }

@@ -55,7 +55,7 @@ function describeNotice({ reason, id, name, ended }, byId) {
 
 function CalculationNotice({ text, borrowed }) {
   const view = useRef(null);
-  useKeptInView(view, true, false);
+  useKeptInView(view, true);
   return (
     <View ref={view} collapsable={false} testID="calculator-notice">
       <Notice text={text}>

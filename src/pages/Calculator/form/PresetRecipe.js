@@ -12,7 +12,6 @@ import { strings } from '../../../utils/words/strings';
 import { FieldInput, Fields } from '../../common/form/Field';
 import { RATIO, useExtraFields } from '../../common/form/RatioFields';
 import { Changes } from './Changes';
-import { KitContents } from './KitContents';
 
 /** Four across from 360 dp, and otherwise two by two. */
 const WIDTH = 76;
@@ -82,7 +81,6 @@ export function PresetRecipe() {
   const notes = useCalculator(({ material }) => material.notes.trim());
   return (
     <>
-      <KitContents />
       <Fields names={[...RATIO, ...useExtraFields()]}>
         <Ratio />
         <Extras />

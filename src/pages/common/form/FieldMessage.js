@@ -12,7 +12,7 @@ import { useMessage } from './typing';
 
 function Fault({ label, text, id, testID, children }) {
   const view = useRef(null);
-  useKeptInView(view, true, false);
+  useKeptInView(view, true);
   return (
     <View ref={view} collapsable={false} style={controlStyles.field}>
       <Text variant="label" tone="error">

@@ -81,11 +81,9 @@ export const mix = {
       return `${batchesHeading(coats)} ${each.join('; then ')}.`;
     },
     open: (title, contents) => `${title}, ${contents}. Show its amounts`,
-    covers(area, thickness, coverage, answers) {
-      const at = [thickness, coverage].filter(Boolean).join(', from ');
-      const counted = answers.length > 0 ? `, with ${list(answers)}` : '';
-      return `One coat covers ${area} at ${at}, before waste${counted}.`;
-    },
+    covers: (area, thickness, coverage) =>
+      `One coat covers ${area} at ${[thickness, coverage].filter(Boolean).join(', from ')}, before waste.`,
+    coversWith: (answers) => answers.length > 0 && `That is with ${list(answers)}.`,
     coversNothingYet: (coverage) => `The coverage is ${coverage}.`,
   },
 
