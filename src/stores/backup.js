@@ -83,7 +83,7 @@ async function storePlan(transaction, name, plan) {
   const changed = plan.changed.map((row) => ({ ...row, updatedAt }));
   const addedIds = plan.added.map(({ id }) => id);
   await transaction.putMany(name, [...plan.added, ...changed]);
-  await transaction.markRecovered(name, plan.ownDamage, addedIds);
+  await transaction.noteRecovered(name, plan.ownDamage, addedIds);
   await transaction.keepDamage(name, plan.carriedDamage);
 }
 

@@ -26,7 +26,7 @@ export const useCalculator = create(() =>
 
 const { getState, setState } = useCalculator;
 
-/** Takes a step. Undo ends with it, as undoing would then take this step back too. */
+/** Changes the calculation. An Undo on offer is withdrawn, as it would now undo this change too. */
 export function update(changes) {
   clearToast('undo');
   setState(stateFor({ ...getState(), lastTyped: null, ...changes }, getState()));
@@ -49,8 +49,8 @@ const beginAnew = (changes) => updateWithUndo({ ...changes, fresh: getState().fr
 
 /** The calculation on screen, in the terms of a record. */
 export function currentMix() {
-  const { material, input, figures, changed } = getState();
-  return { materialName: material.name, inputs: input, figures, changed };
+  const { material, input, figures, shownChanges } = getState();
+  return { materialName: material.name, inputs: input, figures, shownChanges };
 }
 
 /** The `stored` material with this id, or else whether it was `deleted` or could not be loaded. */
@@ -76,19 +76,19 @@ export function pickNew(id, fromCustom) {
 
 export const returnToOwnCustom = () => beginAnew(steps.toOwnCustom(getState()));
 
-/** Takes these changed settings back to the material's. */
-export const takeBack = (settings) =>
-  updateWithUndo({ form: takenBack(getState(), settings, decimalMark) });
+/** Takes these changed parameters back to the material's. */
+export const takeBack = (parameters) =>
+  updateWithUndo({ form: takenBack(getState(), parameters, decimalMark) });
 
 /** Keeps the old changes that this mode asks about. The others wait for their own mode. */
 export function keepChanges() {
   const { stale, toConfirm } = getState();
-  update({ stale: stale.filter((setting) => !toConfirm.includes(setting)) });
+  update({ stale: stale.filter((parameter) => !toConfirm.includes(parameter)) });
 }
 
 export const dismissNotice = () => update({ notice: null });
 
-/** After a mix is saved, its project is done with, and a sample ratio has become a real one. */
+/** After a save, Recalculate's project is forgotten, and the first start's 2 : 1 counts as typed. */
 export const noteSaved = () =>
   update({ job: null, form: { ...getState().form, hasSampleRatio: false } });
 

@@ -1,8 +1,8 @@
 import { watchAppState } from '../api/appState';
 import { decimalMark } from '../api/locale';
 import { storage } from '../api/storage';
-import { afterLongAway, carryOn } from '../utils/calculator/calculation';
-import { fromSettings, isLongAway, toSettings } from '../utils/calculator/remembered';
+import { afterLongAway } from '../utils/calculator/calculation';
+import { carryOn, fromSettings, isLongAway, toSettings } from '../utils/calculator/remembered';
 import { afterPause } from '../utils/work/afterPause';
 import { followMaterial, update, updateWithUndo, useCalculator } from './calculator';
 import { useMaterials } from './materials';
@@ -29,7 +29,7 @@ export function resume(settings) {
 function store() {
   const [state, leftAt] = [getState(), Date.now()];
   async function write({ settings, putSettings }) {
-    // Another browser tab has stored its own, which a calculation that was only looked at leaves alone.
+    // A tab that was only looked at must not replace what another browser tab has stored since.
     if (state === stored.state && settings.calculation?.leftAt !== stored.leftAt) return false;
     await putSettings(toSettings(state, decimalMark, leftAt));
     return true;

@@ -50,7 +50,7 @@ export function reportFailure(action, error) {
   const { failed } = strings.outcomes[action];
   const refused = error instanceof Refusal;
   if (!refused || error.cause) logError(action, error.cause ?? error);
-  // The user did not ask for this one, so it must not hide how an action of theirs went.
+  // Remembering runs unasked, so its failure must not replace the toast of the user's own action.
   if (action === 'remember' && useToasts.getState().toast) return;
   const text = refused ? `${failed}. ${strings.refusals[error.reason]}` : failed;
   useToasts.setState({ toast: { action, text, isError: true } });

@@ -13,7 +13,7 @@ import { deleteMaterial, saveMaterial, useMaterials } from '../../src/stores/mat
 import { keepRemembering } from '../../src/stores/remember';
 import { openData } from '../../src/stores/startup';
 import { useToasts } from '../../src/stores/toasts';
-import { withSettingsOnScreen } from '../../src/utils/calculator/changes';
+import { withParametersOnScreen } from '../../src/utils/calculator/changes';
 import { materialForm, readMaterialForm } from '../../src/utils/materials/materialForm';
 import { engine } from '../support/memoryEngine';
 import { forgetState } from '../support/restart';
@@ -35,7 +35,7 @@ const MATERIALS = [
 const ANSWER = { thinnerCounted: false };
 
 /** The app's name for each change, with the beliefs that it holds. */
-const SETTINGS = {
+const PARAMETERS = {
   unit: ['unit'],
   ratio: ['baseParts'],
   thinner: ['thinnerPct'],
@@ -51,19 +51,19 @@ const amountName = ({ mode, given }) =>
 const without = (typed, names) =>
   Object.fromEntries(Object.entries(typed).filter(([name]) => !names.includes(name)));
 const differing = (a, b) =>
-  Object.keys(SETTINGS).filter((each) => SETTINGS[each].some((name) => a[name] !== b[name]));
+  Object.keys(PARAMETERS).filter((each) => PARAMETERS[each].some((name) => a[name] !== b[name]));
 const changes = ({ id, today, materials }) => (id ? differing(today, materials[id]) : []);
-const shapes = ({ mode }, setting) =>
-  ({ coverage: mode === 'area', coats: mode === 'area', kit: false })[setting] ?? true;
+const shapes = ({ mode }, parameter) =>
+  ({ coverage: mode === 'area', coats: mode === 'area', kit: false })[parameter] ?? true;
 
-function taking(settings, source, today) {
-  const names = settings.flatMap((each) => SETTINGS[each]);
+function taking(parameters, source, today) {
+  const names = parameters.flatMap((each) => PARAMETERS[each]);
   return { ...today, ...Object.fromEntries(names.map((name) => [name, source[name]])) };
 }
 
 function expectedAmounts(model) {
   const { mode, given, today, typed, stale, materials, id } = model;
-  if (stale.some((setting) => shapes(model, setting))) return false;
+  if (stale.some((parameter) => shapes(model, parameter))) return false;
   const { unit, baseParts, thinnerPct, coats, coveragePerCoat, coverageThickness } = today;
   const perKg = unit === 'g' ? 1000 : 1;
   const thinner = thinnerPct / 100;
@@ -145,7 +145,7 @@ const ACTIONS = {
   },
   typeRecipe(model, { name, number }) {
     model.today = { ...model.today, [name]: numberFor(name, number) };
-    model.stale = model.stale.filter((setting) => !SETTINGS[setting].includes(name));
+    model.stale = model.stale.filter((parameter) => !PARAMETERS[parameter].includes(name));
     changeForm({ [name]: String(numberFor(name, number)) });
   },
   pickMode(model, { mode }) {
@@ -169,14 +169,14 @@ const ACTIONS = {
     const justTyped = model.justTyped && name in model.typed && { [name]: model.typed[name] };
     setRecipe(model, { ...model.today, unit });
     model.typed = { ...model.typed, ...justTyped };
-    model.stale = model.stale.filter((setting) => setting !== 'unit');
+    model.stale = model.stale.filter((parameter) => parameter !== 'unit');
     changeForm({ unit });
   },
   takeBack(model, { number }) {
-    const setting = changes(model)[number % changes(model).length];
-    if (!setting) return;
-    setRecipe(model, taking([setting], model.materials[model.id], model.today));
-    takeBack([setting]);
+    const parameter = changes(model)[number % changes(model).length];
+    if (!parameter) return;
+    setRecipe(model, taking([parameter], model.materials[model.id], model.today));
+    takeBack([parameter]);
   },
   reset(model) {
     const own = model.materials[model.id] ?? { ...CUSTOM, unit: model.today.unit, baseParts: null };
@@ -211,13 +211,13 @@ const ACTIONS = {
   },
   async saveToMaterial(model) {
     const onScreen = changes(model).filter(
-      (setting) => shapes(model, setting) && !['unit', 'coats'].includes(setting),
+      (parameter) => shapes(model, parameter) && !['unit', 'coats'].includes(parameter),
     );
     if (onScreen.length === 0) return;
     const own = model.materials[model.id];
     const edited = taking(onScreen, model.today, own);
     const opened = useMaterials.getState().byId.get(model.id);
-    const form = withSettingsOnScreen(materialForm(opened, '.'), useCalculator.getState());
+    const form = withParametersOnScreen(materialForm(opened, '.'), useCalculator.getState());
     followEdit(model, model.id, edited);
     await save(model.id, readMaterialForm(form, '.', () => false).values);
   },
@@ -241,7 +241,7 @@ const ACTIONS = {
     const { saved } = model;
     const own = model.materials[saved.id];
     const hasThickness = saved.mode === 'area' && saved.today.coverageThickness;
-    const shaped = Object.keys(SETTINGS).filter((setting) => shapes(saved, setting));
+    const shaped = Object.keys(PARAMETERS).filter((parameter) => shapes(saved, parameter));
     const today = own
       ? taking(shaped, saved.today, own)
       : { ...saved.today, coats: saved.mode === 'area' ? saved.today.coats : 1 };
@@ -273,14 +273,14 @@ const ACTIONS = {
     await restart(model, 600);
   },
   answer(model, { orCustom: keeps }) {
-    const asked = model.stale.filter((setting) => shapes(model, setting));
+    const asked = model.stale.filter((parameter) => shapes(model, parameter));
     if (asked.length === 0) return;
     if (keeps) keepChanges();
     else {
       setRecipe(model, taking(asked, model.materials[model.id], model.today));
       takeBack(useCalculator.getState().toConfirm);
     }
-    model.stale = model.stale.filter((setting) => !asked.includes(setting));
+    model.stale = model.stale.filter((parameter) => !asked.includes(parameter));
   },
 };
 
@@ -313,14 +313,14 @@ const anyStep = fc.record({
 });
 
 function expectToMatch(model) {
-  const { mix, input, changed } = useCalculator.getState();
+  const { mix, input, shownChanges } = useCalculator.getState();
   const expected = expectedAmounts(model);
   expect([input.materialId, input.unit, input.given]).toEqual([
     model.id,
     model.today.unit,
     model.given,
   ]);
-  expect(changed).toEqual(changes(model).filter((setting) => shapes(model, setting)));
+  expect(shownChanges).toEqual(changes(model).filter((parameter) => shapes(model, parameter)));
   expect(Boolean(mix) && [mix.base, mix.hardener, mix.thinner].map(Number)).toEqual(
     expected && expected.map((amount) => expect.closeTo(amount, 5)),
   );
@@ -350,7 +350,7 @@ async function play(steps) {
       await ACTIONS[step.action](model, step);
       // An action that did not apply, or that concerned another material, is no change.
       if (useCalculator.getState() !== before) model.justTyped = step.action === 'typeAmount';
-      model.stale = model.stale.filter((setting) => changes(model).includes(setting));
+      model.stale = model.stale.filter((parameter) => changes(model).includes(parameter));
       expectToMatch(model);
     }
   } finally {

@@ -2,14 +2,14 @@ import { edit, follow, newCalculation } from '../../src/utils/calculator/calcula
 import { takenBack, waysBack } from '../../src/utils/calculator/changes';
 import { evaluate } from '../../src/utils/calculator/evaluate';
 import { recalculate } from '../../src/utils/calculator/recalculate';
-import { withRecipeOf } from '../../src/utils/fields/settings';
+import { withRecipeOf } from '../../src/utils/fields/parameters';
 import { emptiedByUnit } from '../../src/utils/forms/recipeForm';
-import { describeDifferences, recipePhrases } from '../../src/utils/words/describeSettings';
+import { describeDifferences, recipePhrases } from '../../src/utils/words/describeParameters';
 import { strings } from '../../src/utils/words/strings';
 import { summaryText } from '../../src/utils/words/summary';
 import { material, record } from '../support/sampleData';
 
-// A recipe field that the app does not have gets all that a setting needs from its entry and label.
+// A recipe field that the app does not have gets all that a parameter needs from its entry and label.
 
 jest.mock('../../src/utils/fields/fields', () => {
   const tables = jest.requireActual('../../src/utils/fields/fields');
@@ -23,7 +23,7 @@ jest.mock('../../src/utils/fields/fields', () => {
     shapesIf: isByArea,
     since: 5,
   });
-  for (const name of ['RECIPE_FIELDS', 'MATERIAL_FIELDS', 'SETTING_FIELDS', 'INPUT_FIELDS']) {
+  for (const name of ['RECIPE_FIELDS', 'MATERIAL_FIELDS', 'PARAMETER_FIELDS', 'INPUT_FIELDS']) {
     tables[name].roughness = roughness;
   }
   return tables;
@@ -39,9 +39,9 @@ const start = newCalculation(paint, 'area', '.');
 const rough = evaluated(start, edit(start, { areaM2: '3', roughness: '5' }));
 
 test('is marked in the caption, and taken back', () => {
-  expect(recipePhrases(rough.today, '.', rough.changed)).toContainEqual({
+  expect(recipePhrases(rough.recipe, '.', rough.shownChanges)).toContainEqual({
     text: 'roughness 5 %',
-    changed: true,
+    isChanged: true,
   });
   expect(waysBack(rough)).toEqual([['roughness']]);
   expect(takenBack(rough, ['roughness'], '.').roughness).toBe('2');
@@ -70,7 +70,7 @@ test('comes back with a record, and is in its shared text', () => {
     roughness: 5,
   });
   const again = evaluated(start, recalculate(start, made, { stored: paint }, '.'));
-  expect([again.input.roughness, again.changed]).toEqual([5, ['roughness']]);
+  expect([again.input.roughness, again.shownChanges]).toEqual([5, ['roughness']]);
   expect(summaryText(made, '.')).toContain('2 : 1 by weight · roughness 5 %');
 });
 

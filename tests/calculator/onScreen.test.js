@@ -110,7 +110,7 @@ const ACTIONS = {
   measure: ({ flag }) =>
     state().material.id || changeForm({ additiveMeasure: flag ? '%' : 'parts' }),
   material: ({ number }) => calculator.pickMaterial(MATERIALS[number % 3]?.id ?? null),
-  back: ({ number }) => calculator.takeBack(state().changed.slice(number % 2, 2)),
+  back: ({ number }) => calculator.takeBack(state().shownChanges.slice(number % 2, 2)),
   reset() {
     calculator.resetCalculator();
     if (!state().material.id) changeForm({ coverageUnit: 'kg/m²' });

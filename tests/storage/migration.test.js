@@ -90,7 +90,7 @@ describe('a calculation that version 2 remembered', () => {
 
   test('keeps its material’s kit and answer, and marks nothing', () => {
     const coverage = { coveragePerCoat: 200, coverageBasis: 'ready' };
-    const { input, changed, obstacle } = reopened({
+    const { input, shownChanges, obstacle } = reopened({
       material: { ...calculation.material, ...coverage, kitSize: 32 },
       form: {
         ...calculation.form,
@@ -101,7 +101,7 @@ describe('a calculation that version 2 remembered', () => {
         decimals: 3,
       },
     });
-    expect([changed, obstacle]).toEqual([[], undefined]);
+    expect([shownChanges, obstacle]).toEqual([[], undefined]);
     expect(input).toMatchObject({ kitSize: 32, kitUnit: 'fl oz', thinnerCounted: true });
   });
 

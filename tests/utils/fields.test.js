@@ -5,7 +5,7 @@ import { INPUT_FIELDS, MATERIAL_FIELDS, RECORD_FIELDS } from '../../src/utils/fi
 import { asMaterial, asRecord } from '../../src/utils/fields/rowChecks';
 import { CUSTOM } from '../../src/utils/forms/recipeForm';
 import { materialForm, readMaterialForm } from '../../src/utils/materials/materialForm';
-import { describeDifferences } from '../../src/utils/words/describeSettings';
+import { describeDifferences } from '../../src/utils/words/describeParameters';
 import { strings } from '../../src/utils/words/strings';
 import { anyValues } from '../support/arbitraries';
 import { material, record } from '../support/sampleData';

@@ -2,8 +2,8 @@ import { asForm } from '../../utils/calculator/remembered';
 import { INPUT_FIELDS } from '../../utils/fields/fields';
 import { isValid } from '../../utils/fields/kinds';
 import { ONE_ANSWER, oneAnswerOf, wasAnswered } from '../../utils/fields/olderRows';
+import { PARAMETER_NAMES, pickParameters } from '../../utils/fields/parameters';
 import { asMaterial } from '../../utils/fields/rowChecks';
-import { SETTING_NAMES, pickSettings } from '../../utils/fields/settings';
 import { readForm } from '../../utils/forms/form';
 import { recipeForm } from '../../utils/forms/recipeForm';
 import { baseToType } from '../../utils/mix/batches';
@@ -42,7 +42,7 @@ export function calculationTo3(settings) {
     ...settings.calculation,
     form: formTo3(form, asMaterial(material), markOf(settings.calculation)),
     ownCustom: ownCustom && formTo3(ownCustom),
-    stale: wasAway ? SETTING_NAMES : [],
+    stale: wasAway ? PARAMETER_NAMES : [],
   };
   return { ...settings, calculation };
 }
@@ -78,7 +78,7 @@ function baseOfKits(older, material, mark) {
 
 /** Version 3 could show a record's own kit. Those kits become their base amount. */
 function materialsKit(older, material, mark) {
-  const kit = pickSettings(['kit'], recipeForm(material, mark));
+  const kit = pickParameters(['kit'], recipeForm(material, mark));
   const isSame = !older.kitRatio && older.kitSize === kit.kitSize && older.kitUnit === kit.kitUnit;
   return isSame || !isByKits(older)
     ? kit

@@ -1,8 +1,8 @@
 import { inTurns } from '../../utils/work/inTurns';
 import { parseBucket } from './bucket';
 import { bucketPrefix } from './collections';
-import { asidePrefix, damagedRow, damagedValue, parseAside } from './damage';
-import { damageMarker } from './damageMarks';
+import { damageTracker } from './damageLedger';
+import { asidePrefix, damagedRow, damagedValue, parseAside } from './setAside';
 
 // Reading whole collections. `source` is a reader or a draft, and `options` are those of `inTurns`.
 
@@ -30,12 +30,12 @@ function contentsOf(name, key, text) {
 export async function scan(source, name, onValue, options) {
   const prefixes = [bucketPrefix(name), asidePrefix(name)];
   const keys = (await source.keys()).filter((key) => prefixes.some((p) => key.startsWith(p)));
-  let mark;
+  let track;
   async function step(key, text) {
     const { rows, damage } = contentsOf(name, key, text);
     const bucketDigits = key.split(bucketPrefix(name))[1].split(':')[0];
-    if (damage.length > 0) mark ??= await damageMarker(source, name);
-    await onValue({ rows, damage: damage.map((item) => mark(item, bucketDigits)), bucketDigits });
+    if (damage.length > 0) track ??= await damageTracker(source, name);
+    await onValue({ rows, damage: damage.map((item) => track(item, bucketDigits)), bucketDigits });
   }
   return eachValue(source, keys, (key, text) => text !== null && step(key, text), options);
 }

@@ -3,9 +3,9 @@ import { inTurns } from '../../utils/work/inTurns';
 import { parseJson } from '../../utils/work/parseJson';
 import { bucketText, parseBucket } from './bucket';
 import { COLLECTIONS, bucketKey, countKey, readRow } from './collections';
-import { damagedRow, keepDamage, setAside } from './damage';
-import { dismissDamage, markRecovered } from './damageMarks';
+import { dismissDamage, noteRecovered } from './damageLedger';
 import { eachValue, getAll, scan } from './scan';
+import { damagedRow, keepDamage, setAside } from './setAside';
 
 /** Rows and collections on top of a draft. Await each call before making the next. */
 export function openTransaction(draft) {
@@ -87,6 +87,6 @@ export function openTransaction(draft) {
     removeMany,
     keepDamage: (name, damage) => keepDamage(draft, name, damage),
     dismissDamage: (name, fingerprints) => dismissDamage(draft, name, fingerprints),
-    markRecovered: (name, damage, ids) => markRecovered(draft, name, damage, ids),
+    noteRecovered: (name, damage, ids) => noteRecovered(draft, name, damage, ids),
   };
 }

@@ -27,7 +27,7 @@ export const CalculatorHeader = memo(function CalculatorHeader({ slim, name, sma
   const navigation = useNavigation();
   const inNameOrder = useMaterials((state) => state.inNameOrder);
   const material = useCalculator((state) => state.material);
-  const unitChanged = useCalculator(({ changed }) => changed.includes('unit'));
+  const unitChanged = useCalculator(({ shownChanges }) => shownChanges.includes('unit'));
   // The first frame needs only the chosen material. With 1,000 the others would hold up the start.
   const started = useDeferredValue(true, false);
   const options = useMemo(

@@ -12,8 +12,10 @@ import { SLIM_REACH, colors, space, textSizes } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
 
 function Caption({ phrases, compact }) {
-  const today = useCalculator((state) => state.today);
-  const spoken = phrases.map(({ text, changed }) => (changed ? strings.card.changed(text) : text));
+  const recipe = useCalculator((state) => state.recipe);
+  const spoken = phrases.map(({ text, isChanged }) =>
+    isChanged ? strings.card.changed(text) : text,
+  );
   const marked = (text) => (
     <Span key={text} testID="result-changed" style={styles.changed}>
       {withUnitsKept(text)}
@@ -25,13 +27,18 @@ function Caption({ phrases, compact }) {
         testID="result-recipe"
         variant="label"
         tone="ink"
-        accessibilityLabel={phrases.some(({ changed }) => changed) ? spoken.join(', ') : undefined}
+        accessibilityLabel={
+          phrases.some(({ isChanged }) => isChanged) ? spoken.join(', ') : undefined
+        }
         style={compact && styles.compactText}
       >
         {phrases.length === 0 && strings.noAmount}
-        {phrases.flatMap(({ text, changed }, i) => [i > 0 && ' · ', changed ? marked(text) : text])}
+        {phrases.flatMap(({ text, isChanged }, i) => [
+          i > 0 && ' · ',
+          isChanged ? marked(text) : text,
+        ])}
       </Text>
-      {!compact && <MixBar recipe={today} />}
+      {!compact && <MixBar recipe={recipe} />}
     </View>
   );
 }

@@ -3,10 +3,12 @@ import { INPUT_FIELDS } from '../../utils/fields/fields';
 import { CUSTOM } from '../../utils/forms/recipeForm';
 import { UNIT_NAMES, unitsLike } from '../../utils/mix/units';
 
-/** A changed setting marks its fields. With 4 : 1 changed to 5 : 1, that is base parts alone. */
-function isMarked({ changed, input, material }, name) {
-  const setting = INPUT_FIELDS[name].setting ?? name;
-  return changed.includes(setting) && (setting !== 'ratio' || input[name] !== material[name]);
+/** A changed parameter marks its fields. With 4 : 1 changed to 5 : 1, that is base parts alone. */
+function isMarked({ shownChanges, input, material }, name) {
+  const parameter = INPUT_FIELDS[name].parameter ?? name;
+  return (
+    shownChanges.includes(parameter) && (parameter !== 'ratio' || input[name] !== material[name])
+  );
 }
 
 /** The calculator's value for FormContext. */

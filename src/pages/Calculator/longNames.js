@@ -1,7 +1,7 @@
 import { decimalMark } from '../../api/locale';
 import { linesFor } from '../../utils/look/textWidth';
 import { HEADER_HEIGHT, LINE, TOUCH_SIZE, space, textSizes } from '../../utils/look/theme';
-import { recipePhrases } from '../../utils/words/describeSettings';
+import { recipePhrases } from '../../utils/words/describeParameters';
 import { shorten } from '../../utils/words/shorten';
 
 // Long names give way, so that they never push an amount out of view.
@@ -38,8 +38,8 @@ export function fitName(name, pageWidth, fontScale, small) {
  * The phrases of the caption of a card with these `sizes`. The additive's name, which its field
  * gives in full, takes one line at most.
  */
-export function captionPhrases(recipe, changed, sizes) {
+export function captionPhrases(recipe, shownChanges, sizes) {
   const fits = (name) => linesFor(name, sizes.label, sizes.width) === 1;
   const additiveName = recipe.additiveName && cutToFit(recipe.additiveName, fits);
-  return recipePhrases({ ...recipe, additiveName }, decimalMark, changed);
+  return recipePhrases({ ...recipe, additiveName }, decimalMark, shownChanges);
 }

@@ -36,8 +36,8 @@ const CARD_TRIM = 2 * space.xl;
 export function useCalculatorLayout() {
   const [height, setHeight] = useState(useWindowDimensions().height - TAB_BAR_HEIGHT);
   const name = useCalculator(({ material }) => material.name);
-  const today = useCalculator((state) => state.today);
-  const changed = useCalculator((state) => state.changed);
+  const recipe = useCalculator((state) => state.recipe);
+  const shownChanges = useCalculator((state) => state.shownChanges);
   const fontScale = useFontScale();
   const keyboardShown = useKeyboardShown();
   const wide = useMargins(2 * CONTENT_WIDTH);
@@ -56,7 +56,10 @@ export function useCalculatorLayout() {
   const room = height - (sideBySide ? 0 : field + (showsActions ? actions : 0));
 
   const card = useMemo(() => cardSizes(width, fontScale), [width, fontScale]);
-  const caption = useMemo(() => captionPhrases(today, changed, card), [today, changed, card]);
+  const caption = useMemo(
+    () => captionPhrases(recipe, shownChanges, card),
+    [recipe, shownChanges, card],
+  );
   const captionText = joinPhrases(...caption.map(({ text }) => text));
   const fullName = fitName(name, width, fontScale, false);
   const slimName = fitName(name, width, fontScale, true);

@@ -6,7 +6,7 @@ import { FormScroll } from '../../components/fields/FormScroll';
 import { useConfirm } from '../../components/sheets/useConfirm';
 import { pickNew, useCalculator } from '../../stores/calculator';
 import { saveMaterial, useMaterials } from '../../stores/materials';
-import { withSettingsOnScreen } from '../../utils/calculator/changes';
+import { withParametersOnScreen } from '../../utils/calculator/changes';
 import { MATERIAL_FIELDS } from '../../utils/fields/fields';
 import { NEW_MATERIAL } from '../../utils/forms/recipeForm';
 import {
@@ -30,7 +30,7 @@ function setUpForm(opened, fromCalculator) {
   // As they are on opening, so that a new material does not clash with itself once saved.
   const isTaken = nameIsTaken(useMaterials.getState().rows, opened?.id);
   const own = materialForm(opened ?? NEW_MATERIAL, decimalMark);
-  const form = fromCalculator ? withSettingsOnScreen(own, useCalculator.getState()) : own;
+  const form = fromCalculator ? withParametersOnScreen(own, useCalculator.getState()) : own;
   return {
     fields: MATERIAL_FIELDS,
     idPrefix: 'material',

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { decimalMark } from '../../api/locale';
 import { Text } from '../../components/text/Text';
 import { colors, radius, space } from '../../utils/look/theme';
-import { describeEdit } from '../../utils/words/describeSettings';
+import { describeEdit } from '../../utils/words/describeParameters';
 import { useFormState } from '../common/form/FormContext';
 
 /** What Save would change in the `stored` material's recipe. */

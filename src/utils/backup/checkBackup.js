@@ -1,7 +1,7 @@
 import { Refusal } from '../Refusal';
 import { inTurns } from '../work/inTurns';
 import { BACKED_UP } from './backupFormat';
-import { isDamage } from './damage';
+import { isDamage } from './damagedText';
 
 /**
  * These ids stand for Custom in the calculator, so a material that has one gets another. It is

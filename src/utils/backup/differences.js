@@ -1,5 +1,5 @@
 import { MATERIAL_FIELDS, RECORD_FIELDS } from '../fields/fields';
-import { recipeDifferences, withRecipeOf } from '../fields/settings';
+import { recipeDifferences, withRecipeOf } from '../fields/parameters';
 import { lengthOf } from '../forms/readValue';
 import { Refusal } from '../Refusal';
 import { visibleText } from '../words/invisible';

@@ -3,7 +3,7 @@ import { sortByName } from '../materials/materialNames';
 import { Refusal } from '../Refusal';
 import { inTurns } from '../work/inTurns';
 import { sortInTurns } from '../work/sortInTurns';
-import { inPieces } from './damage';
+import { inPieces } from './damagedText';
 import { differencesOf, withChoices } from './differences';
 import { isSettledName, renamings } from './restoredNames';
 

@@ -1,13 +1,12 @@
-import { AMOUNT_FIELDS, JOB_FIELDS, RECIPE_FIELDS } from '../fields/fields';
+import { AMOUNT_FIELDS, JOB_FIELDS } from '../fields/fields';
 import { pickFields } from '../fields/kinds';
-import { SETTINGS, keptThroughEdit, pickSettings } from '../fields/settings';
-import { isEdited } from '../forms/form';
+import { PARAMETERS, keptThroughEdit, pickParameters } from '../fields/parameters';
 import { CUSTOM, clearOtherUnits, typedField, withChanges } from '../forms/recipeForm';
 import { isByKits } from '../mix/modes';
 import { sameFamily } from '../mix/units';
-import { describeSettings } from '../words/describeSettings';
+import { describeParameters } from '../words/describeParameters';
 import { NO_AMOUNTS, blankForm, sampleForm, startingFrom } from './calculatorForm';
-import { changesIn, endedUnasked, settingsIn } from './changes';
+import { changesIn, endedUnasked, parametersIn } from './changes';
 
 // Each step takes a Calculation, and returns those of its properties that change.
 
@@ -18,7 +17,7 @@ import { changesIn, endedUnasked, settingsIn } from './changes';
  * @property {?object} ownCustom Custom's form, while a material or a record's recipe is on show.
  * @property {?{reason, id, name, ended}} notice Why it is not as the user might expect.
  * @property {?{projectName, colorCode}} job Of the record that it was recalculated from.
- * @property {string[]} stale The changed settings that are over an hour old.
+ * @property {string[]} stale The changed parameters that are over an hour old.
  * @property {?string} lastTyped The field that the last step typed in. It is not remembered.
  */
 
@@ -31,7 +30,7 @@ export const newCalculation = (material, mode, mark) => ({
   ...SETTLED,
 });
 
-/** A tap on a mode returns to base, and so does typing in its field. */
+/** "I have" goes back to Base with a tap on any mode, and when a base amount is typed. */
 function givenAfter(form, changes) {
   const returnsToBase = 'mode' in changes || 'baseAmount' in changes;
   return changes.given ?? (returnsToBase ? 'base' : form.given);
@@ -39,15 +38,15 @@ function givenAfter(form, changes) {
 
 export function edit({ form, stale, lastTyped }, changes) {
   const next = withChanges(startingFrom(givenAfter(form, changes), form), changes, lastTyped);
-  const isTypedNow = (setting) => SETTINGS[setting].some(({ name }) => name in changes);
+  const isTypedNow = (parameter) => PARAMETERS[parameter].some(({ name }) => name in changes);
   return {
     form: next,
-    stale: stale.filter((setting) => !isTypedNow(setting)),
+    stale: stale.filter((parameter) => !isTypedNow(parameter)),
     lastTyped: typedField(changes),
   };
 }
 
-/** Kits is a start only while there is a kit size. */
+/** Sets "I have" from Kits back to Base if the form has no kit size. */
 const offeringKits = (form) =>
   isByKits(form) && !form.kitSize ? startingFrom('base', form) : form;
 
@@ -67,8 +66,8 @@ export const toOwnCustom = ({ form, ownCustom: own }) => ({
   ...SETTLED,
 });
 
-/** `next`, with those of `fields` that mean the same in it as they did in `form`. */
-function withAmountsOf(fields, form, next, given) {
+/** `next` with the text that `form` has in `fields`, except where its unit would change. */
+export function withAmountsOf(fields, form, next, given) {
   const carried = { ...next, ...pickFields(fields, form), given: form.given };
   return offeringKits(startingFrom(given, clearOtherUnits(form, carried)));
 }
@@ -107,58 +106,36 @@ export const noticeFor = ({ id, name }, found, reason) => ({
   name,
 });
 
-/** Follows the chosen material, which was `found` edited, deleted or unreadable, and no further. */
+/** Applies to the calculation what was `found` of its material: an edit, or that it is gone. */
 export function follow(calculation, found, mark) {
   const { material, form } = calculation;
   const { stored } = found;
   if (!stored) return { ...toOwnCustom(calculation), notice: noticeFor(material, found) };
 
   const [before, after] = [material, stored].map((each) => blankForm(each, form.mode, mark));
-  const recipes = [before, after, form].map((each) => settingsIn(each, mark));
+  const recipes = [before, after, form].map((each) => parametersIn(each, mark));
   const kept = keptThroughEdit(...recipes);
   const next = withAmountsOf(
     JOB_FIELDS,
     form,
-    { ...after, ...pickSettings(kept, form) },
+    { ...after, ...pickParameters(kept, form) },
     form.given,
   );
   const followed = { material: stored, form: next };
   if (!sameFamily(material.unit, stored.unit)) {
     return { ...followed, notice: noticeFor(stored, found, 'newFamily') };
   }
-  const ended = describeSettings(endedUnasked(...recipes), recipes[2], mark);
+  const ended = describeParameters(endedUnasked(...recipes), recipes[2], mark);
   return ended.length > 0
     ? { ...followed, notice: { ...noticeFor(stored, found, 'endedChanges'), ended } }
     : followed;
 }
 
-const isSample = (form, mark) =>
-  form.hasSampleRatio && !isEdited(RECIPE_FIELDS, form, sampleForm(form.mode, mark));
-
-/**
- * Carries on with a calculation that was `begun` before the stored one could be read. Custom's
- * stored recipe takes the sample's place, or is kept aside if another has been typed.
- */
-export function carryOn(stored, begun, mark) {
-  const { material, form, notice, job, stale } = begun;
-  const own = stored.ownCustom ?? stored.form;
-  const ownCustom = isSample(own, mark) ? begun.ownCustom : own;
-  if (material !== CUSTOM || !isSample(form, mark)) {
-    return { material, form, ownCustom, notice, job, stale };
-  }
-  const next = toOwnCustom({ form, ownCustom: own });
-  const { coats, wastePct } = form;
-  return {
-    ...next,
-    form: withAmountsOf(AMOUNT_FIELDS, form, { ...next.form, coats, wastePct }, form.given),
-  };
-}
-
-/** After an hour away: what was set for one batch ends, and the changes wait to be confirmed. */
+/** After an hour away, a start from the hardener ends, and today's changes must be confirmed. */
 export function afterLongAway({ form, material }, mark) {
   return {
     form: form.given === 'hardener' ? startingFrom('base', form) : form,
     job: null,
-    stale: changesIn(settingsIn(form, mark), material),
+    stale: changesIn(parametersIn(form, mark), material),
   };
 }

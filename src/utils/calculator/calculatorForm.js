@@ -1,6 +1,6 @@
 import { INPUT_FIELDS, JOB_FIELDS } from '../fields/fields';
 import { defaultsOf } from '../fields/kinds';
-import { settingsOf } from '../fields/settings';
+import { parametersOf } from '../fields/parameters';
 import { readField, toForm } from '../forms/form';
 import { CUSTOM, recipeForm } from '../forms/recipeForm';
 import { STARTS, isByArea } from '../mix/modes';
@@ -13,7 +13,7 @@ export const offersMode = (material, mode) =>
 
 /** A material's own values, with no amount. */
 export const blankForm = (material, mode, mark) => ({
-  ...toForm(INPUT_FIELDS, { ...defaultsOf(INPUT_FIELDS), ...settingsOf(material) }, mark),
+  ...toForm(INPUT_FIELDS, { ...defaultsOf(INPUT_FIELDS), ...parametersOf(material) }, mark),
   ...recipeForm(material, mark),
   mode: offersMode(material, mode) ? mode : INPUT_FIELDS.mode.default,
 });
@@ -35,6 +35,6 @@ export function startsFor(form, mark) {
 
 const NO_START = Object.fromEntries(Object.values(STARTS).map((name) => [name, null]));
 
-/** The form with another start for Base mode. An amount of one is never taken for another's. */
+/** Sets "I have". A change clears the amount, so that 5 kg of base never becomes 5 kits. */
 export const startingFrom = (given, form) =>
   given === form.given ? form : { ...form, ...NO_START, given };

@@ -1,17 +1,17 @@
 import { JOB_FIELDS } from '../fields/fields';
-import { differences, settingsOf } from '../fields/settings';
+import { differences, parametersOf } from '../fields/parameters';
 import { CUSTOM } from '../forms/recipeForm';
 import { ANSWERS } from '../mix/recipe';
 import { suffixOf } from '../words/describe';
-import { describeSettings } from '../words/describeSettings';
-import { changesIn, settingsIn } from './changes';
+import { describeParameters } from '../words/describeParameters';
+import { changesIn, parametersIn } from './changes';
 
-/** The settings that the user typed: a material's changes, or all that Custom holds. */
-function typedSettings(today, material) {
-  if (material !== CUSTOM) return changesIn(today, material);
+/** The parameters that the user typed: a material's changes, or all that Custom holds. */
+function typedParameters(recipe, material) {
+  if (material !== CUSTOM) return changesIn(recipe, material);
   // An answer goes with its coverage, and needs no mention of its own.
-  return differences(today, settingsOf(CUSTOM)).filter(
-    (setting) => !['decimals', ...ANSWERS].includes(setting),
+  return differences(recipe, parametersOf(CUSTOM)).filter(
+    (parameter) => !['decimals', ...ANSWERS].includes(parameter),
   );
 }
 
@@ -23,8 +23,10 @@ export function describeDropped(before, after, mark) {
     .map((name) => `${form[name].trim()} ${suffixOf(name, form, form[name])}`);
   if (after.ownCustom === form) return amounts;
 
-  const today = settingsIn(form, mark);
-  const gone = differences(today, settingsIn(after.form, mark));
-  const typed = typedSettings(today, before.material).filter((setting) => gone.includes(setting));
-  return [...amounts, ...describeSettings(typed, today, mark)];
+  const recipe = parametersIn(form, mark);
+  const gone = differences(recipe, parametersIn(after.form, mark));
+  const typed = typedParameters(recipe, before.material).filter((parameter) =>
+    gone.includes(parameter),
+  );
+  return [...amounts, ...describeParameters(typed, recipe, mark)];
 }

@@ -1,5 +1,5 @@
 import { AMOUNT_FIELDS, INPUT_FIELDS, JOB_FIELDS } from '../fields/fields';
-import { pickSettings, shaping, withLinked } from '../fields/settings';
+import { pickParameters, shaping, withLinked } from '../fields/parameters';
 import { readField, readForm } from '../forms/form';
 import { ask } from '../forms/readValue';
 import { RECIPE_CHECKS } from '../forms/recipeChecks';
@@ -11,12 +11,12 @@ import { calculateMix } from '../mix/mix';
 import { isByArea, isByKits } from '../mix/modes';
 import { ANSWERS, hasShares, tellsArea } from '../mix/recipe';
 import { UNITS } from '../mix/units';
+import { briefNoun, describeParameters } from '../words/describeParameters';
 import { describeCovers, describeKitCount } from '../words/describePlan';
-import { briefNoun, describeSettings } from '../words/describeSettings';
 import { sideColumn } from '../words/sideColumn';
 import { strings } from '../words/strings';
 import { startsFor } from './calculatorForm';
-import { changesIn, settingsIn } from './changes';
+import { changesIn, parametersIn } from './changes';
 
 const { baseParts, hardenerParts, coveragePerCoat } = INPUT_FIELDS;
 
@@ -53,8 +53,8 @@ function checkKit(material, { value }, { form, values, mark }) {
   if (departures.length === 0) return null;
   if (!isByKits(form)) return { value: null };
 
-  const held = describeSettings(departures, material, mark);
-  const changes = pickSettings(
+  const held = describeParameters(departures, material, mark);
+  const changes = pickParameters(
     withLinked(departures, values, material),
     recipeForm(material, mark),
   );
@@ -70,7 +70,8 @@ function decimalsFor({ form, material }) {
 function read(calculation, starts, mark) {
   const { form } = calculation;
   const { fields, checks } = isByArea(form) ? BY_AREA : BY_AMOUNT;
-  // A hardener amount outlasts the 0 that is typed on the way to 0.5 hardener parts.
+  // Typing 0.5 hardener parts passes through 0, where there is no hardener to start from. The form
+  // is then read as starting from base, but is not changed, so its hardener amount is not lost.
   const given = starts.includes(form.given) ? form.given : 'base';
   return readForm(fields, { ...form, given, decimals: decimalsFor(calculation) }, mark, {
     ...checks,
@@ -79,12 +80,12 @@ function read(calculation, starts, mark) {
   });
 }
 
-function coversLine({ form }, mix, input, changes, mark) {
+function coversLine({ form }, mix, input, allChanges, mark) {
   if (isByArea(input) || !tellsArea(input)) return null;
   const thickness = hasThickness(input)
     ? readField(INPUT_FIELDS.thickness, 'thickness', form, mark).value
     : null;
-  return describeCovers(mix, { ...input, thickness }, mark, changes.includes('coverage'));
+  return describeCovers(mix, { ...input, thickness }, mark, allChanges.includes('coverage'));
 }
 
 function differsOnlyInJob({ form, material }, last) {
@@ -92,48 +93,55 @@ function differsOnlyInJob({ form, material }, last) {
   return material === last.material;
 }
 
-function compareSettings({ form, material }, mark) {
-  const today = settingsIn(form, mark);
-  const changes = changesIn(today, material);
-  return { today, changes, changed: shaping(changes, today), starts: startsFor(form, mark) };
+function compareRecipe({ form, material }, mark) {
+  const recipe = parametersIn(form, mark);
+  const allChanges = changesIn(recipe, material);
+  return {
+    recipe,
+    allChanges,
+    shownChanges: shaping(allChanges, recipe),
+    starts: startsFor(form, mark),
+  };
 }
 
 /**
- * Everything that follows from a calculation's text. `input` has null for whatever cannot be read.
- * While it does, `obstacle` says why, `needs` names the field, and there is no `mix`, `figures` or
- * `side`. `today` has the settings as typed, `changes` names those that differ from the material's,
- * and `changed` those of them that this mode marks. Typing an amount leaves these as they were in
- * the `last` evaluated calculation, so that nothing draws them again. `toConfirm` are the marked
- * ones that are over an hour old. It `isReadable` if at most the coverage's answers are missing.
+ * Everything that follows from a calculation's text.
+ *
+ * - `input` has null for whatever cannot be read. While it does, `obstacle` says why, `needs` names
+ *   the field, and there is no `mix`. It `isReadable` if at most the coverage's answers are missing.
+ * - `recipe` has the parameters as typed, and `allChanges` names those that differ from the
+ *   material's. This mode marks the `shownChanges`, of which `toConfirm` are over an hour old.
+ *
+ * Typing an amount reuses the `last` evaluation's recipe and changes, so they are not drawn again.
  */
 export function evaluate(calculation, mark, last) {
-  const { today, changes, changed, starts } =
-    last && differsOnlyInJob(calculation, last) ? last : compareSettings(calculation, mark);
+  const { recipe, allChanges, shownChanges, starts } =
+    last && differsOnlyInJob(calculation, last) ? last : compareRecipe(calculation, mark);
   const { values, readings, blocked, obstacle } = read(calculation, starts, mark);
   const input = { ...values, materialId: calculation.material.id };
-  const stale = calculation.stale.filter((setting) => changes.includes(setting));
-  const toConfirm = stale.filter((setting) => changed.includes(setting));
+  const stale = calculation.stale.filter((parameter) => allChanges.includes(parameter));
+  const toConfirm = stale.filter((parameter) => shownChanges.includes(parameter));
   const asksToKeep = toConfirm.length > 0;
   const needs = asksToKeep ? 'stale' : blocked[0];
   const mix = needs ? undefined : calculateMix(input);
   return {
     input,
-    today,
+    recipe,
     readings,
     starts,
-    changes,
-    changed,
+    allChanges,
+    shownChanges,
     stale,
     toConfirm,
     isReadable: !asksToKeep && blocked.every((name) => ANSWERS.includes(name)),
     needs,
     obstacle: asksToKeep
-      ? strings.obstacle.confirm(toConfirm.map((setting) => briefNoun(setting, today)))
+      ? strings.obstacle.confirm(toConfirm.map((parameter) => briefNoun(parameter, recipe)))
       : obstacle,
     mix,
     figures: mix && toFigures(mix, input),
     side: mix && sideColumn(mix, input, mark),
     kits: mix && describeKitCount(mix, input),
-    covers: coversLine(calculation, mix, input, changes, mark),
+    covers: coversLine(calculation, mix, input, allChanges, mark),
   };
 }

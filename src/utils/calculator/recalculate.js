@@ -1,6 +1,6 @@
-import { INPUT_FIELDS, JOB_FIELDS, RECIPE_FIELDS, SETTING_FIELDS } from '../fields/fields';
+import { INPUT_FIELDS, JOB_FIELDS, RECIPE_FIELDS, PARAMETER_FIELDS } from '../fields/fields';
 import { mapFields } from '../fields/kinds';
-import { differences, pickSettings, settingsOf, shapesAmounts } from '../fields/settings';
+import { differences, pickParameters, parametersOf, shapesAmounts } from '../fields/parameters';
 import { isEdited, toForm } from '../forms/form';
 import { CUSTOM, recipeForm } from '../forms/recipeForm';
 import { baseToType } from '../mix/batches';
@@ -37,11 +37,11 @@ const hasKitOf = (inputs, material) =>
 /** The record's values where they shaped its amounts, and the material's for the rest. */
 function onMaterial(recorded, material, mark) {
   const inputs = isByKits(recorded) && !hasKitOf(recorded, material) ? inBase(recorded) : recorded;
-  const own = settingsOf(material);
+  const own = parametersOf(material);
   const values = {
     ...inputs,
     ...mapFields(
-      SETTING_FIELDS,
+      PARAMETER_FIELDS,
       (field, name) => (shapesAmounts(field, inputs) ? inputs : own)[name],
     ),
   };
@@ -49,7 +49,7 @@ function onMaterial(recorded, material, mark) {
   if (values.additiveName !== own.additiveName) values.additiveCounted = inputs.additiveCounted;
   return {
     ...blankForm(material, inputs.mode, mark),
-    ...pickSettings(differences(values, own), formFor(values, mark)),
+    ...pickParameters(differences(values, own), formFor(values, mark)),
     ...toForm(JOB_FIELDS, inputs, mark),
     given: inputs.given,
   };
@@ -60,7 +60,7 @@ function withoutMaterial(inputs) {
   const values = isByKits(inputs) || inputs.thickness !== null ? inBase(inputs) : inputs;
   return {
     ...values,
-    ...(hasThickness(inputs) && { coveragePerCoat: null, ...pickSettings(ANSWERS, CUSTOM) }),
+    ...(hasThickness(inputs) && { coveragePerCoat: null, ...pickParameters(ANSWERS, CUSTOM) }),
     coats: values.coats ?? CUSTOM.defaultCoats,
     wastePct: values.wastePct ?? CUSTOM.defaultWastePct,
     coverageThickness: null,

@@ -1,18 +1,19 @@
-import { INPUT_FIELDS, RECORD_FIELDS } from '../fields/fields';
+import { INPUT_FIELDS, AMOUNT_FIELDS, RECIPE_FIELDS, RECORD_FIELDS } from '../fields/fields';
 import { isValid } from '../fields/kinds';
+import { PARAMETER_NAMES } from '../fields/parameters';
 import { asMaterial } from '../fields/rowChecks';
-import { SETTING_NAMES } from '../fields/settings';
+import { isEdited } from '../forms/form';
 import { CUSTOM } from '../forms/recipeForm';
 import { MODE_NAMES } from '../mix/modes';
 import { formatNumber } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
 import { strings } from '../words/strings';
-import { afterLongAway, newCalculation } from './calculation';
-import { blankForm } from './calculatorForm';
+import { afterLongAway, newCalculation, toOwnCustom, withAmountsOf } from './calculation';
+import { blankForm, sampleForm } from './calculatorForm';
 
 const AWAY_MS = 60 * 60 * 1000;
 
-/** Either way, as the clock may have been set back. */
+/** An hour backwards counts too, as the clock may have been set back. */
 export const isLongAway = (leftAt, now) => !(Math.abs(now - leftAt) < AWAY_MS);
 
 /** What the settings hold of a Calculation. `leftAt` is in milliseconds since 1970. */
@@ -66,7 +67,7 @@ function asCalculation(stored, mark, now) {
     ownCustom,
     notice: isNotice(stored.notice) ? stored.notice : null,
     job: isJob(stored.job) ? stored.job : null,
-    stale: SETTING_NAMES.filter(
+    stale: PARAMETER_NAMES.filter(
       (name) => Array.isArray(stored.stale) && stored.stale.includes(name),
     ),
   };
@@ -81,4 +82,26 @@ export function fromSettings({ calculation, lastMaterialId, lastMode }, material
     asCalculation(calculation, mark, now) ??
     newCalculation(materialsById.get(lastMaterialId) ?? CUSTOM, mode, mark)
   );
+}
+
+const isSample = (form, mark) =>
+  form.hasSampleRatio && !isEdited(RECIPE_FIELDS, form, sampleForm(form.mode, mark));
+
+/**
+ * Carries on with a calculation that was `begun` before the stored one could be read. Custom's
+ * stored recipe takes the sample's place, or is kept aside if another has been typed.
+ */
+export function carryOn(stored, begun, mark) {
+  const { material, form, notice, job, stale } = begun;
+  const own = stored.ownCustom ?? stored.form;
+  const ownCustom = isSample(own, mark) ? begun.ownCustom : own;
+  if (material !== CUSTOM || !isSample(form, mark)) {
+    return { material, form, ownCustom, notice, job, stale };
+  }
+  const next = toOwnCustom({ form, ownCustom: own });
+  const { coats, wastePct } = form;
+  return {
+    ...next,
+    form: withAmountsOf(AMOUNT_FIELDS, form, { ...next.form, coats, wastePct }, form.given),
+  };
 }

@@ -24,15 +24,15 @@ const thickness = (field) =>
 const ownUnit = ({ unit }) => unit;
 
 const extra = (name, measure) => ({
-  setting: name,
+  parameter: name,
   id: name,
   usedIf: (row) => measureOf(name, row) === measure,
 });
 const parts = (field) => number({ max: 1000, whenEmpty: 0, since: 2, ...field });
 
-const COVERAGE = { setting: 'coverage', shapesIf: isByArea };
+const COVERAGE = { parameter: 'coverage', shapesIf: isByArea };
 /** A calculation always has its material's kit, so this is never marked or taken from a record. */
-const KIT = { setting: 'kit', shapesIf: () => false };
+const KIT = { parameter: 'kit', shapesIf: () => false };
 
 /** Yes or no, or null until somebody has said. */
 const answer = (field) => choice([false, true], { optional: true, since: 4, ...field });
@@ -46,16 +46,16 @@ const counted = (name) =>
 export const RECIPE_FIELDS = {
   unit: choice(UNIT_NAMES, { default: 'kg' }),
   decimals: choice([0, 1, 2, 3], { default: UNITS.kg.decimals, shapesIf: () => false }),
-  baseParts: number({ setting: 'ratio', positive: true, max: 1000 }),
-  hardenerParts: number({ setting: 'ratio', max: 1000 }),
-  thinnerMeasure: choice(MEASURES, { setting: 'thinner', default: '%', since: 2 }),
+  baseParts: number({ parameter: 'ratio', positive: true, max: 1000 }),
+  hardenerParts: number({ parameter: 'ratio', max: 1000 }),
+  thinnerMeasure: choice(MEASURES, { parameter: 'thinner', default: '%', since: 2 }),
   thinnerPct: percent(extra('thinner', '%')),
   thinnerParts: parts(extra('thinner', 'parts')),
-  additiveMeasure: choice(MEASURES, { setting: 'additive', default: '%', since: 2 }),
+  additiveMeasure: choice(MEASURES, { parameter: 'additive', default: '%', since: 2 }),
   additivePct: percent(extra('additive', '%')),
   additiveParts: parts(extra('additive', 'parts')),
   additiveName: text({
-    setting: 'additive',
+    parameter: 'additive',
     shapesIf: (input) => hasExtra('additive', input),
     max: 40,
     optional: true,
@@ -119,7 +119,7 @@ export const JOB_FIELDS = {
 const BY_AREA = { usedIf: isByArea, shapesIf: isByArea };
 
 /** What a material has a value for, and a calculation may change for today. */
-export const SETTING_FIELDS = {
+export const PARAMETER_FIELDS = {
   ...RECIPE_FIELDS,
   coats: coats({ ...BY_AREA, onMaterial: 'defaultCoats' }),
   wastePct: percent({ ...BY_AREA, onMaterial: 'defaultWastePct', id: 'waste' }),
@@ -129,7 +129,7 @@ export const SETTING_FIELDS = {
 export const INPUT_FIELDS = {
   mode: choice(MODE_NAMES, { default: 'total' }),
   given: choice(Object.keys(STARTS), { default: 'base', since: 2 }),
-  ...SETTING_FIELDS,
+  ...PARAMETER_FIELDS,
   ...JOB_FIELDS,
 };
 

@@ -11,7 +11,7 @@ import { isTypable } from '../numbers/decimal';
  * @property {function} [unit] Given the form, its unit. When that changes, the field is cleared.
  * @property {string} [unitOf] The optional number whose unit it is. Without that it is not compared.
  * @property {string} [emptiedBy] Another field, any change of which clears it too.
- * @property {string} [setting] What it is compared, marked and taken back with, if not by itself.
+ * @property {string} [parameter] What it is compared, marked and taken back with, if not by itself.
  * @property {function} [shapesIf] Given a calculation, whether it shapes the amounts, if not always.
  * @property {string} [companion] A value that only a form has, and that is copied with this field.
  * @property {string} [onMaterial] Its name on a material, if that is another.

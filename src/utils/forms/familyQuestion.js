@@ -1,7 +1,7 @@
 import { RECIPE_FIELDS } from '../fields/fields';
-import { pickSettings } from '../fields/settings';
+import { pickParameters } from '../fields/parameters';
 import { describeMeasure, describeParts } from '../words/describe';
-import { describeSettings, settingNoun } from '../words/describeSettings';
+import { describeParameters, parameterNoun } from '../words/describeParameters';
 import { strings } from '../words/strings';
 import { readForm } from './form';
 import { emptiedByUnit } from './recipeForm';
@@ -17,14 +17,14 @@ export function familyQuestion(form, unit, mark) {
   const emptied = emptiedByUnit(form, unit);
   if (emptied.length === 0) return null;
   const { values } = readForm(RECIPE_FIELDS, form, mark);
-  const shares = emptied.filter((setting) => !NEVER_KEPT.includes(setting));
+  const shares = emptied.filter((parameter) => !NEVER_KEPT.includes(parameter));
   const question = strings.form.confirmFamily({
     measure: describeMeasure(unit),
     ratio: values.hardenerParts > 0 && describeParts(values, mark),
-    shares: describeSettings(shares, values, mark),
+    shares: describeParameters(shares, values, mark),
     lost: emptied
-      .filter((setting) => NEVER_KEPT.includes(setting))
-      .map((setting) => settingNoun(setting, values)),
+      .filter((parameter) => NEVER_KEPT.includes(parameter))
+      .map((parameter) => parameterNoun(parameter, values)),
   });
-  return { question, kept: pickSettings(shares, form) };
+  return { question, kept: pickParameters(shares, form) };
 }

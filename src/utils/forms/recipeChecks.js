@@ -29,7 +29,8 @@ function inParts(name, percent, values) {
 
 function extraChecks(name) {
   const fields = EXTRAS[name];
-  // Only a change of measure or of family leaves it unfilled, and that must not pass for 0.
+  // A field that the user empties is "", and means 0. It is null only where the app has emptied it
+  // for a new unit or measure, and then has to be typed again.
   const retype = (measure, { form }) =>
     form[fields[measure]] === null && refuse(strings.errors.retype(measure));
 

@@ -1,6 +1,6 @@
 import { JOB_FIELDS, MATERIAL_FIELDS, RECIPE_FIELDS } from '../fields/fields';
 import { defaultsOf } from '../fields/kinds';
-import { SETTINGS, SETTING_NAMES } from '../fields/settings';
+import { PARAMETERS, PARAMETER_NAMES } from '../fields/parameters';
 import { ANSWERS, EXTRAS, EXTRA_NAMES, shareField } from '../mix/recipe';
 import { UNITS, sameFamily } from '../mix/units';
 import { parseNumber } from '../numbers/parseNumber';
@@ -23,9 +23,9 @@ export const recipeForm = (recipe, mark) => ({
 const isBlank = (text) => text === null || text.trim() === '';
 const isZero = (text) => text !== null && (isBlank(text) || parseNumber(text, '.').value === 0);
 
-/** A setting's fields that hold a figure by weight or by volume. A thinner of 0 is 0 either way. */
-const figuresIn = (setting, form) =>
-  SETTINGS[setting].filter(
+/** A parameter's fields that hold a figure by weight or by volume. A thinner of 0 is 0 either way. */
+const figuresIn = (parameter, form) =>
+  PARAMETERS[parameter].filter(
     ({ name, kind, whenEmpty }) =>
       name in RECIPE_FIELDS &&
       kind === 'number' &&
@@ -33,10 +33,10 @@ const figuresIn = (setting, form) =>
       !(whenEmpty === 0 && isZero(form[name])),
   );
 
-/** The settings that going to `unit` empties. None, if all it holds is the first start's 2 : 1. */
+/** The parameters that going to `unit` empties. None, if all it holds is the first start's 2 : 1. */
 export function emptiedByUnit(form, unit) {
   if (sameFamily(form.unit, unit)) return [];
-  const typed = SETTING_NAMES.filter((setting) => figuresIn(setting, form).length > 0);
+  const typed = PARAMETER_NAMES.filter((parameter) => figuresIn(parameter, form).length > 0);
   return form.hasSampleRatio && typed.join() === 'ratio' ? [] : typed;
 }
 
@@ -45,8 +45,8 @@ function followUnit(form, unit) {
   const { decimals, coverageUnit } = UNITS[unit];
   const isNewFamily = !sameFamily(form.unit, unit);
   const changes = form.decimalsPicked ? {} : { decimals };
-  for (const setting of emptiedByUnit(form, unit)) {
-    for (const { name } of figuresIn(setting, form)) changes[name] = null;
+  for (const parameter of emptiedByUnit(form, unit)) {
+    for (const { name } of figuresIn(parameter, form)) changes[name] = null;
   }
   if (isNewFamily) for (const name of [...ANSWERS, 'additiveInKit']) changes[name] = null;
   if (isNewFamily || isBlank(form.kitSize)) changes.kitUnit = unit;

@@ -2,10 +2,10 @@ import { MATERIAL_FIELDS } from '../fields/fields';
 import {
   keptThroughEdit,
   recipeDifferences,
-  settingsOf,
+  parametersOf,
   withLinked,
   withRecipeOf,
-} from '../fields/settings';
+} from '../fields/parameters';
 import { sameFamily } from '../mix/units';
 import { Refusal } from '../Refusal';
 import { hasKitAndAdditive } from './materialForm';
@@ -18,12 +18,13 @@ function mergeRecipes(before, after, stored) {
     if (recipeDifferences(before, after).length > 0) throw new Refusal('unitChanged');
     return stored;
   }
-  const kept = keptThroughEdit(...[before, after, stored].map(settingsOf));
+  const kept = keptThroughEdit(...[before, after, stored].map(parametersOf));
   const merged = withRecipeOf(after, stored, kept);
   if (!hasKitAndAdditive(merged) || merged.additiveInKit === false) return merged;
   // One tab's kit with the other's additive is a kit that nobody has seen, so the editor's stands.
   const wasSeen = [after, stored].some(
-    (seen) => !recipeDifferences(seen, merged).some((setting) => KIT_CONTENTS.includes(setting)),
+    (seen) =>
+      !recipeDifferences(seen, merged).some((parameter) => KIT_CONTENTS.includes(parameter)),
   );
   return wasSeen ? merged : withRecipeOf(merged, after, withLinked(KIT_CONTENTS, merged, after));
 }

@@ -9,7 +9,7 @@ import {
   describeKitSize,
   describeTyped,
 } from './describe';
-import { describeRecipe } from './describeSettings';
+import { describeRecipe } from './describeParameters';
 import { strings } from './strings';
 
 const words = strings.describe;

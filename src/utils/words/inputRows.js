@@ -42,7 +42,7 @@ export function inputRows(input, mix, mark) {
   ];
   return [
     {
-      label: strings.settings.ratio,
+      label: strings.parameters.ratio,
       value: `${describeParts({ ...input, thinnerParts: null }, mark)} ${describeMeasure(input.unit)}`,
     },
     ...extrasIn(input).map((name) => ({

@@ -1,5 +1,5 @@
 import { describeMoment, joinPhrases } from './describe';
-import { describeDifferences } from './describeSettings';
+import { describeDifferences } from './describeParameters';
 import { visibleText } from './invisible';
 import { isolate } from './isolate';
 import { strings } from './strings';
@@ -34,10 +34,10 @@ export const describeAddedName = ({ from, to }) =>
 export const describeTakenName = (freeName) => words.nameTaken(isolate(freeName));
 
 function recipeWords({ own, backup }, mark) {
-  const settings = describeDifferences(own, backup, mark);
+  const parameters = describeDifferences(own, backup, mark);
   const linesOf = (side) =>
-    settings.map(({ label, texts, differs }) => ({ label, text: texts[side], differs }));
-  const differing = settings.filter(({ differs }) => differs).map(({ label }) => label);
+    parameters.map(({ label, texts, differs }) => ({ label, text: texts[side], differs }));
+  const differing = parameters.filter(({ differs }) => differs).map(({ label }) => label);
   return {
     label: words.recipe,
     detail: words.differsIn(differing),
@@ -56,7 +56,7 @@ function textWords(field, versions) {
 /**
  * The words for one Difference: its row's `title` and `subtitle`, the `heading` that says what
  * differs, a `spokenLabel` for all three, and the `options`, each with its version in `lines`.
- * A text is one line, and a recipe has one with a `label` for each setting.
+ * A text is one line, and a recipe has one with a `label` for each parameter.
  */
 export function differenceWords({ row, field, versions }, mark) {
   const { label, detail, lines } =

@@ -3,8 +3,8 @@ import { finerText, leadingText, roundedText, toFigures } from '../mix/figures';
 import { calculateMix, oneCoat, pouringOrder } from '../mix/mix';
 import { amountLabel, describeMoment, joinPhrases } from './describe';
 import { describeInput } from './describeInput';
+import { describeParameters } from './describeParameters';
 import { describeBatches, describeKits } from './describePlan';
-import { describeSettings } from './describeSettings';
 import { isolate } from './isolate';
 import { strings } from './strings';
 
@@ -33,9 +33,16 @@ function amountLine(name, figure, { unit, additiveName }, mark) {
   return `${label}: ${finer ? strings.share.finer(finer, rounded) : rounded}`;
 }
 
-/** The text for the share sheet, from a record, or from a calculation with its `changed` settings. */
+/** The text for the share sheet, from a record, or from a calculation with its `shownChanges`. */
 export function summaryText(record, mark) {
-  const { projectName = '', colorCode = '', createdAt, materialName, inputs, changed } = record;
+  const {
+    projectName = '',
+    colorCode = '',
+    createdAt,
+    materialName,
+    inputs,
+    shownChanges,
+  } = record;
   const mix = calculateMix(inputs);
   const linesOf = ({ heading, figures }) => [
     heading,
@@ -47,7 +54,8 @@ export function summaryText(record, mark) {
       createdAt && describeMoment(createdAt),
       isolate(materialName),
       ...describeInput(inputs, mark),
-      changed?.length > 0 && strings.share.changed(describeSettings(changed, inputs, mark)),
+      shownChanges?.length > 0 &&
+        strings.share.changed(describeParameters(shownChanges, inputs, mark)),
     ],
     ...figureSets(inputs, record.figures, mix).map(linesOf),
     [describeKits(mix, inputs, mark)],

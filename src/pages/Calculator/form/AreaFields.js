@@ -26,7 +26,9 @@ function WhatItCounts() {
       selectRecipe={selectInput}
       selectOutcome={selectTotal}
       isDue={useCalculator((state) => state.isReadable)}
-      marked={useCalculator(({ changed }) => ANSWERS.some((name) => changed.includes(name)))}
+      marked={useCalculator(({ shownChanges }) =>
+        ANSWERS.some((name) => shownChanges.includes(name)),
+      )}
     />
   );
 }

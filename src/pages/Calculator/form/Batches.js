@@ -12,8 +12,8 @@ import { countsKits } from '../../../utils/mix/batches';
 import { departuresFromKit } from '../../../utils/mix/kits';
 import { hasShares } from '../../../utils/mix/recipe';
 import { describeKitContents } from '../../../utils/words/describe';
+import { describeParameters } from '../../../utils/words/describeParameters';
 import { describeBatches, describeJobKits } from '../../../utils/words/describePlan';
-import { describeSettings } from '../../../utils/words/describeSettings';
 import { strings } from '../../../utils/words/strings';
 import { useSettled } from '../../common/form/typing';
 
@@ -69,7 +69,7 @@ function Plan() {
 function selectWhyNoKits({ input, material }) {
   if (material.kitSize === null || input.kitSize !== null || !hasShares(input)) return null;
   return words.notCounted(
-    describeSettings(departuresFromKit(input, material), material, decimalMark),
+    describeParameters(departuresFromKit(input, material), material, decimalMark),
   );
 }
 

@@ -4,8 +4,8 @@ import { decimalMark } from '../../../api/locale';
 import { Button } from '../../../components/buttons/Button';
 import { takeBack, useCalculator } from '../../../stores/calculator';
 import { waysBack } from '../../../utils/calculator/changes';
-import { settingsOf } from '../../../utils/fields/settings';
-import { describeSettings } from '../../../utils/words/describeSettings';
+import { parametersOf } from '../../../utils/fields/parameters';
+import { describeParameters } from '../../../utils/words/describeParameters';
 import { strings } from '../../../utils/words/strings';
 import { LinkRow } from './LinkRow';
 
@@ -15,20 +15,20 @@ const words = strings.calculator;
 export function Changes() {
   const navigation = useNavigation();
   const material = useCalculator((state) => state.material);
-  const today = useCalculator((state) => state.today);
-  const changed = useCalculator((state) => state.changed);
-  const ways = waysBack({ changed, today, material });
+  const recipe = useCalculator((state) => state.recipe);
+  const shownChanges = useCalculator((state) => state.shownChanges);
+  const ways = waysBack({ shownChanges, recipe, material });
   if (ways.length === 0) return null;
   return (
     <LinkRow>
-      {ways.map((settings) => (
+      {ways.map((parameters) => (
         <Button
-          key={settings[0]}
+          key={parameters[0]}
           testID="back-to"
           variant="link"
           icon="undo"
-          label={words.backTo(describeSettings(settings, settingsOf(material), decimalMark))}
-          onPress={() => takeBack(settings)}
+          label={words.backTo(describeParameters(parameters, parametersOf(material), decimalMark))}
+          onPress={() => takeBack(parameters)}
         />
       ))}
       <View style={styles.last}>

@@ -19,7 +19,7 @@ import { useMaterials } from '../../../stores/materials';
 import { openData } from '../../../stores/startup';
 import { CUSTOM } from '../../../utils/forms/recipeForm';
 import { describeMeasure } from '../../../utils/words/describe';
-import { describeSettings } from '../../../utils/words/describeSettings';
+import { describeParameters } from '../../../utils/words/describeParameters';
 import { isolate } from '../../../utils/words/isolate';
 import { strings } from '../../../utils/words/strings';
 import { DamageNotice } from '../../common/backup/DamageNotice';
@@ -27,7 +27,8 @@ import { RetryButton } from '../../common/page/RetryButton';
 
 const words = strings.calculator;
 
-const selectOldChanges = ({ today, toConfirm }) => describeSettings(toConfirm, today, decimalMark);
+const selectOldChanges = ({ recipe, toConfirm }) =>
+  describeParameters(toConfirm, recipe, decimalMark);
 
 function KeepQuestion() {
   const changes = useCalculator(useShallow(selectOldChanges));
@@ -45,7 +46,7 @@ function KeepQuestion() {
   );
 }
 
-/** Null once a material that was missing is back. */
+/** The notice's text, or null if it no longer holds, as when a deleted material is restored. */
 function describeNotice({ reason, id, name, ended }, byId) {
   const material = byId.get(id);
   const isAboutMissing = reason === 'deleted' || reason === 'unreadable';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Notice } from '../../../components/feedback/Notice';
-import { COLLECTION_STORES, dismissDamage } from '../../../stores/damage';
+import { COLLECTION_STORES, dismissDamage } from '../../../stores/damageNotice';
 import { strings } from '../../../utils/words/strings';
 
 const countToShow = ({ newDamage, unreadable }) => (newDamage.length > 0 ? unreadable : 0);

@@ -17,7 +17,7 @@ function renderLine({ label, text, differs, isEmpty }) {
       </Text>
     );
   return (
-    <View key={label} style={[styles.setting, differs && styles.differs]}>
+    <View key={label} style={[styles.parameter, differs && styles.differs]}>
       <Text
         variant="small"
         tone={differs ? 'notice' : 'muted'}
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   filledRing: { borderWidth: 6, borderColor: colors.action },
-  setting: {
+  parameter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

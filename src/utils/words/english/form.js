@@ -51,8 +51,8 @@ export const form = {
   fields,
   optionLabel: (value) => OPTIONS[value] ?? String(value),
 
-  /** The settings that are not named after one field. */
-  settings: {
+  /** The parameters that are not named after one field. */
+  parameters: {
     ratio: 'Ratio',
     thinner: 'Thinner',
     additive: 'Additive',

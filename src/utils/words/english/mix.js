@@ -63,7 +63,7 @@ export const mix = {
     kitCount: (kits) => count(kits, 'kit'),
     kits: (kits, size) => `The job takes ${kits} of ${size}.`,
     forTheJob: 'The job takes',
-    notCounted: (settings) => `Kits are not counted, as a kit holds ${list(settings)}.`,
+    notCounted: (parameters) => `Kits are not counted, as a kit holds ${list(parameters)}.`,
     inCustom: 'A saved material can also count kits.',
     mix: batchesHeading,
     whole: (times) => (times > 1 ? `${times} × 1 kit` : '1 kit'),

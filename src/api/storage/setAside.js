@@ -1,4 +1,4 @@
-import { inPieces, isDamage } from '../../utils/backup/damage';
+import { inPieces, isDamage } from '../../utils/backup/damagedText';
 import { parseJson } from '../../utils/work/parseJson';
 
 /** The start of the keys under which a collection's damage is set aside. */

@@ -1,4 +1,4 @@
-import { SETTINGS, recipeDifferences, settingsOf, shaping } from '../fields/settings';
+import { PARAMETERS, recipeDifferences, parametersOf, shaping } from '../fields/parameters';
 import { ANSWERS, EXTRA_NAMES, isCounted, numberOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
@@ -19,19 +19,21 @@ import {
 } from './describe';
 import { strings } from './strings';
 
-// Words for the settings of fields/settings.js. One without a phrase of its own gets a plain one.
+// Words for the parameters of fields/parameters.js. One without a phrase of its own gets a plain one.
 
 const words = strings.describe;
 
-const settingLabel = (setting) => strings.settings[setting] ?? strings.fields[setting];
+const parameterLabel = (parameter) => strings.parameters[parameter] ?? strings.fields[parameter];
 
 /** "ratio", "kit size" or "Sand", for within a sentence. */
-export const settingNoun = (setting, recipe) =>
-  EXTRA_NAMES.includes(setting) ? extraName(setting, recipe) : settingLabel(setting).toLowerCase();
+export const parameterNoun = (parameter, recipe) =>
+  EXTRA_NAMES.includes(parameter)
+    ? extraName(parameter, recipe)
+    : parameterLabel(parameter).toLowerCase();
 
 /** The same for a text that must fit one line. */
-export const briefNoun = (setting, recipe) =>
-  EXTRA_NAMES.includes(setting) ? briefName(setting, recipe) : settingNoun(setting, recipe);
+export const briefNoun = (parameter, recipe) =>
+  EXTRA_NAMES.includes(parameter) ? briefName(parameter, recipe) : parameterNoun(parameter, recipe);
 
 const PHRASES = {
   unit: ({ unit }) => words.inUnit(strings.optionLabel(unit)),
@@ -47,27 +49,28 @@ const PHRASES = {
   wastePct: ({ wastePct }, mark) => wastePct !== null && words.waste(formatNumber(wastePct, mark)),
 };
 
-function plainPhrase(setting, recipe, mark) {
-  const values = SETTINGS[setting]
+function plainPhrase(parameter, recipe, mark) {
+  const values = PARAMETERS[parameter]
     .filter(({ name }) => recipe[name] !== null)
     .flatMap(({ name, kind, unit }) => [
       kind === 'number' ? formatNumber(recipe[name], mark) : recipe[name],
       ...(unit ? [unit(recipe)] : []),
     ]);
-  return values.length > 0 && [settingNoun(setting, recipe), ...values].join(' ');
+  return values.length > 0 && [parameterNoun(parameter, recipe), ...values].join(' ');
 }
 
 /** "4 : 1", "5 % thinner" or "3 coats". Null if the recipe has no value for it. */
-const describeSetting = (setting, recipe, mark) =>
-  (PHRASES[setting] ? PHRASES[setting](recipe, mark) : plainPhrase(setting, recipe, mark)) || null;
+const describeParameter = (parameter, recipe, mark) =>
+  (PHRASES[parameter] ? PHRASES[parameter](recipe, mark) : plainPhrase(parameter, recipe, mark)) ||
+  null;
 
-/** A phrase for each of these settings. Thinner in parts is said once, in the ratio. */
-export const describeSettings = (settings, recipe, mark) =>
-  settings
-    .filter((setting) => !(isInRatio(setting, recipe) && settings.includes('ratio')))
+/** A phrase for each of these parameters. Thinner in parts is said once, in the ratio. */
+export const describeParameters = (parameters, recipe, mark) =>
+  parameters
+    .filter((parameter) => !(isInRatio(parameter, recipe) && parameters.includes('ratio')))
     .map(
-      (setting) =>
-        describeSetting(setting, recipe, mark) ?? words.the(settingNoun(setting, recipe)),
+      (parameter) =>
+        describeParameter(parameter, recipe, mark) ?? words.the(parameterNoun(parameter, recipe)),
     );
 
 function extraValue(name, recipe, mark) {
@@ -86,7 +89,7 @@ function kitValue(recipe, mark) {
 const answerValue = (name, recipe) =>
   isCounted(name, recipe) === null ? null : words.yesOrNo(isCounted(name, recipe));
 
-/** Under its label, a setting needs no noun: "5 %", where its phrase is "5 % thinner". */
+/** Under its label, a parameter needs no noun: "5 %", where its phrase is "5 % thinner". */
 const VALUES = {
   unit: ({ unit }) => strings.optionLabel(unit),
   decimals: ({ decimals }) => String(decimals),
@@ -100,42 +103,44 @@ const VALUES = {
   wastePct: ({ wastePct }, mark) => words.quantity(formatNumber(wastePct, mark), '%'),
 };
 
-const describeValue = (setting, recipe, mark) =>
-  VALUES[setting] ? VALUES[setting](recipe, mark) : describeSetting(setting, recipe, mark);
+const describeValue = (parameter, recipe, mark) =>
+  VALUES[parameter] ? VALUES[parameter](recipe, mark) : describeParameter(parameter, recipe, mark);
 
-/** Two materials side by side: `{ label, texts, differs }` for each setting that either has. */
+/** Two materials side by side: `{ label, texts, differs }` for each parameter that either has. */
 export function describeDifferences(a, b, mark) {
   const differing = recipeDifferences(a, b);
-  const recipes = [a, b].map(settingsOf);
-  return Object.keys(SETTINGS).flatMap((setting) => {
-    const values = recipes.map((recipe) => describeValue(setting, recipe, mark));
+  const recipes = [a, b].map(parametersOf);
+  return Object.keys(PARAMETERS).flatMap((parameter) => {
+    const values = recipes.map((recipe) => describeValue(parameter, recipe, mark));
     if (!values.some(Boolean)) return [];
     const texts = values.map((value) => value ?? words.notSet);
-    return { label: settingLabel(setting), texts, differs: differing.includes(setting) };
+    return { label: parameterLabel(parameter), texts, differs: differing.includes(parameter) };
   });
 }
 
 /**
- * A recipe as `{ text, changed }` phrases: its ratio, what is added, and every other setting that
- * is `changed` from the material's or is said nowhere else.
+ * A recipe as `{ text, isChanged }` phrases: its ratio, what is added, and every other parameter that
+ * is among the `shownChanges` or is said nowhere else.
  */
-export function recipePhrases(input, mark, changed = []) {
+export function recipePhrases(input, mark, shownChanges = []) {
   const parts = describeParts(input, mark);
   const ratio = {
     text: parts && `${parts} ${describeMeasure(input.unit)}`,
-    changed: changed.some((setting) => setting === 'ratio' || isInRatio(setting, input)),
+    isChanged: shownChanges.some(
+      (parameter) => parameter === 'ratio' || isInRatio(parameter, input),
+    ),
   };
-  const isListed = (setting) => {
-    if (setting === 'ratio' || isInRatio(setting, input)) return false;
-    if (changed.includes(setting)) return true;
-    if (EXTRA_NAMES.includes(setting)) return numberOf(setting, input) > 0;
-    return !PHRASES[setting] && shaping([setting], input).length > 0;
+  const isListed = (parameter) => {
+    if (parameter === 'ratio' || isInRatio(parameter, input)) return false;
+    if (shownChanges.includes(parameter)) return true;
+    if (EXTRA_NAMES.includes(parameter)) return numberOf(parameter, input) > 0;
+    return !PHRASES[parameter] && shaping([parameter], input).length > 0;
   };
-  const others = Object.keys(SETTINGS)
+  const others = Object.keys(PARAMETERS)
     .filter(isListed)
-    .map((setting) => ({
-      text: describeSetting(setting, input, mark),
-      changed: changed.includes(setting),
+    .map((parameter) => ({
+      text: describeParameter(parameter, input, mark),
+      isChanged: shownChanges.includes(parameter),
     }));
   return [ratio, ...others].filter(({ text }) => text);
 }
@@ -147,10 +152,10 @@ export const describeRecipe = (input, mark) =>
 export function describeEdit(before, after, mark) {
   const edited = recipeDifferences(before, after);
   const sentences = edited
-    .filter((setting) => !ANSWERS.includes(setting))
-    .map((setting) => {
-      const values = [before, after].map((of) => describeValue(setting, settingsOf(of), mark));
-      return strings.editor.change(settingLabel(setting), ...values);
+    .filter((parameter) => !ANSWERS.includes(parameter))
+    .map((parameter) => {
+      const values = [before, after].map((of) => describeValue(parameter, parametersOf(of), mark));
+      return strings.editor.change(parameterLabel(parameter), ...values);
     });
   const isAnswered = ANSWERS.some((answer) => edited.includes(answer) && after[answer] !== null);
   return [...sentences, isAnswered && describeCounted(after)].filter(Boolean).join(' ');

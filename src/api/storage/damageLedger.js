@@ -1,10 +1,10 @@
 import { parseJson } from '../../utils/work/parseJson';
 
-// Damage is never changed or deleted. What has become of it is noted under a key of its own: which
+// Damage is never changed or deleted. What has become of it is kept in a ledger of its own: which
 // of it the user has `dismissed`, and which of its rows a restore has `recovered`.
 
 /**
- * @typedef {object} MarkedDamage
+ * @typedef {object} TrackedDamage
  * @property {string} text
  * @property {number} count How many rows it appears to hold that have not been recovered.
  * @property {string[]} ids Their ids, or as much of their start as is known.
@@ -15,19 +15,19 @@ import { parseJson } from '../../utils/work/parseJson';
 const ID = /"id"\s*:\s*"([^"]+)/g;
 const WHOLE_ID_LENGTH = 36;
 
-const marksKey = (name) => `marks:${name}`;
-const dismissedMark = (fingerprint) => `dismissed ${fingerprint}`;
-const recoveredMark = (fingerprint, id) => `recovered ${fingerprint} ${id}`;
+const ledgerKey = (name) => `marks:${name}`;
+const dismissedLine = (fingerprint) => `dismissed ${fingerprint}`;
+const recoveredLine = (fingerprint, id) => `recovered ${fingerprint} ${id}`;
 
-async function readMarks(source, name) {
-  const marks = parseJson((await source.read([marksKey(name)]))[0]);
-  return new Set(Array.isArray(marks) ? marks : []);
+async function readLedger(source, name) {
+  const lines = parseJson((await source.read([ledgerKey(name)]))[0]);
+  return new Set(Array.isArray(lines) ? lines : []);
 }
 
-async function addMarks(draft, name, marks) {
-  if (marks.length === 0) return;
-  const all = new Set([...(await readMarks(draft, name)), ...marks]);
-  draft.write(marksKey(name), JSON.stringify([...all]));
+async function addToLedger(draft, name, lines) {
+  if (lines.length === 0) return;
+  const all = new Set([...(await readLedger(draft, name)), ...lines]);
+  draft.write(ledgerKey(name), JSON.stringify([...all]));
 }
 
 function hashOf(text) {
@@ -38,10 +38,10 @@ function hashOf(text) {
 
 /**
  * For one pass over a collection: resolves to a function from each damage that is found, and the
- * digits of its bucket, to its MarkedDamage.
+ * digits of its bucket, to its TrackedDamage.
  */
-export async function damageMarker(source, name) {
-  const marks = await readMarks(source, name);
+export async function damageTracker(source, name) {
+  const lines = await readLedger(source, name);
   const timesFound = new Map();
   return ({ text, count }, bucketDigits) => {
     // The same text found a second time is new damage.
@@ -51,8 +51,8 @@ export async function damageMarker(source, name) {
 
     const legible = [...text.matchAll(ID)].map(([, id]) => id);
     const held = legible.length > 0 ? legible : [bucketDigits];
-    const ids = held.filter((id) => !marks.has(recoveredMark(fingerprint, id)));
-    const dismissed = marks.has(dismissedMark(fingerprint));
+    const ids = held.filter((id) => !lines.has(recoveredLine(fingerprint, id)));
+    const dismissed = lines.has(dismissedLine(fingerprint));
     return {
       text,
       count: Math.max(0, count - held.length + ids.length),
@@ -64,16 +64,16 @@ export async function damageMarker(source, name) {
 }
 
 export const dismissDamage = (draft, name, fingerprints) =>
-  addMarks(draft, name, fingerprints.map(dismissedMark));
+  addToLedger(draft, name, fingerprints.map(dismissedLine));
 
-/** Notes which rows of the marked `damage` are among those that were added under `addedIds`. */
-export function markRecovered(draft, name, damage, addedIds) {
+/** Notes which rows of the TrackedDamage are among those that were added under `addedIds`. */
+export function noteRecovered(draft, name, damage, addedIds) {
   const added = new Set(addedIds);
   const isBack = (start) =>
     added.has(start) ||
     (start.length < WHOLE_ID_LENGTH && addedIds.some((id) => id.startsWith(start)));
-  const marks = damage.flatMap(({ fingerprint, ids }) =>
-    ids.filter(isBack).map((id) => recoveredMark(fingerprint, id)),
+  const lines = damage.flatMap(({ fingerprint, ids }) =>
+    ids.filter(isBack).map((id) => recoveredLine(fingerprint, id)),
   );
-  return addMarks(draft, name, marks);
+  return addToLedger(draft, name, lines);
 }
