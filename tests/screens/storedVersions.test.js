@@ -43,6 +43,16 @@ const VERSIONS = [
       ['Step repair', '1580.0 420.0 0.0 1400.0 3400.0', null, ''],
     ],
   },
+  {
+    version: 4,
+    calculation: ['PU screed', '133.83 39.36 1.73 196.81 371.73'],
+    damaged: 0,
+    records: [
+      ['Dinghy', '1.50 0.50 0.00 0.00 2.00', null, ''],
+      ['Warehouse B', '285.60 50.40 6.72 168.00 510.72', null, ''],
+      ['Dairy', '17.00 5.00 0.00 25.00 47.00', null, 'Lot 4471\n"dry"'],
+    ],
+  },
 ];
 
 describe.each(VERSIONS)('version $version', ({ version, calculation, damaged, records }) => {
