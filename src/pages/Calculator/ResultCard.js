@@ -4,15 +4,20 @@ import { decimalMark } from '../../api/locale';
 import { MixBar } from '../../components/MixBar';
 import { MixAmounts } from '../../components/MixCard/MixAmounts';
 import { MixCard } from '../../components/MixCard/MixCard';
+import { useFontScale } from '../../components/screen/useFontScale';
 import { Text } from '../../components/text/Text';
 import { withUnitsKept } from '../../components/text/withUnitsKept';
 import { useCalculator } from '../../stores/calculator';
+import { cardSizes } from '../../utils/look/cardLayout';
 import { fonts, textSize } from '../../utils/look/fonts';
 import { SLIM_REACH, colors, space, textSizes } from '../../utils/look/theme';
 import { strings } from '../../utils/words/strings';
+import { captionPhrases } from './longNames';
 
-function Caption({ phrases, compact }) {
+function Caption({ pageWidth, compact }) {
   const recipe = useCalculator((state) => state.recipe);
+  const shownChanges = useCalculator((state) => state.shownChanges);
+  const phrases = captionPhrases(recipe, shownChanges, cardSizes(pageWidth, useFontScale()));
   const spoken = phrases.map(({ text, isChanged }) =>
     isChanged ? strings.card.changed(text) : text,
   );
@@ -51,9 +56,9 @@ function Amounts(props) {
 }
 
 /** The recipe and its five amounts. */
-export const ResultCard = memo(function ResultCard({ caption, ...props }) {
+export const ResultCard = memo(function ResultCard(props) {
   return (
-    <MixCard caption={<Caption phrases={caption} compact={props.compact} />}>
+    <MixCard caption={<Caption pageWidth={props.pageWidth} compact={props.compact} />}>
       <Amounts {...props} />
     </MixCard>
   );

@@ -11,7 +11,7 @@ import { ResultCard } from './ResultCard';
  * place: to the first amount while the user types, and back to the header afterwards.
  */
 export function ResultPane({ layout, onStatusPress }) {
-  const { sideBySide, sides, width, compact, name, caption, rowsHeight, typing } = layout;
+  const { sideBySide, sides, width, compact, name, rowsHeight, typing } = layout;
   const scroll = useRef(null);
   const content = useRef(null);
   const rows = useRef(null);
@@ -45,7 +45,6 @@ export function ResultPane({ layout, onStatusPress }) {
           <View style={padding}>
             <View style={[styles.ground, { height: compact ? SLIM_REACH : TOUCH_SIZE }]} />
             <ResultCard
-              caption={caption}
               pageWidth={width}
               rowsRef={rows}
               rowsHeight={rowsHeight}

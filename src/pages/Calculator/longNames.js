@@ -1,6 +1,7 @@
 import { decimalMark } from '../../api/locale';
 import { linesFor } from '../../utils/look/textWidth';
 import { HEADER_HEIGHT, LINE, TOUCH_SIZE, space, textSizes } from '../../utils/look/theme';
+import { joinPhrases } from '../../utils/words/describe';
 import { recipePhrases } from '../../utils/words/describeParameters';
 import { shorten } from '../../utils/words/shorten';
 
@@ -42,4 +43,14 @@ export function captionPhrases(recipe, shownChanges, sizes) {
   const fits = (name) => linesFor(name, sizes.label, sizes.width) === 1;
   const additiveName = recipe.additiveName && cutToFit(recipe.additiveName, fits);
   return recipePhrases({ ...recipe, additiveName }, decimalMark, shownChanges);
+}
+
+/** That caption's height on the full card, and on the compact one. */
+export function captionHeights({ recipe, shownChanges }, sizes, fontScale) {
+  const caption = joinPhrases(
+    ...captionPhrases(recipe, shownChanges, sizes).map(({ text }) => text),
+  );
+  return [textSizes.small, textSizes.note].map(
+    (size) => linesFor(caption, size * fontScale, sizes.width) * LINE * size * fontScale,
+  );
 }

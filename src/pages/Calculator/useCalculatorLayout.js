@@ -1,11 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { useFontScale } from '../../components/screen/useFontScale';
 import { useKeyboardShown } from '../../components/screen/useKeyboardShown';
 import { useMargins } from '../../components/screen/useMargins';
 import { useCalculator } from '../../stores/calculator';
 import { cardSizes, slowScale } from '../../utils/look/cardLayout';
-import { linesFor } from '../../utils/look/textWidth';
 import {
   CONTENT_WIDTH,
   HEADER_HEIGHT,
@@ -18,8 +18,7 @@ import {
   textSizes,
 } from '../../utils/look/theme';
 import { AMOUNTS } from '../../utils/mix/mix';
-import { joinPhrases } from '../../utils/words/describe';
-import { captionPhrases, fitName } from './longNames';
+import { captionHeights, fitName } from './longNames';
 
 /** The least width of the card and of the form, for them to stand side by side. */
 const LEAST_PANE = 280;
@@ -36,8 +35,6 @@ const CARD_TRIM = 2 * space.xl;
 export function useCalculatorLayout() {
   const [height, setHeight] = useState(useWindowDimensions().height - TAB_BAR_HEIGHT);
   const name = useCalculator(({ material }) => material.name);
-  const recipe = useCalculator((state) => state.recipe);
-  const shownChanges = useCalculator((state) => state.shownChanges);
   const fontScale = useFontScale();
   const keyboardShown = useKeyboardShown();
   const wide = useMargins(2 * CONTENT_WIDTH);
@@ -55,24 +52,17 @@ export function useCalculatorLayout() {
     height >= (sideBySide ? 2 * field + actions : LOW_SCREEN * slowScale(fontScale));
   const room = height - (sideBySide ? 0 : field + (showsActions ? actions : 0));
 
-  const card = useMemo(() => cardSizes(width, fontScale), [width, fontScale]);
-  const caption = useMemo(
-    () => captionPhrases(recipe, shownChanges, card),
-    [recipe, shownChanges, card],
-  );
-  const captionText = joinPhrases(...caption.map(({ text }) => text));
+  const card = cardSizes(width, fontScale);
   const fullName = fitName(name, width, fontScale, false);
   const slimName = fitName(name, width, fontScale, true);
-  const captionHeight = (size) =>
-    linesFor(captionText, size * fontScale, card.width) * LINE * size * fontScale;
+  // Only the heights, so that a key in the recipe renders the page only if its caption wraps anew.
+  const [fullCaption, slimCaption] = useCalculator(
+    useShallow((state) => captionHeights(state, card, fontScale)),
+  );
   // The headings take a line, and the disclaimer more as its text grows.
   const fullFrame =
-    Math.max(HEADER_HEIGHT, fullName.height) +
-    CARD_TRIM +
-    captionHeight(textSizes.small) +
-    (1 + 2 * fontScale) * line;
-  const compactFrame =
-    slimName.height + Math.max(SLIM_REACH, captionHeight(textSizes.note)) + 2 * line;
+    Math.max(HEADER_HEIGHT, fullName.height) + CARD_TRIM + fullCaption + (1 + 2 * fontScale) * line;
+  const compactFrame = slimName.height + Math.max(SLIM_REACH, slimCaption) + 2 * line;
   const leastRows = AMOUNTS.length * (card.leastRow + card.labelLine);
   const compact = room - fullFrame < leastRows + 2 * line;
   const most = room - (compact ? compactFrame : fullFrame);
@@ -85,7 +75,6 @@ export function useCalculatorLayout() {
     sides,
     compact,
     name: compact ? slimName : fullName,
-    caption,
     showsActions,
     leastForm: field,
     rowsHeight: Math.max(Math.min(most, leastRows), most - spared),
