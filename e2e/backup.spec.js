@@ -221,10 +221,6 @@ test(
       app.page.getByRole('radio', { name: /^The backup’s. Recipe of Heavy-duty/ }),
     ).toBeChecked();
 
-    await app.page.addScriptTag({ path: require.resolve('axe-core') });
-    const { violations } = await app.page.evaluate(() =>
-      window.axe.run({ rules: { 'color-contrast-enhanced': { enabled: true } } }),
-    );
-    expect(violations).toEqual([]);
+    expect(await app.axeViolations()).toEqual([]);
   },
 );

@@ -34,10 +34,7 @@ for (const [width, height] of SCREENS) {
 
 test('axe-core finds no violation on any screen', { tag: '@development' }, async ({ app }) => {
   await tour(app, async (name) => {
-    await app.page.addScriptTag({ path: require.resolve('axe-core') });
-    const { violations } = await app.page.evaluate(() =>
-      window.axe.run({ rules: { 'color-contrast-enhanced': { enabled: true } } }),
-    );
+    const violations = await app.axeViolations();
     const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
     expect.soft(found, name).toEqual([]);
   });

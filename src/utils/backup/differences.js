@@ -2,7 +2,7 @@ import { MATERIAL_FIELDS, RECORD_FIELDS } from '../fields/fields';
 import { recipeDifferences, withRecipeOf } from '../fields/parameters';
 import { lengthOf } from '../forms/readValue';
 import { Refusal } from '../Refusal';
-import { visibleText } from '../words/invisible';
+import { hasText } from '../words/invisible';
 
 /**
  * @typedef {object} Difference One thing in which a stored row and the backup's copy of it differ.
@@ -35,8 +35,6 @@ const COMPARED = {
     }),
   },
 };
-
-const hasText = (text) => visibleText(text) !== '';
 
 const valueOf = (row, field) => (field === 'recipe' ? row : row[field]);
 

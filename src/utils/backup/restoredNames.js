@@ -1,10 +1,9 @@
-import { freeName, isReservedName, nameKey } from '../materials/materialNames';
+import { isReservedName, nameKey, withSuffix } from '../materials/materialNames';
 import { strings } from '../words/strings';
 
 const { nameSuffix, nameSuffixPattern, unnamed } = strings.backup;
 
-const withSuffix = (name, suffix) =>
-  freeName(nameKey(name) === '' ? unnamed : name, [], () => suffix);
+const stemOf = (name) => (nameKey(name) === '' ? unnamed : name);
 
 const keysOf = (materials) => new Set(materials.map(({ name }) => nameKey(name)));
 
@@ -34,7 +33,7 @@ export function renamings({ stored, added }, choices) {
     let to;
     do {
       lastNumbers.set(name, (lastNumbers.get(name) ?? 0) + 1);
-      to = withSuffix(name, nameSuffix(lastNumbers.get(name)));
+      to = withSuffix(stemOf(name), nameSuffix(lastNumbers.get(name)));
     } while (taken.has(nameKey(to)));
     taken.add(nameKey(to));
     renamed.set(id, { from: name, to });
@@ -51,7 +50,7 @@ export function isSettledName(stored, backupRows) {
   const staysTaken = keysOf(stored.filter(keepsItsName));
   return ({ field, versions: { own, backup } }) => {
     const suffix = field === 'name' && own.match(nameSuffixPattern)?.[0];
-    if (!suffix || withSuffix(backup, suffix) !== own) return false;
+    if (!suffix || withSuffix(stemOf(backup), suffix) !== own) return false;
     return staysTaken.has(nameKey(backup)) || isReservedName(backup);
   };
 }

@@ -2,7 +2,7 @@ import { isValid, limitsOf } from '../fields/kinds';
 import { MAX_TYPED_DECIMALS, formatNumber } from '../numbers/decimal';
 import { parseNumber } from '../numbers/parseNumber';
 import { fieldNoun } from '../words/describe';
-import { visibleText } from '../words/invisible';
+import { hasText } from '../words/invisible';
 import { strings } from '../words/strings';
 
 // A form holds each field's text as typed, or null if the field has not been filled.
@@ -69,6 +69,6 @@ export function readText({ max, required, optional, multiline }, text) {
   const value = multiline ? (text ?? '') : (text ?? '').trim();
   const length = lengthOf(value);
   if (length > max) return refuse(errors.tooLong(max, length));
-  if (!(required || optional) || visibleText(value) !== '') return { value };
+  if (!(required || optional) || hasText(value)) return { value };
   return required && text !== null ? refuse(errors.empty) : { value: null };
 }

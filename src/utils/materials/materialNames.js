@@ -24,12 +24,15 @@ export function nameIsTaken(materials, ownId) {
   return (name) => keys.has(nameKey(name));
 }
 
-/** The first free one of `name` with `suffixFor(1)`, `suffixFor(2)` and so on, shortened to fit. */
+/** The name is shortened if the two would be too long for a material. */
+export const withSuffix = (name, suffix) =>
+  shorten(name, MATERIAL_FIELDS.name.max - lengthOf(suffix)) + suffix;
+
+/** The first free one of `name` with `suffixFor(1)`, `suffixFor(2)` and so on. */
 export function freeName(name, materials, suffixFor) {
   const isTaken = nameIsTaken(materials);
   for (let number = 1; ; number += 1) {
-    const suffix = suffixFor(number);
-    const candidate = shorten(name, MATERIAL_FIELDS.name.max - lengthOf(suffix)) + suffix;
+    const candidate = withSuffix(name, suffixFor(number));
     if (!isTaken(candidate)) return candidate;
   }
 }

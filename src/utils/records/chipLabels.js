@@ -1,3 +1,4 @@
+import { lengthOf } from '../forms/readValue';
 import { nameKey } from '../materials/materialNames';
 import { shorten } from '../words/shorten';
 import { projectsOf } from './entries';
@@ -70,8 +71,6 @@ function labelAmong(name, room, keys) {
 export function withChipLabels(projects, entries, { chosen }) {
   const room = chosen ? CHIP_LETTERS.chosen : CHIP_LETTERS.offered;
   const labelOf = async (name) =>
-    Array.from(name).length > room
-      ? labelAmong(name, room, (await projectsOf(entries)).keys)
-      : name;
+    lengthOf(name) > room ? labelAmong(name, room, (await projectsOf(entries)).keys) : name;
   return Promise.all(projects.map(async (each) => ({ ...each, label: await labelOf(each.name) })));
 }

@@ -2,7 +2,7 @@ import { nameKey } from '../materials/materialNames';
 import { isByArea } from '../mix/modes';
 import { fold, joinFolded } from '../search/fold';
 import { searchFor } from '../search/search';
-import { visibleText } from '../words/invisible';
+import { hasText } from '../words/invisible';
 import { inTurns } from '../work/inTurns';
 import { projectsOf } from './entries';
 import { materialKey } from './totals';
@@ -56,7 +56,7 @@ export async function findLastNotes(projectName, inputs, entries) {
     const isOwn = entry.project.key === project;
     if (own || (other && !isOwn) || entry.materialKey !== material) return;
     const { record } = entry;
-    if ((isByArea(record) && !isByArea(inputs)) || visibleText(record.notes) === '') return;
+    if ((isByArea(record) && !isByArea(inputs)) || !hasText(record.notes)) return;
     if (isOwn) own = { notes: record.notes };
     else other = { notes: record.notes, otherProject: record.projectName };
   }

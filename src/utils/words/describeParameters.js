@@ -1,4 +1,10 @@
-import { PARAMETERS, recipeDifferences, parametersOf, shaping } from '../fields/parameters';
+import {
+  PARAMETERS,
+  PARAMETER_NAMES,
+  recipeDifferences,
+  parametersOf,
+  shaping,
+} from '../fields/parameters';
 import { ANSWERS, EXTRA_NAMES, isCounted, numberOf } from '../mix/recipe';
 import { formatNumber } from '../numbers/decimal';
 import {
@@ -110,7 +116,7 @@ const describeValue = (parameter, recipe, mark) =>
 export function describeDifferences(a, b, mark) {
   const differing = recipeDifferences(a, b);
   const recipes = [a, b].map(parametersOf);
-  return Object.keys(PARAMETERS).flatMap((parameter) => {
+  return PARAMETER_NAMES.flatMap((parameter) => {
     const values = recipes.map((recipe) => describeValue(parameter, recipe, mark));
     if (!values.some(Boolean)) return [];
     const texts = values.map((value) => value ?? words.notSet);
@@ -136,12 +142,10 @@ export function recipePhrases(input, mark, shownChanges = []) {
     if (EXTRA_NAMES.includes(parameter)) return numberOf(parameter, input) > 0;
     return !PHRASES[parameter] && shaping([parameter], input).length > 0;
   };
-  const others = Object.keys(PARAMETERS)
-    .filter(isListed)
-    .map((parameter) => ({
-      text: describeParameter(parameter, input, mark),
-      isChanged: shownChanges.includes(parameter),
-    }));
+  const others = PARAMETER_NAMES.filter(isListed).map((parameter) => ({
+    text: describeParameter(parameter, input, mark),
+    isChanged: shownChanges.includes(parameter),
+  }));
   return [ratio, ...others].filter(({ text }) => text);
 }
 

@@ -5,3 +5,5 @@ const INVISIBLE =
 
 /** A text as it looks: without invisible characters, and with single spaces between its words. */
 export const visibleText = (text) => text.replace(INVISIBLE, '').trim().replace(/\s+/g, ' ');
+
+export const hasText = (text) => visibleText(text) !== '';

@@ -1,6 +1,6 @@
 import { describeMoment, joinPhrases } from './describe';
 import { describeDifferences } from './describeParameters';
-import { visibleText } from './invisible';
+import { hasText } from './invisible';
 import { isolate } from './isolate';
 import { strings } from './strings';
 
@@ -29,7 +29,7 @@ export function restoreQuestion({ materials, records }) {
 }
 
 export const describeAddedName = ({ from, to }) =>
-  visibleText(from) === '' ? words.named(isolate(to)) : words.renamed(isolate(from), isolate(to));
+  hasText(from) ? words.renamed(isolate(from), isolate(to)) : words.named(isolate(to));
 
 export const describeTakenName = (freeName) => words.nameTaken(isolate(freeName));
 
@@ -48,7 +48,7 @@ function recipeWords({ own, backup }, mark) {
 function textWords(field, versions) {
   const lines = Object.entries(versions).map(([version, text]) => [
     version,
-    [visibleText(text) === '' ? { text: words.empty, isEmpty: true } : { text }],
+    [hasText(text) ? { text } : { text: words.empty, isEmpty: true }],
   ]);
   return { label: strings.fields[field], lines: Object.fromEntries(lines) };
 }
@@ -64,8 +64,9 @@ export function differenceWords({ row, field, versions }, mark) {
   const subtitle =
     row.createdAt && joinPhrases(describeMoment(row.createdAt), isolate(row.materialName));
   const spokenLabel = joinPhrases(words.fieldOf(label, isolate(row.name)), subtitle, detail);
+  // Each option names its row, as a phone's screen reader does not read out the group's label.
   const options = Object.keys(versions).map((version) => ({
-    version,
+    value: version,
     label: words.versions[version],
     lines: lines[version],
     spokenLabel: words.spokenVersion(

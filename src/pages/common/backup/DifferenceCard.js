@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { decimalMark } from '../../../api/locale';
-import { Tappable } from '../../../components/buttons/Tappable';
 import { Notice } from '../../../components/feedback/Notice';
+import { Radios } from '../../../components/fields/Radios';
 import { cardStyles } from '../../../components/screen/cardStyles';
 import { Text } from '../../../components/text/Text';
 import { fonts } from '../../../utils/look/fonts';
@@ -32,17 +32,9 @@ function renderLine({ label, text, differs, isEmpty }) {
   );
 }
 
-/** Its spoken label names its row, as a phone's screen reader does not read out the group's. */
-function Option({ version, label, spokenLabel, lines, chosen, onPress }) {
+function renderOption({ label, lines }, chosen) {
   return (
-    <Tappable
-      testID={`restore-${version}`}
-      role="radio"
-      aria-checked={chosen}
-      aria-label={spokenLabel}
-      onPress={onPress}
-      style={[styles.option, chosen && styles.chosen]}
-    >
+    <View style={[styles.option, chosen && styles.chosen]}>
       <View style={styles.labelRow}>
         <View style={[styles.ring, chosen && styles.filledRing]} />
         <Text variant="label" tone={chosen ? 'action' : 'muted'} style={styles.label}>
@@ -50,7 +42,7 @@ function Option({ version, label, spokenLabel, lines, chosen, onPress }) {
         </Text>
       </View>
       <View>{lines.map(renderLine)}</View>
-    </Tappable>
+    </View>
   );
 }
 
@@ -78,21 +70,16 @@ export const DifferenceCard = memo(function DifferenceCard({
           {heading}
         </Text>
       </View>
-      <View
+      <Radios
         testID={`restore-${difference.field}`}
-        role="radiogroup"
-        aria-label={spokenLabel}
+        label={spokenLabel}
+        options={options.map((option) => ({ ...option, testID: `restore-${option.value}` }))}
+        value={picked}
+        onChange={(version) => onPick(index, version)}
         style={styles.options}
       >
-        {options.map((option) => (
-          <Option
-            key={option.version}
-            {...option}
-            chosen={option.version === picked}
-            onPress={() => onPick(index, option.version)}
-          />
-        ))}
-      </View>
+        {renderOption}
+      </Radios>
       {freeName && <Notice text={describeTakenName(freeName)} />}
     </View>
   );
